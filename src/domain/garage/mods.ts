@@ -1,0 +1,27 @@
+export const MODS = [
+  'exhaust',
+  'ecu_flash',
+  'engine_internals',
+  'displacement_change',
+  'bodywork',
+  'suspension',
+  'quickshifter',
+  'wheels',
+  'forced_induction',
+  'swingarm',
+] as const;
+
+export type Mod = (typeof MODS)[number];
+
+export const MOD_LABELS: Record<Mod, string> = {
+  exhaust: 'Exhaust',
+  ecu_flash: 'ECU flash',
+  engine_internals: 'Engine internals',
+  displacement_change: 'Displacement change',
+  bodywork: 'Bodywork',
+  suspension: 'Suspension',
+  quickshifter: 'Quickshifter',
+  wheels: 'Aftermarket wheels',
+  forced_induction: 'Forced induction',
+  swingarm: 'Swingarm',
+};

@@ -1,0 +1,5 @@
+export const AXLES = ['front', 'rear'] as const;
+
+export type Axle = (typeof AXLES)[number];
+
+export const AXLE_LABELS: Record<Axle, string> = { front: 'Front', rear: 'Rear' };

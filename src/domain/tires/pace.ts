@@ -1,0 +1,11 @@
+/** Ordered from slowest to fastest. */
+export const PACES = ['novice', 'intermediate', 'advanced', 'race'] as const;
+
+export type Pace = (typeof PACES)[number];
+
+export const PACE_LABELS: Record<Pace, string> = {
+  novice: 'Novice',
+  intermediate: 'Intermediate',
+  advanced: 'Advanced',
+  race: 'Race',
+};
