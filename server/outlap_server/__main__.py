@@ -1,0 +1,3 @@
+from outlap_server.production import main
+
+main()
