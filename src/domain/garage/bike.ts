@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MODS } from './mods';
+
 import { type NumberRange, psiSchema } from '@/domain/records/measurements';
 import {
   instantSchema,
@@ -10,9 +12,16 @@ import {
 } from '@/domain/records/record-fields';
 import { AXLES } from '@/domain/tires/axle';
 
-import { MODS } from './mods';
-
-export const BIKE_COLORS = ['blue', 'red', 'green', 'orange', 'yellow', 'purple', 'white', 'black'] as const;
+export const BIKE_COLORS = [
+  'blue',
+  'red',
+  'green',
+  'orange',
+  'yellow',
+  'purple',
+  'white',
+  'black',
+] as const;
 export const COOLING_TYPES = ['liquid', 'air'] as const;
 
 export const MODEL_YEAR_RANGE: NumberRange = { min: 1900, max: 2100 };

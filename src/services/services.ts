@@ -1,0 +1,27 @@
+import type { CrashReporter } from './crash-reporter';
+import type { FileStore } from './file-store';
+import type { KeyValueStorage } from './key-value-storage';
+
+export interface Haptics {
+  playSelection: () => void;
+  playSuccess: () => void;
+}
+
+export interface DeviceLocale {
+  isFahrenheit: () => boolean;
+  getMeasurementSystem: () => 'metric' | 'us' | 'uk';
+  /** Returns the phone's IANA time zone name. */
+  getTimeZone: () => string;
+}
+
+/** Everything that the app takes from the phone. Each entry point supplies its own set. */
+export interface Services {
+  crashReporter: CrashReporter;
+  createId: () => string;
+  files: FileStore;
+  haptics: Haptics;
+  locale: DeviceLocale;
+  openSystemSettings: () => Promise<void>;
+  openWebPage: (url: string) => Promise<void>;
+  storage: KeyValueStorage;
+}
