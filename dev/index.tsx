@@ -1,0 +1,34 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { DEV_NAMESPACE } from './namespace';
+import { createBrowserFileStore } from './stand-ins/browser-file-store';
+import { openBrowserSettingsNotice } from './stand-ins/browser-settings';
+import { consoleCrashReporter } from './stand-ins/console-crash-reporter';
+
+import { createAsyncStorage } from '@/adapters/async-storage';
+import { createFileStore } from '@/adapters/file-system';
+import { haptics } from '@/adapters/haptics';
+import { deviceLocale } from '@/adapters/localization';
+import { openWebPage } from '@/adapters/web-browser';
+import { Root } from '@/root';
+import type { Services } from '@/services/services';
+
+const isBrowser = Platform.OS === 'web';
+
+const services: Services = {
+  crashReporter: consoleCrashReporter,
+  createId: randomUUID,
+  files: isBrowser ? createBrowserFileStore(DEV_NAMESPACE) : createFileStore(DEV_NAMESPACE),
+  haptics,
+  locale: deviceLocale,
+  openSystemSettings: isBrowser ? openBrowserSettingsNotice : openSettings,
+  openWebPage,
+  storage: createAsyncStorage(DEV_NAMESPACE),
+};
+
+registerRootComponent(() => <Root services={services} />);

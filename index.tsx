@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+
+import { createAsyncStorage } from '@/adapters/async-storage';
+import { createCrashlyticsReporter } from '@/adapters/crashlytics';
+import { createFileStore } from '@/adapters/file-system';
+import { haptics } from '@/adapters/haptics';
+import { deviceLocale } from '@/adapters/localization';
+import { openWebPage } from '@/adapters/web-browser';
+import { Root } from '@/root';
+import type { Services } from '@/services/services';
+
+const NAMESPACE = 'outlap';
+
+const services: Services = {
+  crashReporter: createCrashlyticsReporter(),
+  createId: randomUUID,
+  files: createFileStore(NAMESPACE),
+  haptics,
+  locale: deviceLocale,
+  openSystemSettings: openSettings,
+  openWebPage,
+  storage: createAsyncStorage(NAMESPACE),
+};
+
+registerRootComponent(() => <Root services={services} />);

@@ -1,0 +1,24 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { AppTheme } from './app-theme';
+
+import { NoticeHost } from '@/components/ui/notice-host';
+import { useStores } from '@/hooks/use-stores';
+
+/** Holds the tabs, and presents each route of the (modals) group as a sheet over them. */
+export function RootStack(): ReactNode {
+  const appearance = useStore(useStores().preferences.state, (state) => state.appearance);
+  return (
+    <AppTheme appearance={appearance}>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          presentation: route.name.startsWith('(modals)') ? 'modal' : 'card',
+        })}
+      />
+      <NoticeHost />
+    </AppTheme>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './text';
+
+import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+/** A status in a word and a color. */
+export function Chip({ tone, label }: Readonly<{ tone: Tone; label: string }>): ReactNode {
+  const colors = useColors();
+  const { fill, text } = TONE_COLORS[tone];
+  const borderColor = tone === 'neutral' ? colors.border : colors.onStatus;
+  return (
+    <View style={[styles.chip, { backgroundColor: colors[fill], borderColor }]}>
+      <Text variant="label" color={text} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.chip,
+    borderWidth: SIZES.border,
+  },
+  label: { letterSpacing: 0.5 },
+});

@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { Divider } from './layout';
+import { ListRow } from './list-row';
+
+import { MOTION_DURATION_MS } from '@/constants/theme';
+
+interface DisclosureProps {
+  title: string;
+  subtitle?: string;
+  isInitiallyExpanded?: boolean;
+  children: ReactNode;
+}
+
+/** A Card row that expands to show its children. */
+export function Disclosure({
+  title,
+  subtitle,
+  isInitiallyExpanded = false,
+  children,
+}: Readonly<DisclosureProps>): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  return (
+    <View>
+      <ListRow
+        title={title}
+        titleVariant="bodyBold"
+        subtitle={subtitle}
+        icon={isExpanded ? 'collapse' : 'expand'}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)}>
+          <Divider />
+          {children}
+        </Animated.View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from './banner';
+import { Button } from './button';
+import { ConfirmDialog } from './confirm-dialog';
+import { ModalScreen } from './modal-screen';
+import { ScreenFooter } from './screen';
+import { ScrollContent } from './scroll-content';
+
+import { SAVE_FAILURE_MESSAGE, SAVE_FAILURE_TITLE } from '@/hooks/notices';
+import type { Editor } from '@/hooks/use-editor';
+
+interface EditorScreenProps {
+  title: string;
+  editor: Editor;
+  /** The label of the button in thumb reach, such as "Save bike". */
+  saveLabel: string;
+  onSave: () => void;
+  children: ReactNode;
+}
+
+/** A form in a modal route, with Cancel and Save. */
+export function EditorScreen({
+  title,
+  editor,
+  saveLabel,
+  onSave,
+  children,
+}: Readonly<EditorScreenProps>): ReactNode {
+  return (
+    <ModalScreen
+      title={title}
+      leadingAction={{ label: 'Cancel', onPress: editor.cancel }}
+      trailingAction={{
+        label: 'Save',
+        onPress: onSave,
+        isEmphasized: true,
+        isDisabled: editor.isSaving,
+      }}
+    >
+      <ScrollContent>{children}</ScrollContent>
+      <ScreenFooter>
+        {editor.hasFailed && (
+          <Banner tone="danger" title={SAVE_FAILURE_TITLE} message={SAVE_FAILURE_MESSAGE} />
+        )}
+        <Button label={saveLabel} onPress={onSave} isBusy={editor.isSaving} />
+      </ScreenFooter>
+      {editor.discardPrompt && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="What you entered here hasn’t been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          {...editor.discardPrompt}
+        />
+      )}
+    </ModalScreen>
+  );
+}

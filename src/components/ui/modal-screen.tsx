@@ -1,0 +1,72 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type HeaderAction, HeaderBar } from './header-bar';
+
+import { SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+interface ModalScreenProps extends ComponentProps<typeof HeaderBar> {
+  children: ReactNode;
+}
+
+/** The frame of a modal route or a Sheet. */
+export function ModalScreen({ children, ...headerProps }: Readonly<ModalScreenProps>): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  // An iOS sheet starts below the status bar, and an Android modal covers the whole screen.
+  const paddingTop = Platform.OS === 'ios' ? SPACING.sm : insets.top;
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop, paddingBottom: insets.bottom, backgroundColor: colors.background },
+      ]}
+    >
+      <HeaderBar {...headerProps} />
+      {children}
+    </View>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  closeLabel?: string;
+  action?: HeaderAction;
+  children: ReactNode;
+}
+
+/** A picker or explanation over the current screen. It is open for as long as it is rendered. */
+export function Sheet({
+  title,
+  onClose,
+  closeLabel = 'Cancel',
+  action,
+  children,
+}: Readonly<SheetProps>): ReactNode {
+  return (
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      allowSwipeDismissal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <ModalScreen
+        title={title}
+        leadingAction={{ label: closeLabel, onPress: onClose }}
+        trailingAction={action}
+      >
+        {children}
+      </ModalScreen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from './banner';
+
+import { SPACING } from '@/constants/theme';
+import type { NoticeTone } from '@/hooks/notices';
+
+const NOTICE_DURATION_MS = 4000;
+
+/** Draws the messages of `showNotice`. */
+export function NoticeHost(): ReactNode {
+  return (
+    <FlashMessage
+      position="top"
+      duration={NOTICE_DURATION_MS}
+      animated={!useReducedMotion()}
+      MessageComponent={Notice}
+    />
+  );
+}
+
+function Notice({
+  message: { type, message, description },
+}: Readonly<MessageComponentProps>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const texts = description === undefined ? { message } : { title: message, message: description };
+  return (
+    <View style={[styles.notice, { marginTop: insets.top }]}>
+      <Banner tone={type as NoticeTone} {...texts} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SPACING } from '@/constants/theme';
+
+/** Leaves room for a field's error message between the field and the keyboard. */
+const KEYBOARD_CLEARANCE = 64;
+
+interface ScrollContentProps {
+  children: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+}
+
+/** A screen's scrolling body. It keeps the focused field above the keyboard. */
+export function ScrollContent({ children, contentStyle }: Readonly<ScrollContentProps>): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={[styles.content, contentStyle]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.xl,
+  },
+});

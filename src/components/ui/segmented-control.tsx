@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  isLabelHidden?: boolean;
+  options: readonly SegmentOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  isLabelHidden = false,
+  options,
+  value,
+  onChange,
+}: Readonly<SegmentedControlProps<Value>>): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.track, { borderColor: colors.border, backgroundColor: colors.surface }]}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.label}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && { backgroundColor: colors.text }]}
+            >
+              <Text variant="captionBold" color={isSelected ? 'surface' : 'text'}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+    borderRadius: RADII.control,
+    borderWidth: SIZES.border,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,13 @@
+import { createContext, use } from 'react';
+
+import { type ColorScheme, THEME_COLORS, type ThemeColors } from '@/constants/theme';
+
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useColorSchemeName(): ColorScheme {
+  return use(ColorSchemeContext);
+}
+
+export function useColors(): ThemeColors {
+  return THEME_COLORS[useColorSchemeName()];
+}

@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+
+import { useWrite } from './use-write';
+
+import type { PersistedStore } from '@/services/persisted-store';
+
+/** Returns the store's state and an update function that shows a failed write. */
+export function usePersistedStore<State>(
+  store: PersistedStore<State>,
+): [State, (changes: Partial<State>) => void] {
+  const write = useWrite();
+  return [useStore(store.state), (changes) => void write(store.update(changes))];
+}

@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+
+import { useStores } from './use-stores';
+
+import type { RecordKind } from '@/domain/records/record-kinds';
+import type { RecordTables } from '@/domain/records/record-table';
+
+/** Returns the records of `kind`, and renders again when one of them changes. */
+export function useRecords<Kind extends RecordKind>(kind: Kind): RecordTables[Kind] {
+  return useStore(useStores().journal.state, (state) => state.tables[kind]);
+}
+
+/** Returns the records of every kind, and renders again when any of them changes. */
+export function useRecordTables(): RecordTables {
+  return useStore(useStores().journal.state, (state) => state.tables);
+}

@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from './use-services';
+
+import { loadStores, type Stores } from '@/services/stores';
+
+interface StoreLoader {
+  stores: Stores | null;
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** Loads the stores once at start, and again on `retry` after a failure. */
+export function useStoreLoader(): StoreLoader {
+  const services = useServices();
+  const [stores, setStores] = useState<Stores | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (hasFailed) return;
+    loadStores(services).then(setStores, (error: unknown) => {
+      services.crashReporter.reportError('stores.load', error);
+      setHasFailed(true);
+    });
+  }, [services, hasFailed]);
+
+  return { stores, hasFailed, retry: () => setHasFailed(false) };
+}
