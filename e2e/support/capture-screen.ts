@@ -1,0 +1,77 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { enlargeText } from './enlarge-text';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
+const MAX_HEIGHT = 2400;
+const LAYOUT_DELAY_MS = 250;
+
+/**
+ * Saves the current screen as `screenshots/<name>.<variant>.png` and fails on an accessibility
+ * violation. The light variant shows what fits a phone, and the others the whole scrolling content.
+ */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  const saveImage = async (variant: string): Promise<void> => {
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png`,
+      animations: 'disabled',
+    });
+  };
+
+  await saveImage('light');
+  await expectAccessible(page);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await fitViewportToContent(page, PHONE);
+  await saveImage('dark');
+  await expectAccessible(page);
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await fitViewportToContent(page, SMALL_PHONE);
+  await saveImage('narrow');
+
+  await fitViewportToContent(page, PHONE);
+  const restoreText = await enlargeText(page);
+  await fitViewportToContent(page, PHONE);
+  await saveImage('large-text');
+  await restoreText();
+  await page.setViewportSize(PHONE);
+}
+
+async function fitViewportToContent(page: Page, phone: typeof PHONE): Promise<void> {
+  await page.setViewportSize(phone);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  const hiddenHeight = await page.evaluate(() => {
+    const centerElement = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+    for (let element = centerElement; element; element = element.parentElement) {
+      if (getComputedStyle(element).overflowY === 'auto')
+        return element.scrollHeight - element.clientHeight;
+    }
+    return 0;
+  });
+  await page.setViewportSize({
+    ...phone,
+    height: Math.min(phone.height + hiddenHeight, MAX_HEIGHT),
+  });
+}
+
+async function expectAccessible(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    // These rules concern the preview's HTML page and its keyboard, which a phone does not have.
+    .disableRules(['document-title', 'scrollable-region-focusable'])
+    .setLegacyMode()
+    .analyze();
+  const summaries = violations.map(
+    ({ id, nodes }) =>
+      `${id}: ${nodes
+        .map((node) => node.html)
+        .join(' ')
+        .slice(0, 400)}`,
+  );
+  expect.soft(summaries).toEqual([]);
+}

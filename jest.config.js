@@ -1,0 +1,46 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = ['@shopify/flash-list', 'd3-', 'internmap'];
+const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+
+const sharedOptions = {
+  roots: ['src', 'dev', 'test', 'plugins'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@dev/(.*)$': '<rootDir>/dev/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
+  transformIgnorePatterns: [
+    packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ...otherPatterns,
+  ],
+};
+
+const logicProject = {
+  ...sharedOptions,
+  displayName: 'logic',
+  testMatch: ['**/*.test.ts'],
+  transform: { '\\.[jt]s$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+};
+
+const screenProjects = ['ios', 'android'].map((platform) => ({
+  ...sharedOptions,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setup-native-mocks.js'],
+}));
+
+module.exports = {
+  projects: [logicProject, ...screenProjects],
+  // On a cold cache the first screen test transforms the whole app.
+  testTimeout: 300_000,
+  workerIdleMemoryLimit: '1500MB',
+  collectCoverageFrom: ['src/{domain,services,utils}/**/*.ts', '!**/*.d.ts'],
+  coverageReporters: ['text-summary', 'html'],
+  coverageThreshold: {
+    'src/domain/': { statements: 95, lines: 95, functions: 95 },
+    'src/services/': { statements: 90, lines: 90, functions: 90 },
+  },
+};

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+
+import { createMemoryFileStore } from './memory-file-store';
+import { createMemoryStorage } from './memory-storage';
+
+import type { Services } from '@/services/services';
+
+/** Builds the services of a phone that uses °C, psi and miles, in Pacific time. */
+export function buildServices(overrides: Partial<Services> = {}): Services {
+  return {
+    crashReporter: { reportError: jest.fn() },
+    createId: randomUUID,
+    files: createMemoryFileStore(),
+    haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    locale: {
+      isFahrenheit: () => false,
+      getMeasurementSystem: () => 'uk',
+      getTimeZone: () => 'America/Los_Angeles',
+    },
+    openSystemSettings: jest.fn(() => Promise.resolve()),
+    openWebPage: jest.fn(() => Promise.resolve()),
+    storage: createMemoryStorage(),
+    ...overrides,
+  };
+}

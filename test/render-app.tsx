@@ -1,0 +1,34 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { buildServices } from './build-services';
+import { getSeedEntries, type Seed } from './seed';
+
+import { ServicesContext } from '@/hooks/use-services';
+import type { Services } from '@/services/services';
+
+interface RenderAppOptions extends Seed {
+  services?: Partial<Services>;
+}
+
+/** Starts the real routes at `url`, with fake timers, and returns the services that they use. */
+export async function renderApp(url: string, options: RenderAppOptions = {}): Promise<Services> {
+  const services = buildServices(options.services);
+  await services.storage.setEntries(getSeedEntries(options));
+  await renderRouter('./src/app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await advanceTime(0);
+  return services;
+}
+
+/** Closes the app and starts it again on the same storage. */
+export async function restartApp(url: string, services: Services): Promise<void> {
+  await screen.unmount();
+  await renderApp(url, { services });
+}
+
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
