@@ -1,7 +1,13 @@
 from collections.abc import Iterable, Mapping
 from typing import Annotated, Literal, Self
 
-from pydantic import ConfigDict, Field, SkipValidation, model_validator
+from pydantic import (
+    ConfigDict,
+    Field,
+    ValidatorFunctionWrapHandler,
+    field_validator,
+    model_validator,
+)
 from pydantic.alias_generators import to_snake
 
 from outlap_server.schemas import ApiModel
@@ -35,11 +41,18 @@ class PushedRecords(ApiModel):
     # Ignoring an unknown kind would tell the phone that its records were stored.
     model_config = ConfigDict(extra="forbid")
 
-    bike: list[SkipValidation[Bike]] = Field(default_factory=list)
-    custom_track: list[SkipValidation[CustomTrack]] = Field(default_factory=list)
-    track_day: list[SkipValidation[TrackDay]] = Field(default_factory=list)
-    session: list[SkipValidation[Session]] = Field(default_factory=list)
-    lap_list: list[SkipValidation[LapList]] = Field(default_factory=list)
+    bike: list[Bike] = Field(default_factory=list)
+    custom_track: list[CustomTrack] = Field(default_factory=list)
+    track_day: list[TrackDay] = Field(default_factory=list)
+    session: list[Session] = Field(default_factory=list)
+    lap_list: list[LapList] = Field(default_factory=list)
+
+    @field_validator("*", mode="wrap")
+    @classmethod
+    def skip_record_validation(
+        cls, value: object, validate: ValidatorFunctionWrapHandler
+    ) -> object:
+        return value if isinstance(value, list) else validate(value)
 
     @model_validator(mode="after")
     def check_record_count(self) -> Self:
