@@ -1,0 +1,49 @@
+import { type BestLap, findFastest, getSessionBests, type JournalTables } from './best-lap';
+import { getDaySessions, sortDays } from './journal-order';
+import type { TrackDay } from './track-day';
+
+export type PersonalBestScope = Pick<TrackDay, 'trackId' | 'bikeId' | 'direction'>;
+
+export interface PersonalBest extends BestLap {
+  /** The best lap of each day in the same scope, oldest first. */
+  dayBests: BestLap[];
+}
+
+/** A personal best is kept for each track, bike and direction. */
+export function getScopeKey({ trackId, bikeId, direction }: PersonalBestScope): string {
+  return `${trackId}/${bikeId}/${direction}`;
+}
+
+export function findDayBest(tables: JournalTables, day: TrackDay): BestLap | undefined {
+  return findFastest(getSessionBests(tables, day, getDaySessions(tables, day.id)));
+}
+
+/** Returns the personal bests over `days`, the most recently ridden scope first. */
+export function calculatePersonalBests(
+  tables: JournalTables,
+  days = tables.trackDay.getAll(),
+): PersonalBest[] {
+  const dayBestsByScope = new Map<string, BestLap[]>();
+  for (const day of sortDays(days).reverse()) {
+    const dayBest = findDayBest(tables, day);
+    if (!dayBest) continue;
+    const scopeKey = getScopeKey(day);
+    const dayBests = dayBestsByScope.get(scopeKey) ?? [];
+    dayBests.push(dayBest);
+    dayBestsByScope.set(scopeKey, dayBests);
+  }
+  return [...dayBestsByScope.values()].flatMap((dayBests) => {
+    dayBests.reverse();
+    const fastest = findFastest(dayBests);
+    return fastest ? [{ ...fastest, dayBests }] : [];
+  });
+}
+
+export function findPersonalBest(
+  tables: JournalTables,
+  scope: PersonalBestScope,
+): PersonalBest | undefined {
+  const scopeKey = getScopeKey(scope);
+  const days = tables.trackDay.getAll().filter((day) => getScopeKey(day) === scopeKey);
+  return calculatePersonalBests(tables, days)[0];
+}
