@@ -8,6 +8,8 @@ const tseslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'e2e/flows/**', 'e2e/screenshots/**'];
 
+const UNSUPPORTED_METHODS = ['toSorted', 'groupBy', 'withResolvers', 'supportedValuesOf'];
+
 /** Each layer may import only the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'services', 'domain', 'utils'];
 
@@ -76,6 +78,10 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...entryZones] }],
+      'no-restricted-properties': [
+        'error',
+        ...UNSUPPORTED_METHODS.map((property) => ({ property, message: 'Hermes may lack this.' })),
+      ],
       'react-native/no-color-literals': 'error',
     },
   },
