@@ -4,11 +4,14 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 
+import { getConfiguredApiUrl } from '@/adapters/app-config';
 import { createAsyncStorage } from '@/adapters/async-storage';
 import { createCrashlyticsReporter } from '@/adapters/crashlytics';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
 import { deviceLocale } from '@/adapters/localization';
+import { createNetwork } from '@/adapters/netinfo';
+import { createServerConnection } from '@/adapters/server-connection';
 import { openWebPage } from '@/adapters/web-browser';
 import { Root } from '@/root';
 import type { Services } from '@/services/services';
@@ -21,8 +24,10 @@ const services: Services = {
   files: createFileStore(NAMESPACE),
   haptics,
   locale: deviceLocale,
+  network: createNetwork(),
   openSystemSettings: openSettings,
   openWebPage,
+  server: createServerConnection(getConfiguredApiUrl()),
   storage: createAsyncStorage(NAMESPACE),
 };
 

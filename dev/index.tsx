@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
+import { getDevApiUrl } from './get-dev-api-url';
 import { DEV_NAMESPACE } from './namespace';
 import { createBrowserFileStore } from './stand-ins/browser-file-store';
 import { openBrowserSettingsNotice } from './stand-ins/browser-settings';
@@ -14,6 +15,8 @@ import { createAsyncStorage } from '@/adapters/async-storage';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
 import { deviceLocale } from '@/adapters/localization';
+import { createNetwork } from '@/adapters/netinfo';
+import { createServerConnection } from '@/adapters/server-connection';
 import { openWebPage } from '@/adapters/web-browser';
 import { Root } from '@/root';
 import type { Services } from '@/services/services';
@@ -26,8 +29,10 @@ const services: Services = {
   files: isBrowser ? createBrowserFileStore(DEV_NAMESPACE) : createFileStore(DEV_NAMESPACE),
   haptics,
   locale: deviceLocale,
+  network: createNetwork(),
   openSystemSettings: isBrowser ? openBrowserSettingsNotice : openSettings,
   openWebPage,
+  server: createServerConnection(getDevApiUrl()),
   storage: createAsyncStorage(DEV_NAMESPACE),
 };
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { FakeConnection } from './fake-server/fake-connection';
 import { createMemoryFileStore } from './memory-file-store';
 import { createMemoryStorage } from './memory-storage';
 
@@ -20,6 +21,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     openSystemSettings: jest.fn(() => Promise.resolve()),
     openWebPage: jest.fn(() => Promise.resolve()),
     storage: createMemoryStorage(),
+    ...new FakeConnection().services,
     ...overrides,
   };
 }

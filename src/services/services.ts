@@ -1,6 +1,8 @@
+import type { ServerConnection } from './api/server-connection';
 import type { CrashReporter } from './crash-reporter';
 import type { FileStore } from './file-store';
 import type { KeyValueStorage } from './key-value-storage';
+import type { Network } from './network';
 
 export interface Haptics {
   playSelection: () => void;
@@ -21,7 +23,9 @@ export interface Services {
   files: FileStore;
   haptics: Haptics;
   locale: DeviceLocale;
+  network: Network;
   openSystemSettings: () => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
+  server: ServerConnection;
   storage: KeyValueStorage;
 }
