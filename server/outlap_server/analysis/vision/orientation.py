@@ -1,0 +1,25 @@
+"""How strong and how parallel the edges are around each pixel, from the structure tensor."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from outlap_server.analysis.vision.surface import FloatImage, blur_image
+
+EPSILON = 1e-9
+
+
+@dataclass(frozen=True)
+class Orientation:
+    energy: FloatImage
+    """The mean squared gradient around each pixel."""
+    coherence: FloatImage
+    """1 where all edges around a pixel are parallel, 0 where they point every way."""
+
+
+def measure_orientation(image: FloatImage, window_sigma: float) -> Orientation:
+    row_gradient, column_gradient = np.asarray(np.gradient(image))
+    energy = blur_image(row_gradient**2 + column_gradient**2, window_sigma)
+    cosine_term = blur_image(column_gradient**2 - row_gradient**2, window_sigma)
+    sine_term = blur_image(2 * row_gradient * column_gradient, window_sigma)
+    return Orientation(energy, np.hypot(cosine_term, sine_term) / (energy + EPSILON))
