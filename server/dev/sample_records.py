@@ -125,3 +125,36 @@ def build_trace(point_count: int) -> JsonObject:
         "gLong": [round(index % 211 * 0.009 - 1, 3) for index in indexes],
         "gLat": [round(index % 223 * 0.011 - 1.2, 3) for index in indexes],
     }
+
+
+def build_wear_photo(**overrides: object) -> JsonObject:
+    fields = {
+        "sessionId": str(uuid4()),
+        "tire": "rear",
+        "zone": "centre",
+        "takenAt": DEFAULT_INSTANT,
+    }
+    return build_record(fields | overrides)
+
+
+def build_wear_context(**overrides: object) -> JsonObject:
+    fields = {
+        "pressureCheck": {"result": "keep", "hotPsi": 25, "targetPsi": {"min": 24, "max": 26}},
+        "verdict": "recommended",
+        "hasWarmers": True,
+        "warmersRequired": True,
+        "pressureUnit": "psi",
+    }
+    return fields | overrides
+
+
+def build_analysis_request(**overrides: object) -> JsonObject:
+    zones = ("left", "centre", "right")
+    fields = {
+        "sessionId": str(uuid4()),
+        "tire": "rear",
+        "photoIds": {zone: str(uuid4()) for zone in zones},
+        "context": build_wear_context(),
+        "corrections": dict.fromkeys(zones),
+    }
+    return fields | overrides

@@ -11,6 +11,8 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import sessionmaker
 
 from outlap_server.account.router import router as account_router
+from outlap_server.analysis.jobs import AnalysisRunner
+from outlap_server.analysis.router import router as analysis_router
 from outlap_server.auth.mailer import Mailer
 from outlap_server.auth.router import router as auth_router
 from outlap_server.cleanup import delete_expired_rows_periodically
@@ -20,6 +22,7 @@ from outlap_server.events.listener import EventListener
 from outlap_server.events.router import router as events_router
 from outlap_server.health.router import router as health_router
 from outlap_server.middleware import AccessLogMiddleware, BodyLimitErrorMiddleware
+from outlap_server.photos.router import router as photos_router
 from outlap_server.settings import Settings
 from outlap_server.sync.router import router as sync_router
 from outlap_server.traces.router import router as traces_router
@@ -36,6 +39,8 @@ ROUTERS = (
     account_router,
     sync_router,
     traces_router,
+    photos_router,
+    analysis_router,
     events_router,
 )
 
@@ -79,7 +84,9 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     engine = create_database_engine(settings.database_url)
     app.state.database = sessionmaker(engine, expire_on_commit=False)
     app.state.event_listener = EventListener(settings.database_url)
+    app.state.analysis_runner = AnalysisRunner(app.state.database)
     tasks = [
+        asyncio.create_task(app.state.analysis_runner.resume_periodically()),
         asyncio.create_task(app.state.event_listener.listen()),
         asyncio.create_task(delete_expired_rows_periodically(app.state.database)),
     ]

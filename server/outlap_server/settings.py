@@ -29,12 +29,15 @@ class Settings(DatabaseSettings):
     auth_requests_per_client_per_minute: PositiveInt = 120
     requests_per_account_per_minute: PositiveInt = 600
     exports_per_account_per_hour: PositiveInt = 20
+    photo_uploads_per_account_per_hour: PositiveInt = 600
+    analysis_requests_per_account_per_hour: PositiveInt = 240
     weather_requests_per_client_per_hour: PositiveInt = 120
     # Open-Meteo's free plan allows under 600 calls a minute, 5,000 an hour and 10,000 a day.
     weather_source_requests_per_hour: PositiveInt = 400
 
     max_records_per_account: PositiveInt = 100_000
     max_trace_bytes_per_account: PositiveInt = 2 * 1024**3
+    max_photo_bytes_per_account: PositiveInt = 2 * 1024**3
 
 
 class SmtpSettings(EnvironmentSettings):

@@ -9,6 +9,10 @@ from uuid import UUID
 
 from sqlalchemy.orm import InstrumentedAttribute
 
+from outlap_server.analysis.models import WearAnalysisRow
+from outlap_server.analysis.schemas import WearAnalysis
+from outlap_server.photos.models import PhotoFile, WearPhotoRow
+from outlap_server.photos.records import WearPhoto
 from outlap_server.sync.models import (
     BikeRow,
     CustomTrackRow,
@@ -62,6 +66,20 @@ SESSION = RecordKind(
     attachment=Attachment(Trace.user_id, Trace.session_id),
 )
 LAP_LIST = RecordKind("lapList", LapList, LapListRow, parent=Parent(SESSION, "id"))
+WEAR_PHOTO = RecordKind(
+    "wearPhoto",
+    WearPhoto,
+    WearPhotoRow,
+    parent=Parent(SESSION, "session_id"),
+    attachment=Attachment(PhotoFile.user_id, PhotoFile.photo_id),
+)
+WEAR_ANALYSIS = RecordKind(
+    "wearAnalysis",
+    WearAnalysis,
+    WearAnalysisRow,
+    parent=Parent(SESSION, "session_id"),
+    is_pushed=False,
+)
 
 # Parents come before their children.
-RECORD_KINDS = (BIKE, CUSTOM_TRACK, TRACK_DAY, SESSION, LAP_LIST)
+RECORD_KINDS = (BIKE, CUSTOM_TRACK, TRACK_DAY, SESSION, LAP_LIST, WEAR_PHOTO, WEAR_ANALYSIS)

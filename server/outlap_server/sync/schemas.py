@@ -10,6 +10,8 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_snake
 
+from outlap_server.analysis.schemas import WearAnalysis
+from outlap_server.photos.records import WearPhoto
 from outlap_server.schemas import ApiModel
 from outlap_server.sync.kinds import RECORD_KINDS, RecordKind
 from outlap_server.sync.record_fields import STORABLE_TEXT, Record
@@ -27,6 +29,8 @@ class Records(ApiModel):
     track_day: list[TrackDay]
     session: list[Session]
     lap_list: list[LapList]
+    wear_photo: list[WearPhoto]
+    wear_analysis: list[WearAnalysis]
 
     @classmethod
     def from_kinds(cls, records_by_kind: Mapping[RecordKind, Iterable[Record]]) -> Self:
@@ -46,6 +50,7 @@ class PushedRecords(ApiModel):
     track_day: list[TrackDay] = Field(default_factory=list)
     session: list[Session] = Field(default_factory=list)
     lap_list: list[LapList] = Field(default_factory=list)
+    wear_photo: list[WearPhoto] = Field(default_factory=list)
 
     @field_validator("*", mode="wrap")
     @classmethod

@@ -1,0 +1,336 @@
+from threading import Event, Thread
+
+import pytest
+from sqlalchemy.exc import OperationalError
+
+from dev.sample_records import (
+    build_analysis_request,
+    build_session,
+    build_wear_context,
+    build_wear_photo,
+)
+from dev.tire_textures import create_tire_photo
+from outlap_server.analysis import jobs
+from outlap_server.analysis.schemas import AnalysisRequest
+from outlap_server.analysis.service import request_analysis
+from tests.helpers import WAIT_TIMEOUT_SECONDS, get_error, wait_until
+from tests.photos.helpers import encode_image, post_photo
+
+# Rejected for its size, so it is quick to analyze where the finding does not matter.
+THUMBNAIL = encode_image(create_tire_photo("smooth").resize((30, 40)))
+LATER_INSTANT = "2025-06-15T12:00:00.000Z"
+CENTRE_BLISTERING = {"left": None, "centre": "blistering", "right": None}
+
+
+@pytest.fixture
+def prepare_request(client, user):
+    """Uploads three photos and returns a request for them."""
+
+    def prepare(contents=(THUMBNAIL,) * 3, **overrides):
+        request = build_analysis_request(**overrides)
+        for photo_id, content in zip(request["photoIds"].values(), contents, strict=True):
+            post_photo(client, user, content, photo_id)
+        return request
+
+    return prepare
+
+
+@pytest.fixture
+def post_analysis(client, user):
+    """The test client returns after the background task has run."""
+
+    def post(request, *, client=client, user=user):
+        return client.post("/analysis", json=request, headers=user.auth_headers)
+
+    return post
+
+
+@pytest.fixture
+def pull_analyses(sync):
+    return lambda: sync()["records"]["wearAnalysis"]
+
+
+@pytest.fixture
+def run_during_analysis(monkeypatch):
+    """Calls `action` once, while the first photo of the next analysis is being read."""
+
+    def install(action):
+        analyze_photo = jobs.analyze_photo
+
+        def act_then_analyze(photo):
+            monkeypatch.setattr(jobs, "analyze_photo", analyze_photo)
+            action()
+            return analyze_photo(photo)
+
+        monkeypatch.setattr(jobs, "analyze_photo", act_then_analyze)
+
+    return install
+
+
+@pytest.fixture
+def store_request(database, settings, user):
+    """Stores a request without starting its job, as a worker does just before it stops."""
+    return lambda request: request_analysis(
+        database, settings, user.id, AnalysisRequest.model_validate(request)
+    )
+
+
+def get_values(items, key):
+    return [item[key] for item in items]
+
+
+def test_new_photos_answer_pending(prepare_request, post_analysis):
+    body = post_analysis(prepare_request()).json()
+
+    assert (body["status"], body["findings"], body["suggestions"]) == ("pending", [], [])
+
+
+def test_result_arrives_by_sync(prepare_request, post_analysis, pull_analyses):
+    textures = ("even_wear", "graining", "even_wear")
+    post_analysis(prepare_request([encode_image(create_tire_photo(name)) for name in textures]))
+
+    [analysis] = pull_analyses()
+
+    assert [(finding["zone"], finding["condition"]) for finding in analysis["findings"]] == [
+        ("left", "even_wear"),
+        ("centre", "graining"),
+        ("right", "even_wear"),
+    ]
+    assert get_values(analysis["suggestions"], "title") == ["Ask about the compound"]
+
+
+def test_result_is_later_than_the_pending_record(prepare_request, post_analysis, pull_analyses):
+    pending = post_analysis(prepare_request()).json()
+
+    assert pull_analyses()[0]["updatedAt"] > pending["updatedAt"]
+
+
+def test_result_is_announced_on_the_websocket(client, user, prepare_request, post_analysis):
+    request = prepare_request()
+    with client.websocket_connect("/events") as socket:
+        socket.send_json({"accessToken": user.access_token})
+        socket.receive_json()
+        post_analysis(request)
+        # The pending record is revision 1, and its event may be merged with the result's.
+        event = socket.receive_json()
+        if event["cursor"] == 1:
+            event = socket.receive_json()
+
+    assert event == {"type": "changed", "cursor": 2}
+
+
+def test_rejected_photo_names_its_problem(prepare_request, post_analysis, pull_analyses):
+    post_analysis(prepare_request())
+
+    assert get_values(pull_analyses()[0]["findings"], "problem") == ["too_small"] * 3
+
+
+def test_repeated_request_changes_nothing(prepare_request, post_analysis, pull_analyses):
+    request = prepare_request()
+    post_analysis(request)
+    analyses = pull_analyses()
+
+    response = post_analysis(request)
+
+    assert [response.json()] == pull_analyses() == analyses
+
+
+def test_retake_replaces_the_analysis(prepare_request, post_analysis, pull_analyses):
+    request = prepare_request()
+    post_analysis(request)
+    retake = prepare_request(sessionId=request["sessionId"])
+
+    post_analysis(retake)
+
+    assert get_values(pull_analyses(), "photoIds") == [retake["photoIds"]]
+
+
+def test_each_tire_has_its_own_analysis(prepare_request, post_analysis, pull_analyses):
+    request = prepare_request()
+    post_analysis(request)
+    post_analysis(prepare_request(sessionId=request["sessionId"], tire="front"))
+
+    assert get_values(pull_analyses(), "tire") == ["rear", "front"]
+
+
+def test_correction_replaces_the_finding_and_suggestions_at_once(prepare_request, post_analysis):
+    request = prepare_request()
+    post_analysis(request)
+
+    body = post_analysis(request | {"corrections": CENTRE_BLISTERING}).json()
+
+    assert get_values(body["findings"], "condition") == [None, "blistering", None]
+    assert get_values(body["findings"], "isCorrected") == [False, True, False]
+    assert get_values(body["suggestions"], "title") == ["Stop and see the tire vendor"]
+
+
+def test_removing_a_correction_restores_the_finding(prepare_request, post_analysis):
+    request = prepare_request()
+    post_analysis(request | {"corrections": CENTRE_BLISTERING})
+
+    body = post_analysis(request).json()
+
+    assert get_values(body["findings"], "condition") == [None, None, None]
+
+
+def test_photos_of_another_user_are_not_found(prepare_request, post_analysis, create_user):
+    assert get_error(post_analysis(prepare_request(), user=create_user())) == (404, "not_found")
+
+
+def test_deleted_session_is_not_found(prepare_request, post_analysis, sync):
+    request = prepare_request()
+    sync(session=[build_session(id=request["sessionId"], deleted=True)])
+
+    assert get_error(post_analysis(request)) == (404, "not_found")
+
+
+def test_request_needs_three_different_photos(post_analysis):
+    request = build_analysis_request()
+    request["photoIds"]["left"] = request["photoIds"]["right"]
+
+    assert get_error(post_analysis(request)) == (422, "invalid_request")
+
+
+def test_pressure_direction_needs_a_hot_reading(post_analysis):
+    context = build_wear_context(pressureCheck={"result": "add", "hotPsi": None, "targetPsi": None})
+
+    response = post_analysis(build_analysis_request(context=context))
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_requests_are_rate_limited(create_client, prepare_request, post_analysis):
+    client = create_client(analysis_requests_per_account_per_hour=1)
+    request = prepare_request()
+    post_analysis(request, client=client)
+
+    assert get_error(post_analysis(request, client=client)) == (429, "rate_limited")
+
+
+def test_analysis_counts_against_the_record_quota(create_client, prepare_request, post_analysis):
+    client = create_client(max_records_per_account=1)
+    post_analysis(prepare_request(), client=client)
+
+    assert get_error(post_analysis(prepare_request(), client=client)) == (403, "quota_exceeded")
+
+
+def test_phone_cannot_push_an_analysis(client, user):
+    body = {"cursor": 0, "records": {"wearAnalysis": []}}
+
+    response = client.post("/sync", json=body, headers=user.auth_headers)
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_pending_analysis_resumes_after_a_restart(
+    create_client, prepare_request, store_request, pull_analyses
+):
+    store_request(prepare_request())
+
+    create_client()
+
+    wait_until(lambda: get_values(pull_analyses(), "status") == ["done"])
+
+
+def test_failed_analysis_can_be_retried(
+    prepare_request, post_analysis, pull_analyses, run_during_analysis
+):
+    request = prepare_request()
+    run_during_analysis(lambda: 1 / 0)
+    post_analysis(request)
+    failed_status = pull_analyses()[0]["status"]
+
+    post_analysis(request)
+
+    assert (failed_status, pull_analyses()[0]["status"]) == ("failed", "done")
+
+
+def test_database_error_leaves_the_analysis_pending(
+    prepare_request, post_analysis, pull_analyses, run_during_analysis
+):
+    def raise_database_error():
+        raise OperationalError("SELECT 1", None, ConnectionError())
+
+    run_during_analysis(raise_database_error)
+
+    post_analysis(prepare_request())
+
+    assert get_values(pull_analyses(), "status") == ["pending"]
+
+
+def test_result_for_replaced_photos_is_discarded(
+    prepare_request, post_analysis, pull_analyses, store_request, run_during_analysis
+):
+    request = prepare_request()
+    retake = prepare_request(sessionId=request["sessionId"])
+    run_during_analysis(lambda: store_request(retake))
+
+    post_analysis(request)
+
+    [analysis] = pull_analyses()
+    assert (analysis["status"], analysis["photoIds"]) == ("pending", retake["photoIds"])
+
+
+def test_result_does_not_restore_a_deleted_analysis(
+    prepare_request, post_analysis, pull_analyses, sync, run_during_analysis
+):
+    request = prepare_request()
+    tombstone = build_session(id=request["sessionId"], deleted=True)
+    run_during_analysis(lambda: sync(session=[tombstone]))
+
+    post_analysis(request)
+
+    assert get_values(pull_analyses(), "deleted") == [True]
+
+
+def test_requests_are_answered_during_an_analysis(
+    client, prepare_request, post_analysis, run_during_analysis
+):
+    started, released = Event(), Event()
+    run_during_analysis(lambda: (started.set(), released.wait(WAIT_TIMEOUT_SECONDS)))
+    thread = Thread(target=post_analysis, args=(prepare_request(),))
+    thread.start()
+    started.wait(WAIT_TIMEOUT_SECONDS)
+
+    outcome = (client.get("/health").status_code, thread.is_alive())
+
+    released.set()
+    thread.join()
+    assert outcome == (200, True)
+
+
+def test_export_holds_photo_and_analysis_records(
+    client, user, prepare_request, post_analysis, sync
+):
+    photo = build_wear_photo()
+    sync(wearPhoto=[photo])
+    post_analysis(prepare_request())
+
+    records = client.get("/export", headers=user.auth_headers).json()["records"]
+
+    assert records["wearPhoto"] == [photo]
+    assert get_values(records["wearAnalysis"], "status") == ["done"]
+
+
+def test_deleting_the_session_deletes_the_analysis(
+    prepare_request, post_analysis, pull_analyses, sync
+):
+    session = build_session()
+    sync(session=[session])
+    post_analysis(prepare_request(sessionId=session["id"]))
+
+    sync(session=[session | {"deleted": True, "updatedAt": LATER_INSTANT}])
+
+    assert get_values(pull_analyses(), "deleted") == [True]
+
+
+def test_deleting_the_account_during_an_analysis_leaves_no_rows(
+    client, user, prepare_request, post_analysis, sync, execute_sql, run_during_analysis
+):
+    sync(wearPhoto=[build_wear_photo()])
+    run_during_analysis(lambda: client.delete("/account", headers=user.auth_headers))
+
+    post_analysis(prepare_request())
+
+    tables = ("wear_photos", "photo_files", "wear_analyses")
+    assert [execute_sql(f"TABLE {name}") for name in tables] == [[], [], []]
