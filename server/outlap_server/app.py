@@ -9,6 +9,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 from sqlalchemy.orm import sessionmaker
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from outlap_server.account.router import router as account_router
 from outlap_server.analysis.jobs import AnalysisRunner
@@ -62,11 +63,12 @@ def create_api() -> FastAPI:
         lifespan=run_lifespan,
         generate_unique_id_function=get_operation_id,
         separate_input_output_schemas=False,
-        max_body_size=DEFAULT_MAX_BODY_BYTES,
         openapi_url=None,
     )
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    # FastAPI's own `max_body_size` would wrap all middleware, so its 413 could not be replaced.
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(AccessLogMiddleware)
     for router in ROUTERS:
