@@ -1,0 +1,67 @@
+import type { CustomTrack, Direction } from './custom-track';
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** `headingDeg` is the direction of travel, clockwise from north, in the track's own direction. */
+export interface StartFinish extends Coordinates {
+  headingDeg: number;
+}
+
+export type TrackFact = 'lengthKm' | 'turns' | 'direction';
+
+/** A preset or a custom track. */
+export interface Track extends Omit<CustomTrack, 'updatedAt'> {
+  isPreset: boolean;
+  /** The venue's own name, where `name` is the one that riders use. */
+  fullName: string;
+  /** Up to three characters, for the badge. */
+  code: string;
+  /** A US state's postal code. */
+  state: string | null;
+  startFinish: StartFinish | null;
+  /** The mapped centerline's length. Display `lengthKm`, and calculate with this. */
+  outlineLengthKm: number | null;
+  estimatedFields: readonly TrackFact[];
+}
+
+export const DIRECTION_LABELS: Record<Direction, string> = {
+  cw: 'Clockwise',
+  ccw: 'Counterclockwise',
+};
+
+const CODE_LENGTH = 3;
+
+/** Returns the initials of a name of several words, or the first letters of a single word. */
+function createTrackCode(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const characters = words.length > 1 ? words.map(([initial]) => initial) : Array.from(name);
+  return characters.slice(0, CODE_LENGTH).join('').toUpperCase();
+}
+
+export function convertCustomTrack(customTrack: CustomTrack): Track {
+  return {
+    ...customTrack,
+    isPreset: false,
+    fullName: customTrack.name,
+    code: createTrackCode(customTrack.name),
+    state: null,
+    startFinish: null,
+    outlineLengthKm: null,
+    estimatedFields: [],
+  };
+}
+
+/** Returns the name for history, marked when the track was deleted or has not been synced yet. */
+export function getTrackName(track: Track | undefined): string {
+  if (!track) return 'Unknown track';
+  return track.deleted ? `${track.name} (removed)` : track.name;
+}
+
+export function getTrackCoordinates(track: Track | undefined): Coordinates | null {
+  if (!track) return null;
+  const { lat, lon } = track;
+  return lat === null || lon === null ? null : { lat, lon };
+}

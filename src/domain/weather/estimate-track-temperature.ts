@@ -1,0 +1,27 @@
+import { MINUTES_PER_HOUR } from '@/domain/tracks/local-time';
+
+export const SUN_OFFSET_C = 15;
+export const SHADE_OFFSET_C = 5;
+export const SUN_START_HOUR = 10;
+export const SUN_END_HOUR = 16;
+
+const COLD_MORNING_AMBIENT_C = 15;
+const NOON_MINUTE = 12 * MINUTES_PER_HOUR;
+
+/** Is true in clear sun from 10:00 to 16:00 inclusive. `minuteOfDay` is the track's local time. */
+export function isSunOnTrack(isClear: boolean, minuteOfDay: number): boolean {
+  return (
+    isClear &&
+    minuteOfDay >= SUN_START_HOUR * MINUTES_PER_HOUR &&
+    minuteOfDay <= SUN_END_HOUR * MINUTES_PER_HOUR
+  );
+}
+
+export function estimateTrackC(ambientC: number, isClear: boolean, minuteOfDay: number): number {
+  return ambientC + (isSunOnTrack(isClear, minuteOfDay) ? SUN_OFFSET_C : SHADE_OFFSET_C);
+}
+
+/** Asphalt warms more slowly than air, so on a cold morning the estimate can be too high. */
+export function isColdMorning(ambientC: number, minuteOfDay: number): boolean {
+  return ambientC < COLD_MORNING_AMBIENT_C && minuteOfDay < NOON_MINUTE;
+}

@@ -1,0 +1,93 @@
+import { useBikes } from './use-bikes';
+import { useNow } from './use-now';
+import { usePersistedStore } from './use-persisted-store';
+import { useServices } from './use-services';
+import { useStoredForecast } from './use-stored-forecast';
+import { useStores } from './use-stores';
+import { useTracks } from './use-tracks';
+import { useUnits } from './use-units';
+
+import type { Bike } from '@/domain/garage/bike';
+import type { RidingConditions } from '@/domain/tires/riding-conditions';
+import { getLocalTime, type LocalTime } from '@/domain/tracks/local-time';
+import type { Track } from '@/domain/tracks/track';
+import {
+  type AdviceInputs,
+  type EntryScope,
+  getRidingDate,
+  getSelectedBike,
+} from '@/domain/weather/advice-inputs';
+import { type ResolvedWeather, resolveWeather } from '@/domain/weather/resolve-weather';
+import {
+  type ForecastContext,
+  type ForecastWeather,
+  getAdviceTime,
+  getForecastWeather,
+} from '@/domain/weather/track-weather';
+
+export interface RidingSelection {
+  bike: Bike | undefined;
+  track: Track | undefined;
+  /** The riding day at the track, as `yyyy-MM-dd`. */
+  date: string;
+  /** The date and time at the track. */
+  now: LocalTime;
+  conditions: RidingConditions;
+  weather: ResolvedWeather;
+  /** The stored forecast for the track. It may end before `date`. */
+  forecastContext: ForecastContext | null;
+  forecastWeather: ForecastWeather | null;
+  scope: EntryScope;
+  inputs: AdviceInputs;
+  updateInputs: (changes: Partial<AdviceInputs>) => void;
+  selectBike: (bikeId: string) => void;
+}
+
+/** Returns what the rider has selected on the Tires tab, and the conditions that follow from it. */
+export function useRidingConditions(): RidingSelection {
+  const [inputs, updateInputs] = usePersistedStore(useStores().adviceInputs);
+  const { locale } = useServices();
+  const temperatureUnit = useUnits().temperature;
+  const bikes = useBikes();
+  const bike = getSelectedBike(inputs, bikes);
+  const chosenTrack = useTracks().getTrack(inputs.trackId);
+  const track = chosenTrack?.deleted ? undefined : chosenTrack;
+  const forecast = useStoredForecast(track);
+
+  const timeZone = track?.timeZone ?? forecast?.timeZone ?? locale.getTimeZone();
+  const now = getLocalTime(useNow(), timeZone);
+  const date = getRidingDate(inputs, now.date);
+  const time = getAdviceTime(date, now);
+  const scope = { trackId: track?.id ?? null, date };
+  const forecastContext = forecast ? { forecast, timeZone, temperatureUnit } : null;
+  const forecastWeather = forecastContext && getForecastWeather(forecastContext, time);
+  const weather = resolveWeather(inputs, scope, time.minuteOfDay, forecastWeather);
+
+  const conditions: RidingConditions = {
+    ambientC: weather.ambientC,
+    trackC: weather.trackC,
+    isWet: weather.isWet,
+    hasWarmers: inputs.hasWarmers,
+    pace: inputs.pace,
+    tireType: inputs.tireType,
+    displacementCc: bike?.displacementCc ?? null,
+    frontTireSize: bike?.frontTireSize ?? undefined,
+    rearTireSize: bike?.rearTireSize ?? undefined,
+  };
+
+  return {
+    bike,
+    track,
+    date,
+    now,
+    conditions,
+    weather,
+    forecastContext,
+    forecastWeather,
+    scope,
+    inputs,
+    updateInputs,
+    selectBike: (bikeId) =>
+      updateInputs({ bikeId, newestBikeCreatedAt: bikes.at(-1)?.createdAt ?? null }),
+  };
+}

@@ -1,0 +1,8 @@
+import { useRecords } from './use-records';
+
+import { getTrackOutlines } from '@/domain/tracks/get-track-outlines';
+
+/** Returns the outline of the rider's latest trace at each track, by track id. */
+export function useTrackOutlines(): ReadonlyMap<string, string> {
+  return getTrackOutlines(useRecords('session').getAll(), useRecords('trackDay'));
+}

@@ -1,0 +1,20 @@
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replaceAll(/[\u0300-\u036F]/g, '')
+    .toLowerCase();
+}
+
+/** Returns the items whose text contains every word of `query`, ignoring case and accents. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  query: string,
+  getText: (item: Item) => string,
+): readonly Item[] {
+  const words = normalizeText(query).split(/[\s,]+/).filter(Boolean);
+  if (words.length === 0) return items;
+  return items.filter((item) => {
+    const text = normalizeText(getText(item));
+    return words.every((word) => text.includes(word));
+  });
+}
