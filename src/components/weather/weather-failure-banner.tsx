@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { useServices } from '@/hooks/use-services';
+import type { WeatherFailure } from '@/hooks/use-weather-fetch';
+
+const FAILURE_TEXTS: Record<WeatherFailure, { title: string; message: string }> = {
+  offline: {
+    title: 'Needs connection',
+    message: 'Enter the temperatures yourself, or try again with a signal.',
+  },
+  unavailable: {
+    title: 'Needs connection',
+    message: 'The weather service didn’t answer. Enter the temperatures, or try again later.',
+  },
+  locationDenied: {
+    title: 'Location access is off',
+    message: 'Allow it in Settings, choose a track, or enter the temperatures yourself.',
+  },
+  locationUnavailable: {
+    title: 'Couldn’t find your location',
+    message: 'Check that location is on, choose a track, or enter the temperatures yourself.',
+  },
+  dateNotCovered: {
+    title: 'No forecast for that day',
+    message: 'The forecast covers today and the next six days. Enter the temperatures yourself.',
+  },
+};
+
+export function WeatherFailureBanner({
+  failure,
+}: Readonly<{ failure: WeatherFailure }>): ReactNode {
+  const { openSystemSettings } = useServices();
+  const action = { label: 'Open Settings', onPress: () => void openSystemSettings() };
+  return (
+    <Banner
+      tone="warning"
+      {...FAILURE_TEXTS[failure]}
+      action={failure === 'locationDenied' ? action : undefined}
+    />
+  );
+}
