@@ -10,6 +10,7 @@ import { createCrashlyticsReporter } from '@/adapters/crashlytics';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
 import { deviceLocale } from '@/adapters/localization';
+import { deviceLocation } from '@/adapters/location';
 import { createNetwork } from '@/adapters/netinfo';
 import { createServerConnection } from '@/adapters/server-connection';
 import { openWebPage } from '@/adapters/web-browser';
@@ -24,6 +25,7 @@ const services: Services = {
   files: createFileStore(NAMESPACE),
   haptics,
   locale: deviceLocale,
+  location: deviceLocation,
   network: createNetwork(),
   openSystemSettings: openSettings,
   openWebPage,

@@ -15,6 +15,7 @@ import { createAsyncStorage } from '@/adapters/async-storage';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
 import { deviceLocale } from '@/adapters/localization';
+import { deviceLocation } from '@/adapters/location';
 import { createNetwork } from '@/adapters/netinfo';
 import { createServerConnection } from '@/adapters/server-connection';
 import { openWebPage } from '@/adapters/web-browser';
@@ -29,6 +30,7 @@ const services: Services = {
   files: isBrowser ? createBrowserFileStore(DEV_NAMESPACE) : createFileStore(DEV_NAMESPACE),
   haptics,
   locale: deviceLocale,
+  location: deviceLocation,
   network: createNetwork(),
   openSystemSettings: isBrowser ? openBrowserSettingsNotice : openSettings,
   openWebPage,

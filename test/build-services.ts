@@ -18,6 +18,11 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
       getMeasurementSystem: () => 'uk',
       getTimeZone: () => 'America/Los_Angeles',
     },
+    location: {
+      getPermission: () => Promise.resolve('granted'),
+      requestPermission: () => Promise.resolve(true),
+      getPosition: () => Promise.resolve({ lat: 39.540_412, lon: -122.331_467 }),
+    },
     openSystemSettings: jest.fn(() => Promise.resolve()),
     openWebPage: jest.fn(() => Promise.resolve()),
     storage: createMemoryStorage(),

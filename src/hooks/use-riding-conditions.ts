@@ -1,15 +1,11 @@
 import { useBikes } from './use-bikes';
-import { useNow } from './use-now';
 import { usePersistedStore } from './use-persisted-store';
-import { useServices } from './use-services';
-import { useStoredForecast } from './use-stored-forecast';
 import { useStores } from './use-stores';
+import { useTrackForecast } from './use-track-forecast';
 import { useTracks } from './use-tracks';
-import { useUnits } from './use-units';
 
 import type { Bike } from '@/domain/garage/bike';
-import type { RidingConditions } from '@/domain/tires/riding-conditions';
-import { getLocalTime, type LocalTime } from '@/domain/tracks/local-time';
+import type { LocalTime } from '@/domain/tracks/local-time';
 import type { Track } from '@/domain/tracks/track';
 import {
   type AdviceInputs,
@@ -24,6 +20,15 @@ import {
   getAdviceTime,
   getForecastWeather,
 } from '@/domain/weather/track-weather';
+
+interface RidingConditions extends Pick<AdviceInputs, 'hasWarmers' | 'pace' | 'tireType'> {
+  ambientC: number;
+  trackC: number;
+  isWet: boolean;
+  displacementCc: number | null;
+  frontTireSize?: string;
+  rearTireSize?: string;
+}
 
 export interface RidingSelection {
   bike: Bike | undefined;
@@ -46,20 +51,15 @@ export interface RidingSelection {
 /** Returns what the rider has selected on the Tires tab, and the conditions that follow from it. */
 export function useRidingConditions(): RidingSelection {
   const [inputs, updateInputs] = usePersistedStore(useStores().adviceInputs);
-  const { locale } = useServices();
-  const temperatureUnit = useUnits().temperature;
   const bikes = useBikes();
   const bike = getSelectedBike(inputs, bikes);
   const chosenTrack = useTracks().getTrack(inputs.trackId);
   const track = chosenTrack?.deleted ? undefined : chosenTrack;
-  const forecast = useStoredForecast(track);
+  const { now, forecastContext } = useTrackForecast(track);
 
-  const timeZone = track?.timeZone ?? forecast?.timeZone ?? locale.getTimeZone();
-  const now = getLocalTime(useNow(), timeZone);
   const date = getRidingDate(inputs, now.date);
   const time = getAdviceTime(date, now);
   const scope = { trackId: track?.id ?? null, date };
-  const forecastContext = forecast ? { forecast, timeZone, temperatureUnit } : null;
   const forecastWeather = forecastContext && getForecastWeather(forecastContext, time);
   const weather = resolveWeather(inputs, scope, time.minuteOfDay, forecastWeather);
 

@@ -52,5 +52,9 @@ export function useWeatherFetch(track: Track | undefined, date: string): Weather
     return weather;
   }
 
-  return { isFetching, failure: lastFailure?.key === key ? lastFailure.failure : null, fetchWeather };
+  return {
+    isFetching,
+    failure: lastFailure?.key === key ? lastFailure.failure : null,
+    fetchWeather,
+  };
 }

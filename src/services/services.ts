@@ -2,6 +2,7 @@ import type { ServerConnection } from './api/server-connection';
 import type { CrashReporter } from './crash-reporter';
 import type { FileStore } from './file-store';
 import type { KeyValueStorage } from './key-value-storage';
+import type { LocationService } from './location';
 import type { Network } from './network';
 
 export interface Haptics {
@@ -23,6 +24,7 @@ export interface Services {
   files: FileStore;
   haptics: Haptics;
   locale: DeviceLocale;
+  location: LocationService;
   network: Network;
   openSystemSettings: () => Promise<void>;
   openWebPage: (url: string) => Promise<void>;

@@ -11,7 +11,9 @@ export function filterByQuery<Item>(
   query: string,
   getText: (item: Item) => string,
 ): readonly Item[] {
-  const words = normalizeText(query).split(/[\s,]+/).filter(Boolean);
+  const words = normalizeText(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   if (words.length === 0) return items;
   return items.filter((item) => {
     const text = normalizeText(getText(item));

@@ -65,10 +65,20 @@ function NumberPlate({ track, direction }: Readonly<TrackBadgeProps>): ReactNode
         strokeWidth={2}
       />
       <G fill={ink}>
-        <SvgText transform="translate(27 29)" textAnchor="middle" fontFamily={FONTS.display} fontSize={23}>
+        <SvgText
+          transform="translate(27 29)"
+          textAnchor="middle"
+          fontFamily={FONTS.display}
+          fontSize={23}
+        >
           {track?.code ?? '?'}
         </SvgText>
-        <SvgText transform="translate(30 47)" textAnchor="end" fontFamily={FONTS.heading} fontSize={14}>
+        <SvgText
+          transform="translate(30 47)"
+          textAnchor="end"
+          fontFamily={FONTS.heading}
+          fontSize={14}
+        >
           {turns === null ? '' : `${turns}T`}
         </SvgText>
       </G>

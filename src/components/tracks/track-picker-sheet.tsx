@@ -16,7 +16,11 @@ interface TrackPickerSheetProps {
   onClose: () => void;
 }
 
-export function TrackPickerSheet({ selectedTrackId, onSelect, onClose }: Readonly<TrackPickerSheetProps>): ReactNode {
+export function TrackPickerSheet({
+  selectedTrackId,
+  onSelect,
+  onClose,
+}: Readonly<TrackPickerSheetProps>): ReactNode {
   const { presets, customTracks } = useTracks();
   const outlines = useTrackOutlines();
   const [query, setQuery] = useState('');
@@ -25,9 +29,22 @@ export function TrackPickerSheet({ selectedTrackId, onSelect, onClose }: Readonl
       <ListContent
         data={searchTracks([...presets, ...customTracks], query)}
         keyExtractor={(track) => track.id}
-        ListHeaderComponent={<TextField label="Search tracks" isLabelHidden icon="search" value={query} onChangeText={setQuery} />}
+        ListHeaderComponent={
+          <TextField
+            label="Search tracks"
+            isLabelHidden
+            icon="search"
+            value={query}
+            onChangeText={setQuery}
+          />
+        }
         renderItem={({ item }) => (
-          <TrackRow track={item} outline={outlines.get(item.id)} isSelected={item.id === selectedTrackId} onSelect={() => onSelect(item)} />
+          <TrackRow
+            track={item}
+            outline={outlines.get(item.id)}
+            isSelected={item.id === selectedTrackId}
+            onSelect={() => onSelect(item)}
+          />
         )}
       />
     </Sheet>

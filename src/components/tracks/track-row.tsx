@@ -17,7 +17,13 @@ interface TrackRowProps {
   onEdit?: () => void;
 }
 
-export function TrackRow({ track, outline, isSelected, onSelect, onEdit }: Readonly<TrackRowProps>): ReactNode {
+export function TrackRow({
+  track,
+  outline,
+  isSelected,
+  onSelect,
+  onEdit,
+}: Readonly<TrackRowProps>): ReactNode {
   const { distance } = useUnits();
   const location = [track.state, track.configuration].filter(Boolean).join(' · ');
   return (

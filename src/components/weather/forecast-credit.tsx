@@ -18,7 +18,12 @@ export function ForecastCredit({ forecast }: Readonly<{ forecast: Forecast }>): 
   return (
     <Row isWrapping justify="space-between" style={styles.links}>
       {links.map((link) => (
-        <Touchable key={link.label} role="link" onPress={() => openWebPage(link.url)} style={styles.link}>
+        <Touchable
+          key={link.label}
+          role="link"
+          onPress={() => openWebPage(link.url)}
+          style={styles.link}
+        >
           <Text variant="caption" color="link">
             {link.label}
           </Text>

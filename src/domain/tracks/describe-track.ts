@@ -20,7 +20,10 @@ export function describeTrack(
 
   return [
     track.lengthKm !== null &&
-      markEstimate('lengthKm', formatMeasurement(track.lengthKm, distanceUnit, LENGTH_DECIMAL_COUNT)),
+      markEstimate(
+        'lengthKm',
+        formatMeasurement(track.lengthKm, distanceUnit, LENGTH_DECIMAL_COUNT),
+      ),
     track.turns !== null && markEstimate('turns', formatCount(track.turns, 'turn')),
     direction ? DIRECTION_LABELS[direction] : usualDirection,
   ]

@@ -26,7 +26,9 @@ export function isTimeZoneSupported(timeZone: string): boolean {
 function getUtcOffsetMs(instantMs: number, timeZone: string): number {
   const instant = new Date(instantMs);
   const offsetMinutes = tzOffset(timeZone, instant);
-  return (Number.isNaN(offsetMinutes) ? -instant.getTimezoneOffset() : offsetMinutes) * MS_PER_MINUTE;
+  return (
+    (Number.isNaN(offsetMinutes) ? -instant.getTimezoneOffset() : offsetMinutes) * MS_PER_MINUTE
+  );
 }
 
 export function getLocalTime(instantMs: number, timeZone: string): LocalTime {

@@ -55,5 +55,10 @@ export function getFetchedInputs(
   { ambientC, isClear, isWet }: ForecastWeather,
 ): Partial<AdviceInputs> {
   const isReportedWet = inputs.isWet && isSameScope(inputs.wetScope, scope);
-  return { ambientC, isClear, ambientScope: null, ...(!isReportedWet && { isWet, wetScope: null }) };
+  return {
+    ambientC,
+    isClear,
+    ambientScope: null,
+    ...(!isReportedWet && { isWet, wetScope: null }),
+  };
 }

@@ -43,7 +43,9 @@ export function getForecastWeather(
 ): ForecastWeather | null {
   const weather = findWeather(forecast, getInstantMs(time, timeZone));
   if (!weather) return null;
-  const roundedC = temperatureUnit.toStored(Math.round(temperatureUnit.toDisplay(weather.ambientC)));
+  const roundedC = temperatureUnit.toStored(
+    Math.round(temperatureUnit.toDisplay(weather.ambientC)),
+  );
   const ambientC = Math.min(Math.max(roundedC, AMBIENT_RANGE_C.min), AMBIENT_RANGE_C.max);
   return {
     minuteOfDay: time.minuteOfDay,
