@@ -1,0 +1,101 @@
+import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
+import type { PressureTarget } from '@/domain/tires/calculate-pressures';
+
+export const MAX_ADJUSTMENT_PSI = 2;
+export const MAX_NORMAL_RISE_PSI = 8;
+const MAX_TARGET_DISTANCE_PSI = 5;
+/** The smallest change that a paddock gauge can set. Adjustments are multiples of it. */
+const GAUGE_STEP_PSI = 0.5;
+/** Exceeds the rounding of a figure shown in bar (0.005 bar), so that typing it back matches it. */
+const READING_TOLERANCE_PSI = 0.08;
+
+export interface PressureReadings {
+  hotPsi: number;
+  /** The cold pressure that the session started from, if known. */
+  coldPsi: number | null;
+}
+
+export interface PressureQuery {
+  action: 'query';
+  cause: 'implausible_hot' | 'implausible_cold' | 'hot_below_cold' | 'far_from_target';
+}
+
+export interface PressureAdvice {
+  action: 'keep' | 'add' | 'let_out';
+  /** The amount to add or let out. It is 0 for `keep`. */
+  amountPsi: number;
+  position: 'below' | 'inside' | 'above';
+  /** True after a rise above MAX_NORMAL_RISE_PSI, when no air is let out. */
+  isRiseHigh: boolean;
+  /** True when the minimum cold pressure reduced `amountPsi` or raised `nextColdPsi`. */
+  isLimitedByMinimum: boolean;
+  /** The cold pressure to start from next time. It is null without a cold reading. */
+  nextColdPsi: number | null;
+}
+
+export type PressureCheck = PressureQuery | PressureAdvice;
+
+function isPlausible(psi: number): boolean {
+  return psi >= PRESSURE_RANGE_PSI.min && psi <= PRESSURE_RANGE_PSI.max;
+}
+
+function exceeds(psi: number, limitPsi: number): boolean {
+  return psi > limitPsi + READING_TOLERANCE_PSI;
+}
+
+function findQueryCause(
+  { hotPsi, coldPsi }: PressureReadings,
+  target: PressureTarget,
+): PressureQuery['cause'] | null {
+  if (!isPlausible(hotPsi)) return 'implausible_hot';
+  if (coldPsi !== null && !isPlausible(coldPsi)) return 'implausible_cold';
+  if (coldPsi !== null && exceeds(coldPsi, hotPsi)) return 'hot_below_cold';
+  const isFar = exceeds(Math.abs(hotPsi - target.hotPsi), MAX_TARGET_DISTANCE_PSI);
+  return isFar ? 'far_from_target' : null;
+}
+
+function getPosition(hotPsi: number, { hotRange }: PressureTarget): PressureAdvice['position'] {
+  if (exceeds(hotRange.min, hotPsi)) return 'below';
+  return exceeds(hotPsi, hotRange.max) ? 'above' : 'inside';
+}
+
+/** Returns the adjustment that closes `gapPsi`, in whole gauge steps and within the limit. */
+function getAdjustmentPsi(gapPsi: number): number {
+  const stepCount = Math.ceil((gapPsi - READING_TOLERANCE_PSI) / GAUGE_STEP_PSI);
+  return Math.min(stepCount * GAUGE_STEP_PSI, MAX_ADJUSTMENT_PSI);
+}
+
+/** Returns how much can be let out before the cold pressure would fall below its minimum. */
+function getMaxReleasePsi(coldPsi: number | null, minColdPsi: number): number {
+  if (coldPsi === null) return MAX_ADJUSTMENT_PSI;
+  const stepCount = Math.floor((coldPsi - minColdPsi + READING_TOLERANCE_PSI) / GAUGE_STEP_PSI);
+  return Math.max(stepCount, 0) * GAUGE_STEP_PSI;
+}
+
+/** Says whether to keep, add or let out air, or queries readings that cannot be trusted. */
+export function checkPressure(readings: PressureReadings, target: PressureTarget): PressureCheck {
+  const cause = findQueryCause(readings, target);
+  if (cause) return { action: 'query', cause };
+
+  const { hotPsi, coldPsi } = readings;
+  const minColdPsi = Math.max(target.minColdPsi ?? 0, PRESSURE_RANGE_PSI.min);
+  const position = getPosition(hotPsi, target);
+  const isRiseHigh = coldPsi !== null && exceeds(hotPsi - coldPsi, MAX_NORMAL_RISE_PSI);
+
+  const addedPsi = position === 'below' ? getAdjustmentPsi(target.hotRange.min - hotPsi) : 0;
+  const excessPsi =
+    position === 'above' && !isRiseHigh ? getAdjustmentPsi(hotPsi - target.hotRange.max) : 0;
+  const releasedPsi = Math.min(excessPsi, getMaxReleasePsi(coldPsi, minColdPsi));
+  const adjustedColdPsi = coldPsi === null ? null : coldPsi + addedPsi - releasedPsi;
+  const releaseAction = releasedPsi > 0 ? 'let_out' : 'keep';
+
+  return {
+    action: addedPsi > 0 ? 'add' : releaseAction,
+    amountPsi: addedPsi + releasedPsi,
+    position,
+    isRiseHigh,
+    isLimitedByMinimum:
+      releasedPsi < excessPsi || (adjustedColdPsi !== null && exceeds(minColdPsi, adjustedColdPsi)),
+    nextColdPsi: adjustedColdPsi === null ? null : Math.max(adjustedColdPsi, minColdPsi),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Axle } from './axle';
+import { findCompound, getCompoundName, type TireCompound } from './tire-catalog';
+
+import type { Bike } from '@/domain/garage/bike';
+
+/** A catalog tire has an id and an empty name; a typed tire has a name and a null id. */
+export interface TireSelection {
+  compoundId: string | null;
+  name: string;
+}
+
+export const NO_TIRE: TireSelection = { compoundId: null, name: '' };
+
+export function isTireSelected({ compoundId, name }: TireSelection): boolean {
+  return compoundId !== null || name !== '';
+}
+
+/** Compares catalog tires by id, and typed tires by name without regard to case. */
+export function isSameTire(first: TireSelection, second: TireSelection): boolean {
+  return (
+    first.compoundId === second.compoundId && first.name.toLowerCase() === second.name.toLowerCase()
+  );
+}
+
+/** Returns the tire's name for display, or null when `tire` is empty. */
+export function getTireLabel(
+  tire: TireSelection,
+  compounds: readonly TireCompound[],
+): string | null {
+  if (!isTireSelected(tire)) return null;
+  const compound = findCompound(compounds, tire.compoundId);
+  // A record that synced from a newer app version can name a compound that this one lacks.
+  return compound ? getCompoundName(compound) : tire.name || 'Unlisted tire';
+}
+
+export function getFittedTire(bike: Bike, axle: Axle): TireSelection {
+  return axle === 'front'
+    ? { compoundId: bike.fittedTireFrontId, name: bike.fittedTireFrontName }
+    : { compoundId: bike.fittedTireRearId, name: bike.fittedTireRearName };
+}
