@@ -25,3 +25,8 @@ export const MOD_LABELS: Record<Mod, string> = {
   forced_induction: 'Forced induction',
   swingarm: 'Swingarm',
 };
+
+/** Adds `mod` to `mods` or removes it, and returns the result in checklist order. */
+export function toggleMod(mods: readonly Mod[], mod: Mod): Mod[] {
+  return MODS.filter((candidate) => mods.includes(candidate) !== (candidate === mod));
+}

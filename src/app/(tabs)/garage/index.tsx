@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabScreen } from '@/components/ui/screen';
-
-export default function GarageRoute(): ReactNode {
-  return <TabScreen title="Garage">{null}</TabScreen>;
-}
+export { GarageScreen as default } from '@/components/garage/garage-screen';

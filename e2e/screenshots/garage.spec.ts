@@ -1,0 +1,51 @@
+import { test } from '@playwright/test';
+
+import { captureScreen } from '../support/capture-screen';
+import { openApp } from '../support/open-app';
+
+import { buildBike, buildTrackDay } from '@test/build-records';
+
+const R6 = buildBike({
+  year: 2019,
+  catalogId: 'yamaha-yzf-r6',
+  mods: ['exhaust', 'suspension', 'bodywork'],
+  createdAt: '2026-06-01T00:00:00.000Z',
+});
+const SV650 = buildBike({
+  nickname: 'The endurance bike we share',
+  year: 2005,
+  make: 'Suzuki',
+  model: 'SV650',
+  color: 'red',
+  catalogId: 'suzuki-sv650',
+  stockDisplacementCc: 645,
+  displacementCc: 677,
+  cylinders: 2,
+  mods: ['displacement_change'],
+  rearTireSize: '160/60-17',
+  fittedTireRearName: 'Take-off slick',
+});
+
+test('empty garage and new bike', async ({ page }) => {
+  await openApp(page, '/garage');
+  await captureScreen(page, 'garage/empty');
+
+  await page.getByRole('button', { name: 'Add a bike' }).click();
+  await page.getByRole('button', { name: 'Save bike' }).click();
+  await page.getByLabel('Model').fill('ninja');
+  await captureScreen(page, 'garage/new-bike');
+});
+
+test('garage, delete question and editor', async ({ page }) => {
+  await openApp(page, '/garage', {
+    records: { bike: [R6, SV650], trackDay: [buildTrackDay({ bikeId: R6.id })] },
+  });
+  await captureScreen(page, 'garage/list');
+
+  await page.getByRole('button', { name: 'Delete YZF-R6' }).click();
+  await captureScreen(page, 'garage/delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: /^Edit The endurance/ }).click();
+  await captureScreen(page, 'garage/edit-bike');
+});

@@ -1,0 +1,1 @@
+export { BikeEditorScreen as default } from '@/components/garage/bike-editor-screen';

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { CatalogSuggestions } from './catalog-suggestions';
+import { FieldPair } from './field-pair';
+import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
+import { useCatalogMatch } from './use-catalog-match';
+
+import { Banner } from '@/components/ui/banner';
+import { FormNumberField, FormTextField } from '@/components/ui/form-fields';
+import { CATALOG_BIKES } from '@/data/bikes';
+import { PLAIN_NUMBER_UNIT, yearInputSchema } from '@/domain/garage/bike-form';
+import {
+  type CatalogBike,
+  formatModelYears,
+  getCatalogBike,
+  getYearDistance,
+} from '@/domain/garage/catalog-bike';
+import { getCatalogFigures } from '@/domain/garage/catalog-figures';
+import { formatEngine } from '@/domain/garage/engine';
+
+/** Year, make and model, which complete from the catalog. */
+export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
+  const { control } = form;
+  useCatalogMatch(form);
+  const [typedYear, make, model, catalogId] = useWatch({
+    control,
+    name: ['year', 'make', 'model', 'catalogId'],
+  });
+  const { dirtyFields } = useFormState({ control, name: ['make', 'model'] });
+  const year = yearInputSchema.safeParse(typedYear).data ?? null;
+  const catalogBike = getCatalogBike(CATALOG_BIKES, catalogId);
+  const isNameEdited = dirtyFields.make === true || dirtyFields.model === true;
+
+  function selectBike(bike: CatalogBike): void {
+    setBikeFields(form, {
+      catalogId: bike.id,
+      make: bike.make,
+      model: bike.model,
+      ...getCatalogFigures(bike),
+    });
+    if (year === null) form.setFocus('year');
+    else Keyboard.dismiss();
+  }
+
+  return (
+    <>
+      <FieldPair>
+        <FormNumberField
+          control={control}
+          name="year"
+          label="Year"
+          unit={PLAIN_NUMBER_UNIT}
+          returnKeyType="next"
+        />
+        <FormTextField
+          control={control}
+          name="make"
+          label="Make"
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="next"
+        />
+      </FieldPair>
+      <FormTextField
+        control={control}
+        name="model"
+        label="Model"
+        icon="search"
+        placeholder="Try r6, zx6r or gixxer 600"
+        hint={getModelHint(catalogBike)}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {!catalogBike && isNameEdited && (
+        <CatalogSuggestions make={make} model={model} year={year} onSelect={selectBike} />
+      )}
+      {catalogBike && year !== null && getYearDistance(catalogBike, year) > 0 && (
+        <Banner
+          tone="warning"
+          message={`We don’t list a ${year} ${catalogBike.model}, so we used the nearest years. Check the engine figures below.`}
+        />
+      )}
+    </>
+  );
+}
+
+function getModelHint(catalogBike: CatalogBike | undefined): string {
+  if (!catalogBike) return 'Pick a match to fill in the rest, or type in any bike.';
+  return `Matched: ${formatEngine(catalogBike)} · ${formatModelYears(catalogBike)}`;
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { FieldPair } from './field-pair';
+import type { BikeFieldsProps } from './use-bike-form';
+
+import { FormTextField } from '@/components/ui/form-fields';
+import { SectionHeading } from '@/components/ui/section-heading';
+import type { TextFieldProps } from '@/components/ui/text-field';
+
+const SIZE_FIELD_PROPS: Partial<TextFieldProps> = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  keyboardType: 'numbers-and-punctuation',
+};
+
+export function BikeTireFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
+  const { control } = form;
+  const catalogId = useWatch({ control, name: 'catalogId' });
+  return (
+    <>
+      <SectionHeading
+        title="Tires"
+        detail={catalogId === null ? 'Sizes are on the sidewall' : 'Sizes estimated: check yours'}
+      />
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name="frontTireSize"
+          label="Front size"
+          returnKeyType="next"
+          {...SIZE_FIELD_PROPS}
+        />
+        <FormTextField
+          control={control}
+          name="rearTireSize"
+          label="Rear size"
+          {...SIZE_FIELD_PROPS}
+        />
+      </FieldPair>
+    </>
+  );
+}

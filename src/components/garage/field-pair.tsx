@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/ui/layout';
+
+/** Two fields side by side. */
+export function FieldPair({
+  children: [first, second],
+}: Readonly<{ children: [ReactNode, ReactNode] }>): ReactNode {
+  return (
+    <Row isWrapping align="flex-start" gap="md">
+      <View style={styles.field}>{first}</View>
+      <View style={styles.field}>{second}</View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { BikeCard } from './bike-card';
+import { DeleteBikeDialog } from './delete-bike-dialog';
+import { SwipeToDelete } from './swipe-to-delete';
+
+import { BikeScene } from '@/components/drawings/bike-scene';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListContent } from '@/components/ui/list-content';
+import { TabScreen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import type { Bike } from '@/domain/garage/bike';
+import { useBikes } from '@/hooks/use-bikes';
+
+export function GarageScreen(): ReactNode {
+  const router = useRouter();
+  // The newest bike comes first, so that it is in view after it is added.
+  const bikes = [...useBikes()].reverse();
+  const [bikeToDelete, setBikeToDelete] = useState<Bike | null>(null);
+  const addBike = (): void => router.push('/bike-editor');
+
+  if (bikes.length === 0) {
+    return (
+      <TabScreen title="Garage">
+        <ScrollContent>
+          <EmptyState
+            drawing={<BikeScene color="white" />}
+            title="Your garage is empty"
+            message="Add a bike to get its tire pressures, see where it can race and keep its lap times."
+          >
+            <Button label="Add a bike" onPress={addBike} />
+          </EmptyState>
+        </ScrollContent>
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      title="Garage"
+      action={
+        <IconButton icon="add" variant="filled" accessibilityLabel="Add a bike" onPress={addBike} />
+      }
+    >
+      <ListContent
+        data={bikes}
+        keyExtractor={(bike) => bike.id}
+        renderItem={({ item: bike }) => (
+          <SwipeToDelete onSwipe={() => setBikeToDelete(bike)}>
+            <BikeCard
+              bike={bike}
+              onEdit={() => router.push({ pathname: '/bike-editor', params: { bikeId: bike.id } })}
+              onDelete={() => setBikeToDelete(bike)}
+            />
+          </SwipeToDelete>
+        )}
+      />
+      {bikeToDelete && (
+        <DeleteBikeDialog bike={bikeToDelete} onClose={() => setBikeToDelete(null)} />
+      )}
+    </TabScreen>
+  );
+}

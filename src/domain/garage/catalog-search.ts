@@ -1,0 +1,79 @@
+import Fuse from 'fuse.js';
+
+import {
+  type CatalogBike,
+  type CatalogQuery,
+  getYearDistance,
+  normalizeBikeName,
+  selectGeneration,
+} from './catalog-bike';
+
+const MAX_MATCH_COUNT = 4;
+/** Allows one wrong character in four. */
+const FUZZY_THRESHOLD = 0.25;
+/** Is longer than every catalog name. Fuse splits a longer pattern and matches each part alone. */
+const MAX_QUERY_LENGTH = 32;
+const MODEL_YEAR_PATTERN = /\b(?:19|20)\d\d\b/;
+
+interface SearchTerm {
+  make: string;
+  /** The model's name or one of its aliases. */
+  name: string;
+  fullName: string;
+  generations: CatalogBike[];
+}
+
+function createSearchTerms(catalog: readonly CatalogBike[]): SearchTerm[] {
+  const generationsByModel = new Map<string, CatalogBike[]>();
+  const termsByKey = new Map<string, SearchTerm>();
+  for (const bike of catalog) {
+    const modelKey = `${bike.make} ${bike.model}`;
+    const generations = generationsByModel.get(modelKey) ?? [];
+    generations.push(bike);
+    generationsByModel.set(modelKey, generations);
+
+    const make = normalizeBikeName(bike.make);
+    for (const name of [bike.model, ...bike.aliases].map(normalizeBikeName)) {
+      termsByKey.set(`${modelKey} ${name}`, { make, name, fullName: make + name, generations });
+    }
+  }
+  return [...termsByKey.values()];
+}
+
+/** Returns a fuzzy search that gives one generation per model, the best match first. */
+export function createCatalogSearch(
+  catalog: readonly CatalogBike[],
+): (query: CatalogQuery) => CatalogBike[] {
+  const fuse = new Fuse(createSearchTerms(catalog), {
+    keys: ['fullName'],
+    threshold: FUZZY_THRESHOLD,
+    ignoreLocation: true,
+    includeScore: true,
+    shouldSort: false,
+  });
+
+  return ({ make, model, year }) => {
+    const typedMake = normalizeBikeName(make);
+    const pattern = normalizeBikeName(model.replace(MODEL_YEAR_PATTERN, '')) || typedMake;
+    if (pattern === '' || pattern.length > MAX_QUERY_LENGTH) return [];
+
+    const matches = fuse.search(pattern).flatMap(({ item: term, score = 0 }) => {
+      const bike = selectGeneration(term.generations, year);
+      if (!bike) return [];
+      return {
+        bike,
+        score: term.name === pattern ? 0 : score,
+        isTypedMake: term.make.startsWith(typedMake),
+        yearDistance: year === null ? 0 : getYearDistance(bike, year),
+      };
+    });
+    matches.sort(
+      (first, second) =>
+        first.score - second.score ||
+        Number(second.isTypedMake) - Number(first.isTypedMake) ||
+        first.yearDistance - second.yearDistance ||
+        second.bike.yearFrom - first.bike.yearFrom,
+    );
+    return [...new Set(matches.map(({ bike }) => bike))].slice(0, MAX_MATCH_COUNT);
+  };
+}
