@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 
 import { getConfiguredApiUrl } from '@/adapters/app-config';
+import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
 import { createCrashlyticsReporter } from '@/adapters/crashlytics';
 import { createFileStore } from '@/adapters/file-system';
@@ -12,6 +13,7 @@ import { haptics } from '@/adapters/haptics';
 import { deviceLocale } from '@/adapters/localization';
 import { deviceLocation } from '@/adapters/location';
 import { createNetwork } from '@/adapters/netinfo';
+import { createTokenStorage } from '@/adapters/secure-store';
 import { createServerConnection } from '@/adapters/server-connection';
 import { openWebPage } from '@/adapters/web-browser';
 import { Root } from '@/root';
@@ -20,6 +22,7 @@ import type { Services } from '@/services/services';
 const NAMESPACE = 'outlap';
 
 const services: Services = {
+  appActivity: createAppActivity(),
   crashReporter: createCrashlyticsReporter(),
   createId: randomUUID,
   files: createFileStore(NAMESPACE),
@@ -31,6 +34,7 @@ const services: Services = {
   openWebPage,
   server: createServerConnection(getConfiguredApiUrl()),
   storage: createAsyncStorage(NAMESPACE),
+  tokenStorage: createTokenStorage(NAMESPACE),
 };
 
 registerRootComponent(() => <Root services={services} />);

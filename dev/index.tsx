@@ -9,14 +9,17 @@ import { getDevApiUrl } from './get-dev-api-url';
 import { DEV_NAMESPACE } from './namespace';
 import { createBrowserFileStore } from './stand-ins/browser-file-store';
 import { openBrowserSettingsNotice } from './stand-ins/browser-settings';
+import { createBrowserTokenStorage } from './stand-ins/browser-token-storage';
 import { consoleCrashReporter } from './stand-ins/console-crash-reporter';
 
+import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
 import { deviceLocale } from '@/adapters/localization';
 import { deviceLocation } from '@/adapters/location';
 import { createNetwork } from '@/adapters/netinfo';
+import { createTokenStorage } from '@/adapters/secure-store';
 import { createServerConnection } from '@/adapters/server-connection';
 import { openWebPage } from '@/adapters/web-browser';
 import { Root } from '@/root';
@@ -25,6 +28,7 @@ import type { Services } from '@/services/services';
 const isBrowser = Platform.OS === 'web';
 
 const services: Services = {
+  appActivity: createAppActivity(),
   crashReporter: consoleCrashReporter,
   createId: randomUUID,
   files: isBrowser ? createBrowserFileStore(DEV_NAMESPACE) : createFileStore(DEV_NAMESPACE),
@@ -36,6 +40,7 @@ const services: Services = {
   openWebPage,
   server: createServerConnection(getDevApiUrl()),
   storage: createAsyncStorage(DEV_NAMESPACE),
+  tokenStorage: (isBrowser ? createBrowserTokenStorage : createTokenStorage)(DEV_NAMESPACE),
 };
 
 registerRootComponent(() => <Root services={services} />);

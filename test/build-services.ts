@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import { createStore } from 'zustand/vanilla';
+
 import { FakeConnection } from './fake-server/fake-connection';
 import { createMemoryFileStore } from './memory-file-store';
+import { createMemorySecureStorage } from './memory-secure-storage';
 import { createMemoryStorage } from './memory-storage';
 
+import type { AppActivityState } from '@/services/app-activity';
 import type { Services } from '@/services/services';
 
 /** Builds the services of a phone that uses °C, psi and miles, in Pacific time. */
 export function buildServices(overrides: Partial<Services> = {}): Services {
   return {
+    appActivity: createStore<AppActivityState>(() => ({ isInForeground: true })),
     crashReporter: { reportError: jest.fn() },
     createId: randomUUID,
     files: createMemoryFileStore(),
@@ -26,6 +31,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     openSystemSettings: jest.fn(() => Promise.resolve()),
     openWebPage: jest.fn(() => Promise.resolve()),
     storage: createMemoryStorage(),
+    tokenStorage: createMemorySecureStorage(),
     ...new FakeConnection().services,
     ...overrides,
   };

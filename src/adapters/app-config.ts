@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
 
+/** Serves a development build without OUTLAP_API_URL. A release cannot be built without it. */
+const LOCAL_API_URL = 'http://localhost:8000';
+
 export function getConfiguredApiUrl(): string {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
-  if (typeof apiUrl !== 'string') throw new TypeError('extra.apiUrl is not set in the app config.');
-  return apiUrl;
+  return typeof apiUrl === 'string' ? apiUrl : LOCAL_API_URL;
 }

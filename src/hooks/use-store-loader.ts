@@ -10,7 +10,7 @@ interface StoreLoader {
   retry: () => void;
 }
 
-/** Loads the stores once at start, and again on `retry` after a failure. */
+/** Loads the stores once at start, and again on `retry` after a failure. Then starts sync. */
 export function useStoreLoader(): StoreLoader {
   const services = useServices();
   const [stores, setStores] = useState<Stores | null>(null);
@@ -23,6 +23,8 @@ export function useStoreLoader(): StoreLoader {
       setHasFailed(true);
     });
   }, [services, hasFailed]);
+
+  useEffect(() => stores?.sync.start(), [stores]);
 
   return { stores, hasFailed, retry: () => setHasFailed(false) };
 }

@@ -1,9 +1,11 @@
 import type { ServerConnection } from './api/server-connection';
+import type { AppActivity } from './app-activity';
 import type { CrashReporter } from './crash-reporter';
 import type { FileStore } from './file-store';
 import type { KeyValueStorage } from './key-value-storage';
 import type { LocationService } from './location';
 import type { Network } from './network';
+import type { SecureStorage } from './secure-storage';
 
 export interface Haptics {
   playSelection: () => void;
@@ -19,6 +21,7 @@ export interface DeviceLocale {
 
 /** Everything that the app takes from the phone. Each entry point supplies its own set. */
 export interface Services {
+  appActivity: AppActivity;
   crashReporter: CrashReporter;
   createId: () => string;
   files: FileStore;
@@ -30,4 +33,5 @@ export interface Services {
   openWebPage: (url: string) => Promise<void>;
   server: ServerConnection;
   storage: KeyValueStorage;
+  tokenStorage: SecureStorage;
 }

@@ -1,3 +1,5 @@
+import { AccountActions } from './account/account-actions';
+import { AccountStore } from './account/account-store';
 import { createAdviceInputsStore } from './advice-inputs-store';
 import { type ApiClient, createApiClient } from './api/api-client';
 import { createForecastStore, type ForecastStore } from './forecast-store';
@@ -5,16 +7,21 @@ import { JournalStore } from './journal/journal-store';
 import type { PersistedStore } from './persisted-store';
 import { createPreferencesStore, type Preferences } from './preferences-store';
 import type { Services } from './services';
+import type { FileSync } from './sync/file-sync';
+import { SyncEngine } from './sync/sync-engine';
 
 import type { AdviceInputs } from '@/domain/weather/advice-inputs';
 
 /** The app's state, built once from the services. */
 export interface Stores {
+  account: AccountStore;
+  accountActions: AccountActions;
   adviceInputs: PersistedStore<AdviceInputs>;
   api: ApiClient;
   forecasts: ForecastStore;
   journal: JournalStore;
   preferences: PersistedStore<Preferences>;
+  sync: SyncEngine;
 }
 
 /** Creates the stores and reads them from storage. */
@@ -22,10 +29,26 @@ export async function loadStores(services: Services): Promise<Stores> {
   const adviceInputs = createAdviceInputsStore(services);
   const forecasts = createForecastStore(services);
   const api = createApiClient(services.server);
+  const account = new AccountStore(services, api);
   const journal = new JournalStore(services);
   const preferences = createPreferencesStore(services);
 
-  await Promise.all([adviceInputs.load(), forecasts.load(), journal.load(), preferences.load()]);
+  const fileSyncs: FileSync[] = [];
+  const sync = new SyncEngine({ services, journal, account, fileSyncs });
+  const storesErasedWithJournal = [adviceInputs, forecasts, ...fileSyncs];
+  const eraseAttachedData = async (): Promise<void> => {
+    await Promise.all(storesErasedWithJournal.map((store) => store.reset()));
+    await services.files.deleteAllFiles();
+  };
+  const accountActions = new AccountActions({ api, account, journal, sync, eraseAttachedData });
 
-  return { adviceInputs, api, forecasts, journal, preferences };
+  await Promise.all([
+    account.load(),
+    adviceInputs.load(),
+    forecasts.load(),
+    journal.load(),
+    preferences.load(),
+  ]);
+
+  return { account, accountActions, adviceInputs, api, forecasts, journal, preferences, sync };
 }

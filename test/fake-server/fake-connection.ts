@@ -1,9 +1,11 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
+import type { FakeSocket } from './fake-events';
 import { FakeHttpError } from './fake-route';
 import { FakeServer } from './fake-server';
 
+import type { SocketHandlers } from '@/services/api/server-connection';
 import type { NetworkState } from '@/services/network';
 import type { Services } from '@/services/services';
 
@@ -19,24 +21,34 @@ export class FakeConnection {
     server: {
       baseUrl: 'https://api.outlap.test',
       httpAdapter: (config) => this.sendRequest(config),
-      openSocket: (_path, { onClose }) => {
-        void Promise.resolve().then(() => onClose(ABNORMAL_CLOSE_CODE));
-        return { send: () => null, close: () => null };
-      },
+      openSocket: (_path, handlers) => this.openSocket(handlers),
     },
   };
 
   private readonly faults: { fault: Fault; pathPrefix: string }[] = [];
+  private readonly sockets: FakeSocket[] = [];
 
   constructor(readonly server = new FakeServer()) {}
 
   setOnline(isOnline: boolean): void {
     this.services.network.setState({ isOnline });
+    if (!isOnline) this.dropSockets();
+  }
+
+  dropSockets(): void {
+    for (const socket of this.sockets.splice(0)) socket.closeWithCode(ABNORMAL_CLOSE_CODE);
   }
 
   /** Makes the next request whose path starts with `pathPrefix` fail. Faults queue up in order. */
   failNextRequest(fault: Fault, pathPrefix = '/'): void {
     this.faults.push({ fault, pathPrefix });
+  }
+
+  private openSocket(handlers: SocketHandlers): FakeSocket {
+    const socket = this.server.events.openSocket(handlers);
+    this.sockets.push(socket);
+    if (!this.services.network.getState().isOnline) this.dropSockets();
+    return socket;
   }
 
   private async sendRequest(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {

@@ -25,7 +25,7 @@ export interface FakeRoute {
 
 type RouteHandler<Op> = (
   request: FakeRequest<RequestBodyOf<Op>, QueryOf<Op>, PathParamsOf<Op>>,
-) => ResponseBodyOf<Op>;
+) => ResponseBodyOf<Op> extends undefined ? unknown : ResponseBodyOf<Op>;
 
 /** Checks `handle` against the types that are generated from the server's OpenAPI file. */
 export function defineRoute<Method extends HttpMethod, Path extends ApiPath<Method>>(

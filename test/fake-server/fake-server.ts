@@ -1,4 +1,9 @@
+import { createAccountRoutes } from './fake-account';
+import { FakeAuth } from './fake-auth';
+import { FakeEvents } from './fake-events';
+import { FakeJournal } from './fake-journal';
 import { FakeHttpError, type FakeRequest, type FakeRoute } from './fake-route';
+import { FakeSync } from './fake-sync';
 import { FakeWeather } from './fake-weather';
 
 export interface ReceivedRequest extends Omit<FakeRequest, 'pathParams'> {
@@ -8,11 +13,33 @@ export interface ReceivedRequest extends Omit<FakeRequest, 'pathParams'> {
 
 /** The API in memory. Each phone reaches it through a `FakeConnection`. */
 export class FakeServer {
+  /** Replace it to give the server a clock that differs from the phones'. */
+  getNowMs = (): number => Date.now();
+
+  readonly events: FakeEvents = new FakeEvents(this);
+  readonly auth: FakeAuth = new FakeAuth(
+    () => this.getNowMs(),
+    () => this.events.notifySockets(),
+  );
+  readonly sync: FakeSync = new FakeSync(this);
   readonly weather = new FakeWeather();
+  readonly journalsByUserId = new Map<string, FakeJournal>();
   /** Every request that has reached the server, oldest first. */
   readonly requests: ReceivedRequest[] = [];
 
-  private readonly routes: FakeRoute[] = [...this.weather.routes];
+  private readonly routes: FakeRoute[] = [
+    ...createAccountRoutes(this),
+    ...this.auth.routes,
+    ...this.sync.routes,
+    ...this.weather.routes,
+  ];
+
+  getJournal(userId: string): FakeJournal {
+    const journal =
+      this.journalsByUserId.get(userId) ?? new FakeJournal(() => this.events.notifySockets());
+    this.journalsByUserId.set(userId, journal);
+    return journal;
+  }
 
   handleRequest(request: ReceivedRequest): unknown {
     this.requests.push(request);

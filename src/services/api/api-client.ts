@@ -14,7 +14,10 @@ import type { ServerConnection } from './server-connection';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-interface RequestOptions<Op> extends Pick<AxiosRequestConfig, 'responseType' | 'timeout'> {
+interface RequestOptions<Op> extends Pick<
+  AxiosRequestConfig,
+  'responseType' | 'signal' | 'timeout'
+> {
   pathParams?: PathParamsOf<Op>;
   query?: QueryOf<Op>;
   body?: RequestBodyOf<Op>;

@@ -110,6 +110,15 @@ export class JournalStore {
     return this.indexes[kind].getAllStored();
   }
 
+  /** Returns the records, tombstones included, that the server does not have yet. */
+  getPending<Kind extends RecordKind>(kind: Kind): StoredRecord<Kind>[] {
+    return this.indexes[kind].getPending();
+  }
+
+  countPending(kind: RecordKind): number {
+    return this.indexes[kind].countPending();
+  }
+
   /** Calls `listener` after each write, whether local or from sync. Returns its unsubscriber. */
   subscribeToWrites(listener: WriteListener): () => void {
     this.writeListeners.add(listener);

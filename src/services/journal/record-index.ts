@@ -6,6 +6,7 @@ import type { RecordTable } from '@/domain/records/record-table';
 /** The records of one kind in memory. It changes in place, so a write costs the same at any size. */
 export class RecordIndex<Kind extends RecordKind> {
   private readonly storedById = new Map<string, StoredRecord<Kind>>();
+  private readonly pendingById = new Map<string, StoredRecord<Kind>>();
   private readonly childIdsByParentId = new Map<string, Set<string>>();
 
   constructor(private readonly kind: Kind) {}
@@ -18,10 +19,20 @@ export class RecordIndex<Kind extends RecordKind> {
     return [...this.storedById.values()];
   }
 
+  getPending(): StoredRecord<Kind>[] {
+    return [...this.pendingById.values()];
+  }
+
+  countPending(): number {
+    return this.pendingById.size;
+  }
+
   put(stored: StoredRecord<Kind>): void {
     const { id } = stored.record;
     const previous = this.storedById.get(id);
     this.storedById.set(id, stored);
+    if (stored.isPending) this.pendingById.set(id, stored);
+    else this.pendingById.delete(id);
 
     const parentLink = PARENT_LINKS[this.kind];
     if (!parentLink) return;
