@@ -11,6 +11,9 @@ import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import { type Bike, getBikeFullName, getBikeShortName } from '@/domain/garage/bike';
 import { formatEngine } from '@/domain/garage/engine';
+import { AXLE_LABELS, AXLES } from '@/domain/tires/axle';
+import { getFittedTire, getTireLabel } from '@/domain/tires/tire-selection';
+import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { formatCount } from '@/utils/format-count';
 
 interface BikeCardProps {
@@ -21,6 +24,11 @@ interface BikeCardProps {
 
 export function BikeCard({ bike, onEdit, onDelete }: Readonly<BikeCardProps>): ReactNode {
   const name = getBikeShortName(bike);
+  const { compounds } = useTireCatalog();
+  const tireSummary = AXLES.flatMap((axle) => {
+    const tireLabel = getTireLabel(getFittedTire(bike, axle), compounds);
+    return tireLabel === null ? [] : `${AXLE_LABELS[axle]}: ${tireLabel}`;
+  }).join('\n');
   const modSummary = bike.mods.length === 0 ? 'No mods' : formatCount(bike.mods.length, 'mod');
   return (
     <Card>
@@ -29,6 +37,11 @@ export function BikeCard({ bike, onEdit, onDelete }: Readonly<BikeCardProps>): R
         <CardSection>
           <Text variant="label">{getBikeFullName(bike)}</Text>
           <Text variant="headline">{name}</Text>
+          {tireSummary !== '' && (
+            <Text variant="caption" color="textMuted">
+              {tireSummary}
+            </Text>
+          )}
         </CardSection>
       </Touchable>
       <Row style={styles.footer}>

@@ -7,7 +7,6 @@ import type { BikeFieldsProps } from './use-bike-form';
 import { BIKE_PAINTS } from '@/components/drawings/bike-drawing';
 import { BikeScene } from '@/components/drawings/bike-scene';
 import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { BIKE_COLORS } from '@/domain/garage/bike';
@@ -20,7 +19,7 @@ export function BikeColorField({ form: { control } }: Readonly<BikeFieldsProps>)
   return (
     <Card>
       <BikeScene color={field.value} />
-      <Row isWrapping role="radiogroup" aria-label="Color" justify="center" style={styles.swatches}>
+      <View role="radiogroup" aria-label="Color" style={styles.swatches}>
         {BIKE_COLORS.map((color) => (
           <Touchable
             key={color}
@@ -45,7 +44,7 @@ export function BikeColorField({ form: { control } }: Readonly<BikeFieldsProps>)
             </View>
           </Touchable>
         ))}
-      </Row>
+      </View>
     </Card>
   );
 }
@@ -53,7 +52,7 @@ export function BikeColorField({ form: { control } }: Readonly<BikeFieldsProps>)
 const SWATCH_SIZE = 34;
 
 const styles = StyleSheet.create({
-  swatches: { padding: SPACING.sm, columnGap: 0, rowGap: SPACING.xs },
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.sm, rowGap: SPACING.xs },
   target: { width: '25%', alignItems: 'center' },
   ring: { padding: 2, borderRadius: RADII.round, borderWidth: 3 },
   swatch: {

@@ -10,7 +10,7 @@ import { useCatalogMatch } from './use-catalog-match';
 import { Banner } from '@/components/ui/banner';
 import { FormNumberField, FormTextField } from '@/components/ui/form-fields';
 import { CATALOG_BIKES } from '@/data/bikes';
-import { PLAIN_NUMBER_UNIT, yearInputSchema } from '@/domain/garage/bike-form';
+import { YEAR_UNIT, yearInputSchema } from '@/domain/garage/bike-form';
 import {
   type CatalogBike,
   formatModelYears,
@@ -51,7 +51,7 @@ export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNo
           control={control}
           name="year"
           label="Year"
-          unit={PLAIN_NUMBER_UNIT}
+          unit={YEAR_UNIT}
           returnKeyType="next"
         />
         <FormTextField

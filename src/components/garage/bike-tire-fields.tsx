@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { FieldPair } from './field-pair';
-import type { BikeFieldsProps } from './use-bike-form';
+import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
 
+import { TireField } from '@/components/tires/tire-field';
+import { Card } from '@/components/ui/card';
 import { FormTextField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
 import type { TextFieldProps } from '@/components/ui/text-field';
@@ -16,7 +18,16 @@ const SIZE_FIELD_PROPS: Partial<TextFieldProps> = {
 
 export function BikeTireFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
   const { control } = form;
-  const catalogId = useWatch({ control, name: 'catalogId' });
+  const [catalogId, frontId, frontName, rearId, rearName] = useWatch({
+    control,
+    name: [
+      'catalogId',
+      'fittedTireFrontId',
+      'fittedTireFrontName',
+      'fittedTireRearId',
+      'fittedTireRearName',
+    ],
+  });
   return (
     <>
       <SectionHeading
@@ -38,6 +49,22 @@ export function BikeTireFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
           {...SIZE_FIELD_PROPS}
         />
       </FieldPair>
+      <Card>
+        <TireField
+          axle="front"
+          value={{ compoundId: frontId, name: frontName }}
+          onChange={({ compoundId, name }) =>
+            setBikeFields(form, { fittedTireFrontId: compoundId, fittedTireFrontName: name })
+          }
+        />
+        <TireField
+          axle="rear"
+          value={{ compoundId: rearId, name: rearName }}
+          onChange={({ compoundId, name }) =>
+            setBikeFields(form, { fittedTireRearId: compoundId, fittedTireRearName: name })
+          }
+        />
+      </Card>
     </>
   );
 }

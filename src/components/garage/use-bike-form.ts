@@ -1,12 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import {
-  type BikeDetails,
-  bikeFormSchema,
-  type BikeFormValues,
-  getBikeFormValues,
-} from '@/domain/garage/bike-form';
+import type { BikeDetails } from '@/domain/garage/bike';
+import { bikeFormSchema, type BikeFormValues, getBikeFormValues } from '@/domain/garage/bike-form';
 
 export type BikeForm = UseFormReturn<BikeFormValues, unknown, BikeDetails>;
 

@@ -1,12 +1,6 @@
 import { z } from 'zod';
 
-import {
-  type Bike,
-  bikeSchema,
-  CYLINDER_RANGE,
-  DISPLACEMENT_RANGE_CC,
-  MODEL_YEAR_RANGE,
-} from './bike';
+import { type BikeDetails, bikeSchema, DISPLACEMENT_RANGE_CC, MODEL_YEAR_RANGE } from './bike';
 import { parseTireSize } from './tire-size';
 
 import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
@@ -14,7 +8,7 @@ import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/records/record-field
 import { createPlainUnit } from '@/utils/units';
 
 export const DISPLACEMENT_UNIT = createPlainUnit('cc');
-export const PLAIN_NUMBER_UNIT = createPlainUnit('');
+export const YEAR_UNIT = createPlainUnit('');
 
 const YEAR_ERROR = { error: 'Enter a year like 2021.' };
 
@@ -23,7 +17,7 @@ export const yearInputSchema = z
   .min(MODEL_YEAR_RANGE.min, YEAR_ERROR)
   .max(MODEL_YEAR_RANGE.max, YEAR_ERROR);
 
-const displacementInputSchema = createNumberInputSchema(
+export const displacementInputSchema = createNumberInputSchema(
   DISPLACEMENT_RANGE_CC,
   DISPLACEMENT_UNIT,
 ).nullable();
@@ -40,6 +34,7 @@ export const bikeFormSchema = bikeSchema
   .pick({
     color: true,
     catalogId: true,
+    cylinders: true,
     strokes: true,
     cooling: true,
     mods: true,
@@ -55,7 +50,6 @@ export const bikeFormSchema = bikeSchema
     nickname: createTextInputSchema(MAX_NAME_LENGTH),
     stockDisplacementCc: displacementInputSchema,
     builtDisplacementCc: displacementInputSchema,
-    cylinders: createNumberInputSchema(CYLINDER_RANGE, PLAIN_NUMBER_UNIT).nullable(),
     frontTireSize: tireSizeInputSchema,
     rearTireSize: tireSizeInputSchema,
     notes: createTextInputSchema(MAX_NOTES_LENGTH),
@@ -68,10 +62,6 @@ export const bikeFormSchema = bikeSchema
   }));
 
 export type BikeFormValues = z.input<typeof bikeFormSchema>;
-export type BikeDetails = Omit<
-  Bike,
-  'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'vendorTargets'
->;
 
 const EMPTY_FORM_VALUES: BikeFormValues = {
   year: null,

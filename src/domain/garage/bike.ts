@@ -67,7 +67,17 @@ export const bikeSchema = recordFieldsSchema.extend({
   notes: notesSchema,
 });
 
+/** The fields that the rider enters, which is all that a bike outside the garage has. */
+export const bikeDetailsSchema = bikeSchema.omit({
+  id: true,
+  createdAt: true,
+  updatedAt: true,
+  deleted: true,
+  vendorTargets: true,
+});
+
 export type Bike = z.infer<typeof bikeSchema>;
+export type BikeDetails = z.infer<typeof bikeDetailsSchema>;
 export type BikeColor = Bike['color'];
 export type VendorTarget = z.infer<typeof vendorTargetSchema>;
 

@@ -1,5 +1,7 @@
 import type { Bike } from './bike';
 
+export const CYLINDER_COUNTS = [1, 2, 3, 4, 5, 6];
+
 const CYLINDER_NOUNS: Record<number, string> = {
   1: 'single',
   2: 'twin',
