@@ -2,9 +2,11 @@ import { groupRowsByKind } from './fake-journal';
 import { defineRoute, type FakeRoute } from './fake-route';
 import type { FakeServer } from './fake-server';
 
+import type { ApiSchemas } from '@/services/api/api-types';
+
 export function createAccountRoutes(server: FakeServer): FakeRoute[] {
   return [
-    defineRoute('get', '/export', ({ accessToken }) => {
+    defineRoute('get', '/export', ({ accessToken }): ApiSchemas['JournalExport'] => {
       const rows = server.getJournal(server.auth.authorize(accessToken)).getRows();
       const exportedRows = rows.filter(
         ({ kind, record }) => !record.deleted || kind === 'bike' || kind === 'customTrack',
