@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FieldError } from './field-error';
@@ -6,7 +6,7 @@ import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { getNumberKeyboardType } from './number-field';
 import { Text } from './text';
-import { TextInput } from './text-input';
+import { TextInput, type TextInputHandle } from './text-input';
 
 import { SIZES } from '@/constants/theme';
 import type { NumberRange } from '@/domain/records/measurements';
@@ -25,6 +25,7 @@ interface StepperProps {
   /** The value that a press sets while the field holds no number. */
   startValue: number;
   error?: string;
+  ref?: Ref<TextInputHandle>;
 }
 
 /** Returns the next multiple of the unit's step in `direction`, limited to `range`. */
@@ -49,6 +50,7 @@ export function Stepper({
   range,
   startValue,
   error,
+  ref,
 }: Readonly<StepperProps>): ReactNode {
   const [text, setText] = useNumberText(value, unit, onChange);
 
@@ -70,6 +72,7 @@ export function Stepper({
           onPress={() => stepValue(-1)}
         />
         <TextInput
+          ref={ref}
           aria-label={accessibilityLabel}
           variant="headline"
           value={text}

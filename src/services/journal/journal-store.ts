@@ -25,6 +25,9 @@ export interface JournalState {
 }
 
 type RecordIndexes = { [Kind in RecordKind]: RecordIndex<Kind> };
+type RecordUpdate = {
+  [Kind in RecordKind]: { kind: Kind; id: string; changes: Partial<RecordInput<Kind>> };
+}[RecordKind];
 type WriteListener = (records: readonly StoredRecord[]) => void;
 
 function createIndexes(): RecordIndexes {
@@ -72,6 +75,13 @@ export class JournalStore {
     changes: Partial<RecordInput<Kind>>,
   ): Promise<void> {
     return this.write(() => [this.createEdit(kind, id, changes)]);
+  }
+
+  /** Changes several records in one storage write. */
+  updateAll(updates: readonly RecordUpdate[]): Promise<void> {
+    return this.write(() =>
+      updates.map(({ kind, id, changes }) => this.createEdit(kind, id, changes)),
+    );
   }
 
   /** Replaces the record and its descendants with tombstones, which keep their fields. */
