@@ -1,8 +1,8 @@
 import { defineConfig } from '@playwright/test';
 
+import { API_PORT_STORAGE_KEY } from './dev/api-port';
+import { API_PORT, API_URL, APP_PORT, APP_URL } from './e2e/support/addresses';
 import { findChromium } from './scripts/find-chromium.mts';
-
-const appPort = process.env.APP_PORT ?? '8091';
 
 export default defineConfig({
   timeout: 180_000,
@@ -15,7 +15,16 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   use: {
-    baseURL: `http://localhost:${appPort}`,
+    baseURL: APP_URL,
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: APP_URL,
+          localStorage: [{ name: API_PORT_STORAGE_KEY, value: String(API_PORT) }],
+        },
+      ],
+    },
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',
@@ -28,8 +37,16 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `expo start dev --port ${appPort}`,
-      url: `http://localhost:${appPort}`,
+      command: 'poetry -C server run python -m dev.temporary',
+      url: `${API_URL}/health`,
+      timeout: 120_000,
+      // By default Playwright kills the server, which would leave its database behind.
+      gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 },
+      env: { PORT: String(API_PORT) },
+    },
+    {
+      command: `expo start dev --port ${APP_PORT}`,
+      url: APP_URL,
       reuseExistingServer: !process.env.CI,
       timeout: 300_000,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
