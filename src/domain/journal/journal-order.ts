@@ -36,3 +36,16 @@ export function findLastSessionBeforeDay(
   );
   return lastDay && getDaySessions(tables, lastDay.id).at(-1);
 }
+
+/** Returns the session before `session` on its day, or else the bike's last one before that day. */
+export function findPreviousSession(
+  tables: JournalTables,
+  day: TrackDay,
+  session: Pick<Session, 'id' | 'number'>,
+): Session | undefined {
+  return (
+    getDaySessions(tables, day.id).findLast(
+      ({ id, number }) => id !== session.id && number < session.number,
+    ) ?? findLastSessionBeforeDay(tables, day)
+  );
+}

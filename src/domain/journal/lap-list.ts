@@ -7,7 +7,7 @@ export const MAX_LAP_COUNT = 500;
 /** A recorded lap that includes a pit stop can exceed the limit for a valid lap. */
 const MAX_STORED_LAP_MS = 86_400_000;
 
-const lapSchema = z.object({
+export const lapSchema = z.object({
   id: z.uuid(),
   timeMs: z.int().min(1).max(MAX_STORED_LAP_MS),
   valid: z.boolean(),

@@ -47,3 +47,30 @@ export function findPersonalBest(
   const days = tables.trackDay.getAll().filter((day) => getScopeKey(day) === scopeKey);
   return calculatePersonalBests(tables, days)[0];
 }
+
+export interface NewBest extends BestLap {
+  previousTimeMs: number;
+}
+
+/** Returns the personal best if it now beats `previousBest`. A first time has nothing to beat. */
+export function findNewBest(
+  tables: JournalTables,
+  scope: PersonalBestScope,
+  previousBest: BestLap | undefined,
+): NewBest | undefined {
+  const best = findPersonalBest(tables, scope);
+  if (!best || !previousBest || best.timeMs >= previousBest.timeMs) return undefined;
+  return { ...best, previousTimeMs: previousBest.timeMs };
+}
+
+/** Returns the bike's best at the track, in the direction that it was last ridden there. */
+export function findBestAtTrack(
+  tables: JournalTables,
+  trackId: string,
+  bikeId: string,
+): PersonalBest | undefined {
+  const days = tables.trackDay
+    .getAll()
+    .filter((day) => day.trackId === trackId && day.bikeId === bikeId);
+  return calculatePersonalBests(tables, days)[0];
+}

@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabScreen } from '@/components/ui/screen';
-
-export default function JournalRoute(): ReactNode {
-  return <TabScreen title="Journal">{null}</TabScreen>;
-}
+export { JournalScreen as default } from '@/components/journal/journal-screen';

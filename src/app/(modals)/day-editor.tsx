@@ -1,0 +1,1 @@
+export { DayEditorScreen as default } from '@/components/journal/day-editor-screen';

@@ -1,0 +1,1 @@
+export { SessionEditorScreen as default } from '@/components/journal/session-editor-screen';

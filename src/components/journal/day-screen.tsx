@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DaySessions } from './day-sessions';
+import { DaySummaryCard } from './day-summary-card';
+import { DeleteButton } from './delete-button';
+import { NotesCard } from './notes-card';
+
+import { MissingScreen } from '@/components/navigation/missing-screen';
+import { Button } from '@/components/ui/button';
+import { DetailScreen, ScreenFooter } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { useDeletableRecord } from '@/hooks/use-deletable-record';
+
+export function DayScreen({ dayId }: Readonly<{ dayId: string }>): ReactNode {
+  const router = useRouter();
+  const [day, deleteDay] = useDeletableRecord('trackDay', dayId);
+  if (!day) return <MissingScreen subject="track day" />;
+  return (
+    <DetailScreen
+      title={formatCalendarDate(day.date, 'EEE, MMM d, yyyy')}
+      backLabel="Journal"
+      backHref="/journal"
+      action={{
+        label: 'Edit',
+        onPress: () => router.push({ pathname: '/day-editor', params: { dayId } }),
+      }}
+    >
+      <ScrollContent>
+        <DaySummaryCard day={day} />
+        <DaySessions day={day} />
+        <NotesCard notes={day.notes} />
+        <DeleteButton
+          subject="track day"
+          consequence="Its sessions, laps and photos go with it."
+          onDelete={() => void deleteDay('/journal')}
+        />
+      </ScrollContent>
+      <ScreenFooter>
+        <Button
+          label="Add session"
+          icon="add"
+          onPress={() => router.push({ pathname: '/session-editor', params: { dayId } })}
+        />
+      </ScreenFooter>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,131 @@
+import { scaleLinear } from 'd3-scale';
+import { line } from 'd3-shape';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+
+import { TEXT_STYLES } from '@/constants/theme';
+import { formatLapTime } from '@/domain/journal/lap-time';
+import { useColors } from '@/hooks/use-colors';
+import { useLayoutWidth } from '@/hooks/use-layout-width';
+
+const CHART_HEIGHT = 140;
+const CHART_BOX = { left: 58, right: 22, top: 10, bottom: CHART_HEIGHT - 30 };
+const MAX_AXIS_LABEL_COUNT = 7;
+const AXIS_CHARACTER_WIDTH = 8;
+const SPARKLINE = { width: 112, height: 64, margin: 8 };
+const BEST_DOT_RADIUS = 6;
+const DOT_RADIUS = 3.5;
+const MAX_DOT_COUNT = 24;
+const TICK_FONT = { fontFamily: TEXT_STYLES.tick.fontFamily, fontSize: TEXT_STYLES.tick.fontSize };
+
+type Point = [x: number, y: number];
+
+interface LapTrendChartProps {
+  /** Names the chart for screen readers, which also hear each point. */
+  title: string;
+  /** At least two, in riding order. */
+  points: readonly { label: string; timeMs: number }[];
+}
+
+/** Lap times from left to right. The line falls as the rider gets faster. */
+export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): ReactNode {
+  const colors = useColors();
+  const [width, onLayout] = useLayoutWidth();
+  const timesMs = points.map(({ timeMs }) => timeMs);
+  const { left, right, top, bottom } = CHART_BOX;
+  const getX = scaleLinear([0, points.length - 1], [left, width - right]);
+  const getY = scaleLinear(getSecondsDomain(timesMs), [bottom, top]).nice(2);
+  const labelWidth = AXIS_CHARACTER_WIDTH * Math.max(...points.map(({ label }) => label.length));
+  const labelCount = Math.min(MAX_AXIS_LABEL_COUNT, (width - left - right) / labelWidth);
+  const labelStep = Math.max(1, Math.ceil(points.length / labelCount));
+  const summary = points.map(({ label, timeMs }) => `${label}: ${formatLapTime(timeMs)}`);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}. ${summary.join(', ')}.`}
+      onLayout={onLayout}
+      style={{ height: CHART_HEIGHT }}
+    >
+      {width > 0 && (
+        <Svg width={width} height={CHART_HEIGHT}>
+          {getY
+            .ticks(2)
+            .filter((seconds) => Number.isInteger(seconds))
+            .map((seconds) => (
+              <G key={seconds} transform={`translate(0 ${getY(seconds)})`}>
+                <Path d={`M${left - 20} 0H${width}`} stroke={colors.divider} />
+                <SvgText dy={4} fill={colors.textMuted} {...TICK_FONT}>
+                  {formatLapTime(seconds * 1000).replace('.000', '')}
+                </SvgText>
+              </G>
+            ))}
+          {points.map(
+            ({ label }, index) =>
+              (points.length - 1 - index) % labelStep === 0 && (
+                <G key={index} transform={`translate(${getX(index)} ${CHART_HEIGHT - 4})`}>
+                  <SvgText textAnchor="middle" fill={colors.textMuted} {...TICK_FONT}>
+                    {label}
+                  </SvgText>
+                </G>
+              ),
+          )}
+          <TrendLine
+            points={timesMs.map((timeMs, index) => [getX(index), getY(timeMs / 1000)])}
+            hasDots={points.length <= MAX_DOT_COUNT}
+          />
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+/** Spans whole seconds, so that the axis has at least two ticks. */
+function getSecondsDomain(timesMs: readonly number[]): [number, number] {
+  return [Math.floor(Math.min(...timesMs) / 1000), Math.floor(Math.max(...timesMs) / 1000) + 1];
+}
+
+/** The shape of the trend alone. The text beside it gives the figures. */
+export function LapSparkline({ timesMs }: Readonly<{ timesMs: readonly number[] }>): ReactNode {
+  const { width, height, margin } = SPARKLINE;
+  const getX = scaleLinear([0, timesMs.length - 1], [margin, width - margin]);
+  const getY = scaleLinear([Math.min(...timesMs), Math.max(...timesMs)], [height - margin, margin]);
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={height}>
+        <TrendLine
+          points={timesMs.map((timeMs, index) => [getX(index), getY(timeMs)])}
+          hasDots={false}
+        />
+      </Svg>
+    </View>
+  );
+}
+
+function TrendLine({
+  points,
+  hasDots,
+}: Readonly<{ points: Point[]; hasDots: boolean }>): ReactNode {
+  const colors = useColors();
+  const bestY = Math.max(...points.map(([, y]) => y));
+  const bestPoint = points.find(([, y]) => y === bestY);
+  return (
+    <G stroke={colors.text} strokeWidth={1.5} strokeLinejoin="round" strokeLinecap="round">
+      <Path d={line()(points) ?? ''} fill="none" strokeWidth={3} />
+      {hasDots &&
+        points.map(([x, y]) => (
+          <Circle key={x} cx={x} cy={y} r={DOT_RADIUS} fill={colors.surface} />
+        ))}
+      {bestPoint && (
+        <Circle
+          cx={bestPoint[0]}
+          cy={bestPoint[1]}
+          r={BEST_DOT_RADIUS}
+          fill={colors.statusBestLap}
+        />
+      )}
+    </G>
+  );
+}

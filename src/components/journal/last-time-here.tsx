@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getSessionHref } from './journal-links';
+import { LoggedTires } from './logged-tires';
+
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { describeSessionConditions } from '@/domain/journal/describe-conditions';
+import { formatLapTime } from '@/domain/journal/lap-time';
+import { findBestAtTrack } from '@/domain/journal/personal-bests';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { DIRECTION_LABELS } from '@/domain/tracks/track';
+import { useRecordTables } from '@/hooks/use-records';
+import { useRidingConditions } from '@/hooks/use-riding-conditions';
+import { useUnits } from '@/hooks/use-units';
+
+/** The setup of the selected bike's best session at the selected track, when there is one. */
+export function LastTimeHere(): ReactNode {
+  const router = useRouter();
+  const tables = useRecordTables();
+  const { temperature } = useUnits();
+  const { bike, track } = useRidingConditions();
+  const best = bike && track && findBestAtTrack(tables, track.id, bike.id);
+  if (!best) return null;
+  const { day, session } = best;
+  return (
+    <>
+      <SectionHeading
+        title="Last time here"
+        detail={track.runsBothDirections ? DIRECTION_LABELS[day.direction] : undefined}
+      />
+      <Card
+        band={{ tone: 'bestLap', label: 'Your best session', detail: formatLapTime(best.timeMs) }}
+      >
+        <LoggedTires session={session} />
+        <ListRow
+          title={`Session ${session.number} · ${formatCalendarDate(day.date, 'MMM d, yyyy')}`}
+          titleVariant="bodyBold"
+          titleColor="link"
+          subtitle={describeSessionConditions(day, session, temperature)}
+          icon="forward"
+          onPress={() => router.push(getSessionHref(session.id), { withAnchor: true })}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { getSessionHref } from './journal-links';
+import { LapTrendChart } from './lap-trend-chart';
+
+import { StopwatchDrawing } from '@/components/drawings/stopwatch-drawing';
+import { TrackBadge } from '@/components/tracks/track-badge';
+import { Button } from '@/components/ui/button';
+import { Card, CardSection } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Column, Row } from '@/components/ui/layout';
+import { ListContent } from '@/components/ui/list-content';
+import { ListRow } from '@/components/ui/list-row';
+import { DetailScreen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { describeProgress } from '@/domain/journal/describe-progress';
+import { formatLapTime } from '@/domain/journal/lap-time';
+import {
+  calculatePersonalBests,
+  getScopeKey,
+  type PersonalBest,
+} from '@/domain/journal/personal-bests';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { useDayContext } from '@/hooks/use-day-context';
+import { useRecordTables } from '@/hooks/use-records';
+import { useTrackOutlines } from '@/hooks/use-track-outlines';
+
+export function PersonalBestsScreen(): ReactNode {
+  const router = useRouter();
+  const outlines = useTrackOutlines();
+  const personalBests = calculatePersonalBests(useRecordTables());
+  return (
+    <DetailScreen title="Personal bests" backLabel="Journal" backHref="/journal">
+      <ListContent
+        data={personalBests}
+        keyExtractor={({ day }) => getScopeKey(day)}
+        renderItem={({ item }) => (
+          <PersonalBestCard best={item} outline={outlines.get(item.day.trackId)} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            drawing={<StopwatchDrawing />}
+            title="No lap times yet"
+            message="Type your laps into a session, or import them from your lap timer. Your best at each track, on each bike, shows up here."
+          >
+            <Button label="See your track days" onPress={() => router.dismissTo('/journal')} />
+          </EmptyState>
+        }
+      />
+    </DetailScreen>
+  );
+}
+
+function PersonalBestCard({
+  best,
+  outline,
+}: Readonly<{ best: PersonalBest; outline: string | undefined }>): ReactNode {
+  const router = useRouter();
+  const { day, session, dayBests } = best;
+  const { track, trackName, scopeLabel } = useDayContext(day);
+  const years = new Set(dayBests.map((dayBest) => formatCalendarDate(dayBest.day.date, 'yyyy')));
+  const datePattern = years.size > 1 ? 'MMM ’yy' : 'MMM d';
+  return (
+    <Card band={{ tone: 'bestLap', label: trackName }}>
+      <CardSection gap="md">
+        <Row>
+          <Column isFlexible>
+            <Text variant="caption" color="textMuted">
+              {scopeLabel}
+            </Text>
+            <Text variant="metricValue">{formatLapTime(best.timeMs)}</Text>
+            <Text variant="captionBold">{describeProgress(best)}</Text>
+          </Column>
+          <TrackBadge track={track} outline={outline} direction={day.direction} />
+        </Row>
+        {dayBests.length > 1 && (
+          <LapTrendChart
+            title="Best lap by day"
+            points={dayBests.map((dayBest) => ({
+              label: formatCalendarDate(dayBest.day.date, datePattern),
+              timeMs: dayBest.timeMs,
+            }))}
+          />
+        )}
+      </CardSection>
+      <ListRow
+        title={`Session ${session.number} · ${formatCalendarDate(day.date, 'MMM d, yyyy')}`}
+        titleVariant="bodyBold"
+        titleColor="link"
+        icon="forward"
+        onPress={() => router.push(getSessionHref(session.id))}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import { useRouter } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { DeleteButton } from './delete-button';
+import { getDayHref } from './journal-links';
+import { LapTable } from './lap-table';
+import { NotesCard } from './notes-card';
+import { SessionSetup } from './session-setup';
+import { SessionSummaryCard } from './session-summary-card';
+import { SettingChangesCard } from './setting-changes';
+
+import { MissingScreen } from '@/components/navigation/missing-screen';
+import { DetailScreen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { getSessionLaps } from '@/domain/journal/best-lap';
+import { toggleLap } from '@/domain/journal/lap-edits';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { useDeletableRecord } from '@/hooks/use-deletable-record';
+import { useRecordTables } from '@/hooks/use-records';
+import { useStores } from '@/hooks/use-stores';
+import { useWrite } from '@/hooks/use-write';
+
+export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): ReactNode {
+  const router = useRouter();
+  const { journal } = useStores();
+  const write = useWrite();
+  const tables = useRecordTables();
+  const [session, deleteSession] = useDeletableRecord('session', sessionId);
+  const [selectedLapId, setSelectedLapId] = useState<string>();
+  const day = session && tables.trackDay.get(session.trackDayId);
+  if (!session || !day) return <MissingScreen subject="session" />;
+
+  const laps = getSessionLaps(tables, sessionId);
+  const editSession = (): void =>
+    router.push({ pathname: '/session-editor', params: { dayId: day.id, sessionId } });
+  const saveToggledLap = (lapId: string): void =>
+    void write(journal.update('lapList', sessionId, { laps: toggleLap(laps, lapId) }));
+
+  return (
+    <DetailScreen
+      title={`Session ${session.number}`}
+      backLabel={formatCalendarDate(day.date, 'MMM d')}
+      backHref={getDayHref(day.id)}
+      action={{ label: 'Edit', onPress: editSession }}
+    >
+      <ScrollContent>
+        <SessionSummaryCard day={day} session={session} onAddLaps={editSession} />
+        {laps.length > 0 && (
+          <LapTable
+            laps={laps}
+            selectedLapId={selectedLapId}
+            onSelectLap={setSelectedLapId}
+            onToggleLap={saveToggledLap}
+          />
+        )}
+        <SettingChangesCard day={day} session={session} note={session.changes} />
+        <SessionSetup day={day} session={session} />
+        <NotesCard notes={session.notes} />
+        <DeleteButton
+          subject="session"
+          consequence="Its laps and photos go with it."
+          onDelete={() => void deleteSession(getDayHref(day.id))}
+        />
+      </ScrollContent>
+    </DetailScreen>
+  );
+}

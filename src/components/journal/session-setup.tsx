@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { LoggedTires } from './logged-tires';
+import { SplitRow } from './split-row';
+
+import { Card, CardSection } from '@/components/ui/card';
+import { Column } from '@/components/ui/layout';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { Text } from '@/components/ui/text';
+import { describeSessionConditions } from '@/domain/journal/describe-conditions';
+import type { Session } from '@/domain/journal/session';
+import { ADJUSTERS, formatSuspensionSetting } from '@/domain/journal/suspension';
+import type { TrackDay } from '@/domain/journal/track-day';
+import { AXLE_LABELS, AXLES } from '@/domain/tires/axle';
+import { useUnits } from '@/hooks/use-units';
+
+const CELL_WIDTH = 140;
+
+/** The tires, pressures and suspension that a session was ridden with. */
+export function SessionSetup({
+  day,
+  session,
+}: Readonly<{ day: TrackDay; session: Session }>): ReactNode {
+  const { temperature } = useUnits();
+  const hasSuspension = Object.values(session.suspension).some((setting) => setting !== null);
+  return (
+    <>
+      <SectionHeading title="Setup" />
+      <Card>
+        <LoggedTires session={session} />
+        {hasSuspension && (
+          <SplitRow minCellWidth={CELL_WIDTH}>
+            {AXLES.map((axle) => (
+              <Column key={axle} gap="xs">
+                <Text variant="label">{AXLE_LABELS[axle]} suspension</Text>
+                {ADJUSTERS.map(({ name, keys }) => {
+                  const setting = session.suspension[keys[axle]];
+                  return (
+                    <Text key={name} variant="caption" color="textMuted">
+                      {name}{' '}
+                      <Text variant="captionBold">
+                        {setting ? formatSuspensionSetting(setting) : '–'}
+                      </Text>
+                    </Text>
+                  );
+                })}
+              </Column>
+            ))}
+          </SplitRow>
+        )}
+        <CardSection>
+          <Text variant="caption" color="textMuted">
+            {describeSessionConditions(day, session, temperature)}
+          </Text>
+        </CardSection>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { useDayContext } from './use-day-context';
+import { type Editor, useEditor } from './use-editor';
+import { useGoBack } from './use-go-back';
+import { useRecordTables } from './use-records';
+import { useServices } from './use-services';
+import { useStores } from './use-stores';
+import { useUnits } from './use-units';
+
+import type { AdvisedSetup } from '@/domain/journal/advised-setup';
+import { getSessionLaps } from '@/domain/journal/best-lap';
+import { appendTypedLaps } from '@/domain/journal/lap-edits';
+import { parseLapEntry } from '@/domain/journal/lap-entry';
+import { buildNewSession } from '@/domain/journal/new-session';
+import { findNewBest, findPersonalBest, type NewBest } from '@/domain/journal/personal-bests';
+import type { Session } from '@/domain/journal/session';
+import {
+  createSessionFormSchema,
+  getSessionFields,
+  getSessionFormValues,
+  type SessionFormValues,
+} from '@/domain/journal/session-form';
+import { getNextStartTime } from '@/domain/journal/session-time';
+import type { TrackDay } from '@/domain/journal/track-day';
+import type { RecordInput } from '@/domain/records/record-kinds';
+import { saveSession } from '@/services/save-session';
+import { pickChangedFields } from '@/utils/pick-changed-fields';
+
+export type SessionForm = UseFormReturn<SessionFormValues>;
+
+export interface SessionFormOptions {
+  day: TrackDay;
+  /** The session to edit. Without one, the form starts the day's next session. */
+  session?: Session;
+  advisedSetup?: AdvisedSetup;
+}
+
+interface SessionFormState {
+  form: SessionForm;
+  editor: Editor;
+  /** The session as it was when the form opened. */
+  initialSession: RecordInput<'session'>;
+  save: () => void;
+  /** Is set after a save that beat the personal best, which leaves the editor open to show it. */
+  newBest: NewBest | null;
+}
+
+export function useSessionForm({
+  day,
+  session,
+  advisedSetup,
+}: SessionFormOptions): SessionFormState {
+  const { createId } = useServices();
+  const { journal, adviceInputs } = useStores();
+  const tables = useRecordTables();
+  const goBack = useGoBack();
+  const { timeZone } = useDayContext(day);
+  const zonedDate = { date: day.date, timeZone };
+
+  const [initialSession] = useState((): RecordInput<'session'> => {
+    if (session) return session;
+    const startTime = getNextStartTime(zonedDate, tables.session.getChildren(day.id), Date.now());
+    const ridingStyle = adviceInputs.state.getState();
+    return {
+      ...buildNewSession(tables, { id: createId(), day, startTime, ridingStyle }),
+      ...advisedSetup,
+    };
+  });
+  const [initialValues] = useState(() =>
+    getSessionFormValues(initialSession, getSessionLaps(tables, initialSession.id), timeZone),
+  );
+  const form = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(createSessionFormSchema(useUnits())),
+  });
+  const editor = useEditor(useFormState({ control: form.control }).isDirty);
+  const [newBest, setNewBest] = useState<NewBest | null>(null);
+
+  function saveValues(values: SessionFormValues): Promise<void> {
+    const { timesMs } = parseLapEntry(values.lapText, values.laps.length);
+    const { laps } = pickChangedFields(
+      { laps: initialValues.laps },
+      { laps: appendTypedLaps(values.laps, timesMs, createId) },
+    );
+    const changes = pickChangedFields(
+      getSessionFields(initialValues, zonedDate),
+      getSessionFields(values, zonedDate),
+    );
+    const previousBest = findPersonalBest(tables, day);
+    return editor.commit(
+      () => saveSession(journal, { session: initialSession, isNew: !session, changes, laps }),
+      () => {
+        const best = findNewBest(journal.state.getState().tables, day, previousBest);
+        if (best) setNewBest(best);
+        else goBack();
+      },
+    );
+  }
+
+  return {
+    form,
+    editor,
+    initialSession,
+    save: () => void form.handleSubmit(saveValues)(),
+    newBest,
+  };
+}
