@@ -7,6 +7,10 @@ import { Platform } from 'react-native';
 
 import { getDevApiUrl } from './get-dev-api-url';
 import { DEV_NAMESPACE } from './namespace';
+import {
+  offerSampleSeasonByUrl,
+  offerSampleSeasonInDevMenu,
+} from './sample-season/offer-sample-season';
 import { createBrowserFileStore } from './stand-ins/browser-file-store';
 import { openBrowserSettingsNotice } from './stand-ins/browser-settings';
 import { createBrowserTokenStorage } from './stand-ins/browser-token-storage';
@@ -42,5 +46,7 @@ const services: Services = {
   storage: createAsyncStorage(DEV_NAMESPACE),
   tokenStorage: (isBrowser ? createBrowserTokenStorage : createTokenStorage)(DEV_NAMESPACE),
 };
+
+void (isBrowser ? offerSampleSeasonByUrl : offerSampleSeasonInDevMenu)(services);
 
 registerRootComponent(() => <Root services={services} />);
