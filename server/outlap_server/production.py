@@ -1,5 +1,6 @@
 """The production entry, which `python -m outlap_server` runs."""
 
+import gc
 import sys
 
 from fastapi import FastAPI
@@ -15,7 +16,10 @@ from outlap_server.weather.open_meteo import OpenMeteoSource
 def create_production_app() -> FastAPI:
     weather = WeatherSettings()
     weather_source = OpenMeteoSource(str(weather.url), weather.api_key) if weather.url else None
-    return create_app(Settings(), SmtpMailer(SmtpSettings()), weather_source)
+    app = create_app(Settings(), SmtpMailer(SmtpSettings()), weather_source)
+    # Otherwise each full collection during a large sync scans every imported library's objects.
+    gc.freeze()
+    return app
 
 
 def find_setting_errors() -> list[str]:

@@ -11,6 +11,8 @@ from outlap_server.sync.store import MILLISECOND, RecordStore, is_any_of
 
 
 def resolve_orphans(store: RecordStore) -> None:
+    if not any(find_orphans(store, kind) for kind in RECORD_KINDS):
+        return
     for kind in reversed(RECORD_KINDS):
         restore_parents(store, kind)
     for kind in RECORD_KINDS:

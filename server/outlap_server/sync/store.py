@@ -7,7 +7,21 @@ from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, delete, literal, select
+from pydantic_core import to_json
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnElement,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    delete,
+    func,
+    literal,
+    literal_column,
+    select,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
@@ -50,7 +64,7 @@ class RecordStore:
             {**record.model_dump(by_alias=False), "user_id": self.user.id, "revision": revision}
             for revision, record in enumerate(records, start=self.user.revision + 1)
         ]
-        self.db.connection().execute(build_upsert(kind), rows)
+        self.db.connection().execute(build_upsert(kind), {"rows": to_json(rows).decode()})
         self.user.revision += len(rows)
         self.written[kind].update((record.id, record) for record in records)
 
@@ -91,7 +105,13 @@ def is_any_of(column: InstrumentedAttribute[str], values: Collection[str]) -> Co
 
 @cache
 def build_upsert(kind: RecordKind) -> Insert:
-    statement = insert(kind.model)
+    """Binds all rows as one JSON array, which is much faster than one statement for each row."""
+    column_names = kind.model.__table__.columns.keys()
+    rows = func.json_populate_recordset(
+        literal_column(f"NULL::{kind.model.__tablename__}"),
+        cast(bindparam("rows", type_=Text), JSON),
+    ).table_valued(*column_names)
+    statement = insert(kind.model).from_select(column_names, select(rows))
     return statement.on_conflict_do_update(
         index_elements=["user_id", "id"],
         set_={column.name: column for column in statement.excluded if not column.primary_key},
