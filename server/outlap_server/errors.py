@@ -10,6 +10,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from outlap_server.schemas import ApiModel
 
@@ -131,6 +132,10 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
         code = CODE_BY_FRAMEWORK_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
         return build_error_response(code, error.detail, error.headers)
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
+        return build_error_response(ErrorCode.BAD_REQUEST, "The upload was interrupted.")
 
     @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)

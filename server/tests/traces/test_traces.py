@@ -1,3 +1,4 @@
+import asyncio
 import json
 
 import pytest
@@ -72,6 +73,23 @@ def test_body_that_is_not_json(client, user, session):
     response = client.put(f"/traces/{session['id']}", content=b"\xff{", headers=user.auth_headers)
 
     assert get_error(response) == (422, "invalid_request")
+
+
+def test_interrupted_upload_is_not_a_server_error(client, user, session):
+    scope = {
+        "type": "http",
+        "method": "PUT",
+        "path": f"/traces/{session['id']}",
+        "query_string": b"",
+        "headers": [(b"authorization", f"Bearer {user.access_token}".encode())],
+    }
+    received, sent = asyncio.Queue(), asyncio.Queue()
+    received.put_nowait({"type": "http.request", "body": b"{", "more_body": True})
+    received.put_nowait({"type": "http.disconnect"})
+
+    asyncio.run(client.app(scope, received.get, sent.put))
+
+    assert sent.get_nowait()["status"] == 400
 
 
 def test_upload_before_the_session_has_synced(client, user):
