@@ -34,6 +34,16 @@ def client(create_client):
     )
 
 
+def build_request(client, case, user):
+    arguments = case.as_transport_kwargs(base_url=str(client.base_url), headers=user.auth_headers)
+    if isinstance(arguments.get("data"), bytes | str):
+        arguments["content"] = arguments.pop("data")
+    request = client.build_request(**arguments)
+    # Schemathesis inspects the body, which httpx would otherwise stream for multipart.
+    request.read()
+    return request
+
+
 @schema.parametrize()
 @hypothesis_settings(
     max_examples=EXAMPLE_COUNT,
@@ -43,12 +53,8 @@ def client(create_client):
     suppress_health_check=list(HealthCheck),
 )
 def test_operation_answers_as_documented(case, client, user):
-    # Any other cursor is refused before the records are read.
+    # A positive cursor would be refused, as past the revision, before the records are read.
     if isinstance(case.body, dict) and isinstance(case.body.get("cursor"), int):
         case.body["cursor"] = min(case.body["cursor"], 0)
-    request = case.as_transport_kwargs(base_url=str(client.base_url), headers=user.auth_headers)
-    request.pop("cookies", None)
-    if isinstance(request.get("data"), bytes | str):
-        request["content"] = request.pop("data")
 
-    case.validate_response(client.request(**request), checks=CHECKS)
+    case.validate_response(client.send(build_request(client, case, user)), checks=CHECKS)
