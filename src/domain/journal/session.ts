@@ -15,7 +15,7 @@ export const SUSPENSION_UNITS = ['clicks', 'turns'] as const;
 export const SESSION_NUMBER_RANGE: NumberRange = { min: 1, max: 999 };
 export const SUSPENSION_VALUE_RANGE: NumberRange = { min: 0, max: 99 };
 
-const MAX_TRACE_OUTLINE_LENGTH = 2000;
+export const MAX_TRACE_OUTLINE_LENGTH = 2000;
 
 const suspensionSettingSchema = z
   .object({
