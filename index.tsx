@@ -7,9 +7,11 @@ import { openSettings } from 'expo-linking';
 import { getConfiguredApiUrl } from '@/adapters/app-config';
 import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
+import { createBleTransport } from '@/adapters/ble-plx';
 import { createCrashlyticsReporter } from '@/adapters/crashlytics';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
+import { setScreenAwake } from '@/adapters/keep-awake';
 import { deviceLocale } from '@/adapters/localization';
 import { deviceLocation } from '@/adapters/location';
 import { createNetwork } from '@/adapters/netinfo';
@@ -21,8 +23,11 @@ import type { Services } from '@/services/services';
 
 const NAMESPACE = 'outlap';
 
+const storage = createAsyncStorage(NAMESPACE);
+
 const services: Services = {
   appActivity: createAppActivity(),
+  bluetooth: createBleTransport(storage),
   crashReporter: createCrashlyticsReporter(),
   createId: randomUUID,
   files: createFileStore(NAMESPACE),
@@ -33,7 +38,8 @@ const services: Services = {
   openSystemSettings: openSettings,
   openWebPage,
   server: createServerConnection(getConfiguredApiUrl()),
-  storage: createAsyncStorage(NAMESPACE),
+  setScreenAwake,
+  storage,
   tokenStorage: createTokenStorage(NAMESPACE),
 };
 

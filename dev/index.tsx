@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { getDevApiUrl } from './get-dev-api-url';
 import { DEV_NAMESPACE } from './namespace';
+import { createDevTransport } from './racebox/dev-transport';
 import {
   offerSampleSeasonByUrl,
   offerSampleSeasonInDevMenu,
@@ -20,6 +21,7 @@ import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
+import { setScreenAwake } from '@/adapters/keep-awake';
 import { deviceLocale } from '@/adapters/localization';
 import { deviceLocation } from '@/adapters/location';
 import { createNetwork } from '@/adapters/netinfo';
@@ -31,8 +33,11 @@ import type { Services } from '@/services/services';
 
 const isBrowser = Platform.OS === 'web';
 
+const storage = createAsyncStorage(DEV_NAMESPACE);
+
 const services: Services = {
   appActivity: createAppActivity(),
+  bluetooth: createDevTransport(storage),
   crashReporter: consoleCrashReporter,
   createId: randomUUID,
   files: isBrowser ? createBrowserFileStore(DEV_NAMESPACE) : createFileStore(DEV_NAMESPACE),
@@ -43,7 +48,8 @@ const services: Services = {
   openSystemSettings: isBrowser ? openBrowserSettingsNotice : openSettings,
   openWebPage,
   server: createServerConnection(getDevApiUrl()),
-  storage: createAsyncStorage(DEV_NAMESPACE),
+  setScreenAwake,
+  storage,
   tokenStorage: (isBrowser ? createBrowserTokenStorage : createTokenStorage)(DEV_NAMESPACE),
 };
 

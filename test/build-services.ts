@@ -9,11 +9,13 @@ import { createMemoryStorage } from './memory-storage';
 
 import type { AppActivityState } from '@/services/app-activity';
 import type { Services } from '@/services/services';
+import { createSimulatedTransport } from '@dev/racebox/simulated-transport';
 
 /** Builds the services of a phone that uses °C, psi and miles, in Pacific time. */
 export function buildServices(overrides: Partial<Services> = {}): Services {
   return {
     appActivity: createStore<AppActivityState>(() => ({ isInForeground: true })),
+    bluetooth: createSimulatedTransport(),
     crashReporter: { reportError: jest.fn() },
     createId: randomUUID,
     files: createMemoryFileStore(),
@@ -30,6 +32,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     },
     openSystemSettings: jest.fn(() => Promise.resolve()),
     openWebPage: jest.fn(() => Promise.resolve()),
+    setScreenAwake: jest.fn(() => Promise.resolve()),
     storage: createMemoryStorage(),
     tokenStorage: createMemorySecureStorage(),
     ...new FakeConnection().services,

@@ -62,7 +62,10 @@ function limitSpeeds(points: readonly CircuitPoint[]): void {
     const { speedMps, stepM } = getCyclic(points, index);
     const next = getCyclic(points, index + 1);
     const accelerationMps2 = ACCELERATION_MPS2 * (1 - (speedMps / TOP_SPEED_MPS) ** 2);
-    next.speedMps = Math.min(next.speedMps, Math.sqrt(speedMps ** 2 + 2 * accelerationMps2 * stepM));
+    next.speedMps = Math.min(
+      next.speedMps,
+      Math.sqrt(speedMps ** 2 + 2 * accelerationMps2 * stepM),
+    );
   }
   for (let index = 2 * points.length; index > 0; index--) {
     const previous = getCyclic(points, index - 1);

@@ -1,6 +1,11 @@
 import { buildCircuit } from './circuit';
 
-import { getMetersPerLonDegree, getTurnDeg, interpolate, METERS_PER_DEGREE } from '@/domain/traces/geometry';
+import {
+  getMetersPerLonDegree,
+  getTurnDeg,
+  interpolate,
+  METERS_PER_DEGREE,
+} from '@/domain/traces/geometry';
 import { type GpsFix, KMH_PER_METER_PER_SECOND } from '@/domain/traces/trace-point';
 import type { Track } from '@/domain/tracks/track';
 

@@ -70,7 +70,11 @@ export class SimulatedDevice {
   private runCommand({ messageId, payload }: Frame): Uint8Array {
     if (messageId === MESSAGE_IDS.status) {
       const isRecording = this.settings.fault === 'stillRecording';
-      return encodeStatus({ isRecording, isLocked: this.isLocked, recordCount: this.memory.length });
+      return encodeStatus({
+        isRecording,
+        isLocked: this.isLocked,
+        recordCount: this.memory.length,
+      });
     }
     if (messageId === MESSAGE_IDS.unlock) {
       this.isLocked &&= payload.getUint32(0, true) !== SIMULATOR_SECURITY_CODE;
@@ -94,7 +98,8 @@ export class SimulatedDevice {
       this.listener.onDisconnect();
       return;
     }
-    const endIndex = downloadIndex + Math.ceil((settings.recordsPerSecond * TICK_INTERVAL_MS) / 1000);
+    const endIndex =
+      downloadIndex + Math.ceil((settings.recordsPerSecond * TICK_INTERVAL_MS) / 1000);
     const frames = memory
       .slice(downloadIndex, endIndex)
       .map((entry) => (typeof entry === 'string' ? encodeStateChange(entry) : encodeRecord(entry)));

@@ -73,7 +73,9 @@ function reportLeanError(trace: Trace, startMs: number, exportPath: string): voi
   const leanByTime = new Map(trace.t.map((t, index) => [startMs + t, trace.leanDeg[index]]));
   const squaredErrors = readCsvRows(exportPath, 'LeanAngle')
     .filter((row) => Number(row.Speed) > MIN_LEAN_SPEED_KMH)
-    .map((row) => (Number(leanByTime.get(Date.parse(String(row.Time)))) - Number(row.LeanAngle)) ** 2)
+    .map(
+      (row) => (Number(leanByTime.get(Date.parse(String(row.Time)))) - Number(row.LeanAngle)) ** 2,
+    )
     .filter(Number.isFinite);
   const meanSquare = squaredErrors.reduce((sum, error) => sum + error, 0) / squaredErrors.length;
   console.log(`  info  lean against the RaceBox app: ${Math.sqrt(meanSquare).toFixed(1)}° RMS`);
@@ -94,7 +96,12 @@ async function evaluateDownload(filePath: string, recording: Recording): Promise
   );
   if (!session) return;
   const { id, laps, recordingStartTime } = session;
-  checkLapTimes('from the pit lane', laps.slice(0, 1), expectedMs.slice(0, 1), PIT_START_TOLERANCE_MS);
+  checkLapTimes(
+    'from the pit lane',
+    laps.slice(0, 1),
+    expectedMs.slice(0, 1),
+    PIT_START_TOLERANCE_MS,
+  );
   checkLapTimes('flying laps', laps.slice(1), expectedMs.slice(1), HIGH_RATE_TOLERANCE_MS);
 
   const trace = await client.importSession(id, () => null);

@@ -90,7 +90,10 @@ const scan: BluetoothTransport['scan'] = async ({ serviceUuid }, onAdvertisement
 const connect: BluetoothTransport['connect'] = async (id, profile, listener, signal) => {
   const manager = getManager();
   const { serviceUuid, notifyUuid, writeUuid } = profile;
-  signal.addEventListener('abort', () => void manager.cancelDeviceConnection(id).catch(ignoreError));
+  signal.addEventListener(
+    'abort',
+    () => void manager.cancelDeviceConnection(id).catch(ignoreError),
+  );
   try {
     await manager.connectToDevice(id, { timeout: CONNECTION_TIMEOUT_MS });
     // iOS negotiates both itself. Without them the download is slower but still works.

@@ -3,6 +3,7 @@ import type { AppActivity } from './app-activity';
 import type { CrashReporter } from './crash-reporter';
 import type { FileStore } from './file-store';
 import type { KeyValueStorage } from './key-value-storage';
+import type { BluetoothTransport } from './lap-device/bluetooth-transport';
 import type { LocationService } from './location';
 import type { Network } from './network';
 import type { SecureStorage } from './secure-storage';
@@ -22,6 +23,7 @@ export interface DeviceLocale {
 /** Everything that the app takes from the phone. Each entry point supplies its own set. */
 export interface Services {
   appActivity: AppActivity;
+  bluetooth: BluetoothTransport;
   crashReporter: CrashReporter;
   createId: () => string;
   files: FileStore;
@@ -32,6 +34,7 @@ export interface Services {
   openSystemSettings: () => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
   server: ServerConnection;
+  setScreenAwake: (isAwake: boolean) => Promise<void>;
   storage: KeyValueStorage;
   tokenStorage: SecureStorage;
 }

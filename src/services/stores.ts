@@ -9,6 +9,8 @@ import { createPreferencesStore, type Preferences } from './preferences-store';
 import type { Services } from './services';
 import type { FileSync } from './sync/file-sync';
 import { SyncEngine } from './sync/sync-engine';
+import { closeUndoLog } from './traces/import-undo-log';
+import { TraceStore } from './traces/trace-store';
 
 import type { AdviceInputs } from '@/domain/weather/advice-inputs';
 
@@ -22,6 +24,7 @@ export interface Stores {
   journal: JournalStore;
   preferences: PersistedStore<Preferences>;
   sync: SyncEngine;
+  traces: TraceStore;
 }
 
 /** Creates the stores and reads them from storage. */
@@ -32,8 +35,9 @@ export async function loadStores(services: Services): Promise<Stores> {
   const account = new AccountStore(services, api);
   const journal = new JournalStore(services);
   const preferences = createPreferencesStore(services);
+  const traces = new TraceStore(services, journal, account);
 
-  const fileSyncs: FileSync[] = [];
+  const fileSyncs: FileSync[] = [traces];
   const sync = new SyncEngine({ services, journal, account, fileSyncs });
   const storesErasedWithJournal = [adviceInputs, forecasts, ...fileSyncs];
   const eraseAttachedData = async (): Promise<void> => {
@@ -42,6 +46,7 @@ export async function loadStores(services: Services): Promise<Stores> {
   };
   const accountActions = new AccountActions({ api, account, journal, sync, eraseAttachedData });
 
+  await closeUndoLog(services.storage);
   await Promise.all([
     account.load(),
     adviceInputs.load(),
@@ -49,6 +54,17 @@ export async function loadStores(services: Services): Promise<Stores> {
     journal.load(),
     preferences.load(),
   ]);
+  await traces.load();
 
-  return { account, accountActions, adviceInputs, api, forecasts, journal, preferences, sync };
+  return {
+    account,
+    accountActions,
+    adviceInputs,
+    api,
+    forecasts,
+    journal,
+    preferences,
+    sync,
+    traces,
+  };
 }

@@ -4,6 +4,7 @@ import { FakeEvents } from './fake-events';
 import { FakeJournal } from './fake-journal';
 import { FakeHttpError, type FakeRequest, type FakeRoute } from './fake-route';
 import { FakeSync } from './fake-sync';
+import { createTraceRoutes } from './fake-traces';
 import { FakeWeather } from './fake-weather';
 
 export interface ReceivedRequest extends Omit<FakeRequest, 'pathParams'> {
@@ -29,6 +30,7 @@ export class FakeServer {
 
   private readonly routes: FakeRoute[] = [
     ...createAccountRoutes(this),
+    ...createTraceRoutes(this),
     ...this.auth.routes,
     ...this.sync.routes,
     ...this.weather.routes,

@@ -7,10 +7,7 @@ import {
   METERS_PER_DEGREE,
   RADIANS_PER_DEGREE,
 } from '@/domain/traces/geometry';
-import {
-  slicePoints,
-  type TracePoint,
-} from '@/domain/traces/trace-point';
+import { slicePoints, type TracePoint } from '@/domain/traces/trace-point';
 import type { Coordinates, StartFinish } from '@/domain/tracks/track';
 
 /** A line through a position, perpendicular to the direction of travel `headingDeg`. */
@@ -115,7 +112,11 @@ function estimateGapCrossing(
 }
 
 /** Returns the times at which `points`, which are free of outliers, cross `gate`, in order. */
-export function findCrossings(points: readonly TracePoint[], gate: Gate, gaps: readonly Step[]): Crossing[] {
+export function findCrossings(
+  points: readonly TracePoint[],
+  gate: Gate,
+  gaps: readonly Step[],
+): Crossing[] {
   const knownCrossings = selectMainDirection(intersectGate(points, gate));
   const gapCrossings = gaps.flatMap((gap) =>
     estimateGapCrossing(gap, points, gate, knownCrossings),

@@ -37,7 +37,9 @@ export function timeSession(
   const matches = tracks
     .flatMap(({ id, startFinish, outlineLengthKm }) => {
       if (!startFinish) return [];
-      const isNear = samples.some((point) => getDistanceM(startFinish, point) < MAX_GATE_DISTANCE_M);
+      const isNear = samples.some(
+        (point) => getDistanceM(startFinish, point) < MAX_GATE_DISTANCE_M,
+      );
       const laps = isNear ? splitIntoLaps(points, startFinish) : [];
       const middleLap = laps.filter((lap) => lap.valid)[countValidLaps(laps) >> 1];
       if (!middleLap) return [];

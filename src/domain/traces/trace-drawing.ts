@@ -1,11 +1,7 @@
 import { createProjection, type PlanePoint } from './geometry';
 import { simplifyPath } from './simplify-path';
 import type { TraceExtremes } from './trace';
-import {
-  downsamplePoints,
-  MAX_SAMPLE_INTERVAL_MS,
-  type TracePoint,
-} from './trace-point';
+import { downsamplePoints, MAX_SAMPLE_INTERVAL_MS, type TracePoint } from './trace-point';
 
 import { MAX_TRACE_OUTLINE_LENGTH } from '@/domain/journal/session';
 import type { Coordinates } from '@/domain/tracks/track';

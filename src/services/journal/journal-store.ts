@@ -135,11 +135,8 @@ export class JournalStore {
     return () => this.writeListeners.delete(listener);
   }
 
-  private createEdit<Kind extends RecordKind>(
-    kind: Kind,
-    id: string,
-    changes: object,
-  ): StoredRecord<Kind> {
+  /** Returns the record's next version, for a `write` of several records at once. */
+  createEdit<Kind extends RecordKind>(kind: Kind, id: string, changes: object): StoredRecord<Kind> {
     const previous = this.getStored(kind, id);
     const updatedAt = getNextUpdatedAt(previous?.record.updatedAt, Date.now());
     const record: RecordsByKind[Kind] = RECORD_SCHEMAS[kind].parse({

@@ -123,7 +123,8 @@ export class DownloadFlow {
       .listSessions({ ...this.timingOptions, onProgress })
       .finally(() => this.setScreenAwake(false));
 
-    if (listing.interruption) this.reportFailure(listing.interruption, new LapDeviceError(listing.interruption));
+    if (listing.interruption)
+      this.reportFailure(listing.interruption, new LapDeviceError(listing.interruption));
     update({ step: 'listed', device, listing, usedPercent: this.usedPercent });
   }
 

@@ -92,7 +92,8 @@ export class RaceBoxConnection {
     this.exchange?.onFailure(failure);
 
     const disconnect = (): void => this.controller.abort();
-    if (this.write && lastCommand) this.write(encodeCommand(lastCommand)).then(disconnect, disconnect);
+    if (this.write && lastCommand)
+      this.write(encodeCommand(lastCommand)).then(disconnect, disconnect);
     else disconnect();
   }
 

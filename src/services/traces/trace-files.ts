@@ -55,7 +55,8 @@ export class TraceFiles {
   }
 
   async deleteTraces(sessionIds: ReadonlySet<string>): Promise<void> {
-    for (const sessionId of sessionIds) await this.services.files.deleteFile(getFileName(sessionId));
+    for (const sessionId of sessionIds)
+      await this.services.files.deleteFile(getFileName(sessionId));
     const entries = this.getEntries().filter(([sessionId]) => !sessionIds.has(sessionId));
     await this.index.update({ entries: Object.fromEntries(entries) });
   }
