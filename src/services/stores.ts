@@ -2,6 +2,7 @@ import { AccountActions } from './account/account-actions';
 import { AccountStore } from './account/account-store';
 import { createAdviceInputsStore } from './advice-inputs-store';
 import { type ApiClient, createApiClient } from './api/api-client';
+import { type ClassFinderInputs, createClassFinderStore } from './class-finder-store';
 import { createForecastStore, type ForecastStore } from './forecast-store';
 import { JournalStore } from './journal/journal-store';
 import type { PersistedStore } from './persisted-store';
@@ -20,6 +21,7 @@ export interface Stores {
   accountActions: AccountActions;
   adviceInputs: PersistedStore<AdviceInputs>;
   api: ApiClient;
+  classFinder: PersistedStore<ClassFinderInputs>;
   forecasts: ForecastStore;
   journal: JournalStore;
   preferences: PersistedStore<Preferences>;
@@ -30,6 +32,7 @@ export interface Stores {
 /** Creates the stores and reads them from storage. */
 export async function loadStores(services: Services): Promise<Stores> {
   const adviceInputs = createAdviceInputsStore(services);
+  const classFinder = createClassFinderStore(services);
   const forecasts = createForecastStore(services);
   const api = createApiClient(services.server);
   const account = new AccountStore(services, api);
@@ -39,7 +42,7 @@ export async function loadStores(services: Services): Promise<Stores> {
 
   const fileSyncs: FileSync[] = [traces];
   const sync = new SyncEngine({ services, journal, account, fileSyncs });
-  const storesErasedWithJournal = [adviceInputs, forecasts, ...fileSyncs];
+  const storesErasedWithJournal = [adviceInputs, classFinder, forecasts, ...fileSyncs];
   const eraseAttachedData = async (): Promise<void> => {
     await Promise.all(storesErasedWithJournal.map((store) => store.reset()));
     await services.files.deleteAllFiles();
@@ -50,6 +53,7 @@ export async function loadStores(services: Services): Promise<Stores> {
   await Promise.all([
     account.load(),
     adviceInputs.load(),
+    classFinder.load(),
     forecasts.load(),
     journal.load(),
     preferences.load(),
@@ -61,6 +65,7 @@ export async function loadStores(services: Services): Promise<Stores> {
     accountActions,
     adviceInputs,
     api,
+    classFinder,
     forecasts,
     journal,
     preferences,

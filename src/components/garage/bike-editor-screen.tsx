@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { BikeColorField } from './bike-color-field';
@@ -18,6 +18,7 @@ import { useAddBike } from '@/hooks/use-add-bike';
 import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useStores } from '@/hooks/use-stores';
+import { pickChangedFields } from '@/utils/pick-changed-fields';
 
 /** Edits the bike named by the `bikeId` parameter, or adds one when there is none. */
 export function BikeEditorScreen(): ReactNode {
@@ -31,13 +32,17 @@ export function BikeEditorScreen(): ReactNode {
 function BikeEditor({ bike }: Readonly<{ bike?: Bike }>): ReactNode {
   const { journal } = useStores();
   const addBike = useAddBike();
-  const form = useBikeForm(bike);
+  // Saving only the rider's changes keeps an edit that sync brings in while the form is open.
+  const [initialBike] = useState(bike);
+  const form = useBikeForm(initialBike);
   const { control } = form;
   const editor = useEditor(useFormState({ control }).isDirty);
 
   function saveBike(details: BikeDetails): Promise<void> {
     return editor.commit(() =>
-      bike ? journal.update('bike', bike.id, details) : addBike(details),
+      initialBike
+        ? journal.update('bike', initialBike.id, pickChangedFields(initialBike, details))
+        : addBike(details),
     );
   }
 

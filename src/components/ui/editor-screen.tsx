@@ -15,6 +15,8 @@ interface EditorScreenProps {
   editor: Editor;
   /** The label of the button in thumb reach, such as "Save bike". */
   saveLabel: string;
+  /** Replaces "Save" in the header, for a form that stores no record. */
+  headerSaveLabel?: string;
   onSave: () => void;
   children: ReactNode;
 }
@@ -24,6 +26,7 @@ export function EditorScreen({
   title,
   editor,
   saveLabel,
+  headerSaveLabel = 'Save',
   onSave,
   children,
 }: Readonly<EditorScreenProps>): ReactNode {
@@ -32,7 +35,7 @@ export function EditorScreen({
       title={title}
       leadingAction={{ label: 'Cancel', onPress: editor.cancel }}
       trailingAction={{
-        label: 'Save',
+        label: headerSaveLabel,
         onPress: onSave,
         isEmphasized: true,
         isDisabled: editor.isSaving,

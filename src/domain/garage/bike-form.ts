@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { type BikeDetails, bikeSchema, DISPLACEMENT_RANGE_CC, MODEL_YEAR_RANGE } from './bike';
+import type { Mod } from './mods';
 import { parseTireSize } from './tire-size';
 
 import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
@@ -29,6 +30,16 @@ const tireSizeInputSchema = z
   })
   .transform(parseTireSize);
 
+export function getDisplacementAsBuilt(values: {
+  mods: readonly Mod[];
+  stockDisplacementCc: number | null;
+  builtDisplacementCc: number | null;
+}): number | null {
+  return values.mods.includes('displacement_change')
+    ? values.builtDisplacementCc
+    : values.stockDisplacementCc;
+}
+
 /** Validates the form, and gives the fields of a bike that the rider edits. */
 export const bikeFormSchema = bikeSchema
   .pick({
@@ -56,9 +67,7 @@ export const bikeFormSchema = bikeSchema
   })
   .transform(({ builtDisplacementCc, ...fields }) => ({
     ...fields,
-    displacementCc: fields.mods.includes('displacement_change')
-      ? builtDisplacementCc
-      : fields.stockDisplacementCc,
+    displacementCc: getDisplacementAsBuilt({ ...fields, builtDisplacementCc }),
   }));
 
 export type BikeFormValues = z.input<typeof bikeFormSchema>;

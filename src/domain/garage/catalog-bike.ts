@@ -70,3 +70,12 @@ export function getCatalogBike(
 ): CatalogBike | undefined {
   return catalog.find((bike) => bike.id === catalogId);
 }
+
+/** Returns the make and model of each of `catalogIds`, naming a model's generations once. */
+export function getModelNames(
+  catalog: readonly CatalogBike[],
+  catalogIds: readonly string[],
+): string[] {
+  const bikes = catalog.filter((bike) => catalogIds.includes(bike.id));
+  return [...new Set(bikes.map((bike) => `${bike.make} ${bike.model}`))];
+}

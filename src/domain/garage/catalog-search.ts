@@ -40,6 +40,14 @@ function createSearchTerms(catalog: readonly CatalogBike[]): SearchTerm[] {
   return [...termsByKey.values()];
 }
 
+function isExactMatch({ name, fullName }: SearchTerm, pattern: string): boolean {
+  return name === pattern || fullName === pattern;
+}
+
+function isPrefixMatch({ name, fullName }: SearchTerm, pattern: string): boolean {
+  return name.startsWith(pattern) || fullName.startsWith(pattern);
+}
+
 /** Returns a fuzzy search that gives one generation per model, the best match first. */
 export function createCatalogSearch(
   catalog: readonly CatalogBike[],
@@ -57,12 +65,16 @@ export function createCatalogSearch(
     const pattern = normalizeBikeName(model.replace(MODEL_YEAR_PATTERN, '')) || typedMake;
     if (pattern === '' || pattern.length > MAX_QUERY_LENGTH) return [];
 
-    const matches = fuse.search(pattern).flatMap(({ item: term, score = 0 }) => {
+    const results = fuse.search(pattern);
+    const hasExactMatch = results.some(({ item: term }) => isExactMatch(term, pattern));
+    const matches = results.flatMap(({ item: term, score = 0 }) => {
+      // Beside an exact match such as "r6", a name that only contains it ("cbr650r") is noise.
+      if (hasExactMatch && !isPrefixMatch(term, pattern)) return [];
       const bike = selectGeneration(term.generations, year);
       if (!bike) return [];
       return {
         bike,
-        score: term.name === pattern ? 0 : score,
+        score: isExactMatch(term, pattern) ? 0 : score,
         isTypedMake: term.make.startsWith(typedMake),
         yearDistance: year === null ? 0 : getYearDistance(bike, year),
       };

@@ -1,3 +1,5 @@
+import { formatList } from '@/utils/format-list';
+
 export const MODS = [
   'exhaust',
   'ecu_flash',
@@ -29,4 +31,11 @@ export const MOD_LABELS: Record<Mod, string> = {
 /** Adds `mod` to `mods` or removes it, and returns the result in checklist order. */
 export function toggleMod(mods: readonly Mod[], mod: Mod): Mod[] {
   return MODS.filter((candidate) => mods.includes(candidate) !== (candidate === mod));
+}
+
+/** Lists `mods` for the middle of a sentence: "ECU flash and aftermarket wheels". */
+export function formatMods(mods: readonly Mod[]): string {
+  return formatList(
+    mods.map((mod) => (mod === 'ecu_flash' ? MOD_LABELS[mod] : MOD_LABELS[mod].toLowerCase())),
+  );
 }

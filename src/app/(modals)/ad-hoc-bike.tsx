@@ -1,0 +1,1 @@
+export { AdHocBikeScreen as default } from '@/components/classes/ad-hoc-bike-screen';

@@ -1,0 +1,1 @@
+export { ClassDetailScreen as default } from '@/components/classes/class-detail-screen';

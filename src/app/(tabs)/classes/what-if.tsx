@@ -1,0 +1,1 @@
+export { WhatIfScreen as default } from '@/components/classes/what-if-screen';

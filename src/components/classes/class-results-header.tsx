@@ -1,0 +1,84 @@
+import { useRouter } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { BikeSummaryCard } from './bike-summary-card';
+import { LimitingModsCard } from './limiting-mods-card';
+import { RulesNotice } from './rules-notice';
+import { SaveBikeOffer } from './save-bike-offer';
+import { StateFilter } from './state-filter';
+
+import { BikePickerSheet } from '@/components/garage/bike-picker-sheet';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { type ClassResult, countResults } from '@/domain/classes/class-results';
+import { findLimitingMods } from '@/domain/classes/limiting-mods';
+import { getMissingFigures } from '@/domain/classes/missing-figures';
+import type { BikeDetails } from '@/domain/garage/bike';
+import { useClassFinder } from '@/hooks/use-class-finder';
+import { formatList } from '@/utils/format-list';
+
+interface ClassResultsHeaderProps {
+  bike: BikeDetails;
+  results: readonly ClassResult[];
+}
+
+/** Everything above the organizations: the bike, the state filter and the limiting mods. */
+export function ClassResultsHeader({
+  bike,
+  results,
+}: Readonly<ClassResultsHeaderProps>): ReactNode {
+  const router = useRouter();
+  const { bikeId, classes, update } = useClassFinder();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const missingFigures = getMissingFigures(
+    bike,
+    classes.flatMap(({ displacementLimits }) => displacementLimits),
+  );
+
+  function editBike(): void {
+    if (bikeId === null) router.push({ pathname: '/ad-hoc-bike', params: { mode: 'edit' } });
+    else router.push({ pathname: '/bike-editor', params: { bikeId } });
+  }
+
+  return (
+    <>
+      <BikeSummaryCard
+        bike={bike}
+        counts={countResults(results)}
+        onChangeBike={() => setIsPickerOpen(true)}
+        onEditBike={editBike}
+      />
+      {missingFigures.length > 0 && (
+        <Banner
+          tone="warning"
+          message={`Some answers depend on the bike’s ${formatList(missingFigures)}.`}
+          action={{ label: 'Add what’s missing', onPress: editBike }}
+        />
+      )}
+      {bikeId === null && <SaveBikeOffer bike={bike} />}
+      <StateFilter />
+      <LimitingModsCard limitingMods={findLimitingMods(bike, classes)} />
+      <RulesNotice />
+      {isPickerOpen && (
+        <BikePickerSheet
+          selectedBikeId={bikeId}
+          onClose={() => setIsPickerOpen(false)}
+          onSelect={({ id }) => {
+            setIsPickerOpen(false);
+            update({ bikeId: id, adHocBike: null });
+          }}
+        >
+          <Button
+            label="Check another bike"
+            variant="secondary"
+            icon="search"
+            onPress={() => {
+              setIsPickerOpen(false);
+              router.push('/ad-hoc-bike');
+            }}
+          />
+        </BikePickerSheet>
+      )}
+    </>
+  );
+}

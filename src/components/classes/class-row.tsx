@@ -1,0 +1,38 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getEligibilityVerdict } from './eligibility-verdict';
+
+import { Chip } from '@/components/ui/chip';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import type { ClassResult } from '@/domain/classes/class-results';
+import { getRulebookLabel } from '@/domain/classes/rulebook-basis';
+
+export function ClassRow({ raceClass, status, reason }: Readonly<ClassResult>): ReactNode {
+  const router = useRouter();
+  const riderRequirement = status === 'eligible' && raceClass.riderRequirement;
+  return (
+    <ListRow
+      title={raceClass.name}
+      subtitle={[reason, riderRequirement].filter(Boolean).join('\n')}
+      trailing={
+        <Column style={styles.verdict}>
+          <Chip {...getEligibilityVerdict(status, raceClass)} />
+          <Text variant="tick" color="textMuted">
+            {getRulebookLabel(raceClass)}
+          </Text>
+        </Column>
+      }
+      onPress={() =>
+        router.push({ pathname: '/classes/[classId]', params: { classId: raceClass.id } })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { alignItems: 'center', gap: 2 },
+});

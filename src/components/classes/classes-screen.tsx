@@ -1,0 +1,64 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ClassResultsHeader } from './class-results-header';
+import { OrganizationSection } from './organization-section';
+import { RulesNotice } from './rules-notice';
+
+import { NumberPlatesDrawing } from '@/components/drawings/number-plates-drawing';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListContent } from '@/components/ui/list-content';
+import { TabScreen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { RACE_CLASS_CATALOG } from '@/data/race-classes';
+import { checkClasses } from '@/domain/classes/class-results';
+import type { RaceClass } from '@/domain/classes/race-class';
+import type { BikeDetails } from '@/domain/garage/bike';
+import { useClassFinder } from '@/hooks/use-class-finder';
+
+export function ClassesScreen(): ReactNode {
+  const { bike, classes } = useClassFinder();
+  return (
+    <TabScreen title="Classes">
+      {bike ? <ClassResults bike={bike} classes={classes} /> : <BikePrompt />}
+    </TabScreen>
+  );
+}
+
+function ClassResults({
+  bike,
+  classes,
+}: Readonly<{ bike: BikeDetails; classes: readonly RaceClass[] }>): ReactNode {
+  const results = checkClasses(bike, classes);
+  const sections = RACE_CLASS_CATALOG.organizations
+    .map((organization) => ({
+      organization,
+      results: results.filter(({ raceClass }) => raceClass.organizationId === organization.id),
+    }))
+    .filter((section) => section.results.length > 0);
+  return (
+    <ListContent
+      data={sections}
+      keyExtractor={({ organization }) => organization.id}
+      renderItem={({ item }) => <OrganizationSection {...item} />}
+      ListHeaderComponent={<ClassResultsHeader bike={bike} results={results} />}
+    />
+  );
+}
+
+function BikePrompt(): ReactNode {
+  const router = useRouter();
+  return (
+    <ScrollContent>
+      <EmptyState
+        drawing={<NumberPlatesDrawing />}
+        title="Where can it race?"
+        message="See a bike’s club racing classes in seven western states, and what each mod would cost you."
+      >
+        <Button label="Check a bike" onPress={() => router.push('/ad-hoc-bike')} />
+      </EmptyState>
+      <RulesNotice />
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,128 @@
+import { type ReactNode, useState } from 'react';
+
+import { ClassNameList } from './class-name-list';
+import { RulesNotice } from './rules-notice';
+import { StateFilter } from './state-filter';
+
+import { ModChecklist } from '@/components/garage/mod-checklist';
+import { MissingScreen } from '@/components/navigation/missing-screen';
+import { Card, CardSection } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { NumberField } from '@/components/ui/number-field';
+import { DetailScreen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
+import { compareBuilds } from '@/domain/classes/compare-builds';
+import type { RaceClass } from '@/domain/classes/race-class';
+import { isRuleConfirmed } from '@/domain/classes/rulebook-basis';
+import { type BikeDetails, getBikeFullName } from '@/domain/garage/bike';
+import {
+  type BikeFormValues,
+  DISPLACEMENT_UNIT,
+  displacementInputSchema,
+  getBikeFormValues,
+  getDisplacementAsBuilt,
+} from '@/domain/garage/bike-form';
+import { useClassFinder } from '@/hooks/use-class-finder';
+import { formatCount } from '@/utils/format-count';
+
+const CHANGE_BANDS = [
+  { status: 'ineligible', tone: 'danger', label: 'You would lose' },
+  { status: 'eligible', tone: 'success', label: 'You would gain' },
+  { status: 'unconfirmed', tone: 'warning', label: 'Ask the club' },
+] as const;
+
+export function WhatIfScreen(): ReactNode {
+  const { bike, classes } = useClassFinder();
+  return bike ? <WhatIf bike={bike} classes={classes} /> : <MissingScreen subject="bike" />;
+}
+
+function WhatIf({
+  bike,
+  classes,
+}: Readonly<{ bike: BikeDetails; classes: readonly RaceClass[] }>): ReactNode {
+  const [edits, setEdits] = useState<Partial<Pick<BikeFormValues, 'mods' | 'builtDisplacementCc'>>>(
+    {},
+  );
+  const build = { ...getBikeFormValues(bike), ...edits };
+  const typedDisplacement = displacementInputSchema.safeParse(build.builtDisplacementCc);
+  const displacementCc = getDisplacementAsBuilt({
+    ...build,
+    builtDisplacementCc: typedDisplacement.data ?? null,
+  });
+  const changes = compareBuilds(bike, { ...bike, mods: build.mods, displacementCc }, classes);
+
+  return (
+    <DetailScreen
+      title="What if"
+      backLabel="Classes"
+      backHref="/classes"
+      action={{ label: 'Reset', onPress: () => setEdits({}) }}
+    >
+      <ScrollContent>
+        <Card>
+          <CardSection>
+            <Text variant="subheading">{getBikeFullName(bike)}</Text>
+            <Row align="flex-start" aria-live="polite">
+              <ChangeCount label="Lost" sign="−" classes={changes.ineligible} />
+              <ChangeCount label="Gained" sign="+" classes={changes.eligible} />
+            </Row>
+          </CardSection>
+        </Card>
+        <Text variant="caption" color="textMuted">
+          Tap mods on or off. Your bike stays as it is.
+        </Text>
+        <ModChecklist mods={build.mods} onChange={(mods) => setEdits({ ...edits, mods })} />
+        {build.mods.includes('displacement_change') && (
+          <NumberField
+            label="New displacement"
+            hint="Class limits apply to the engine as built."
+            error={typedDisplacement.error?.issues[0]?.message}
+            unit={DISPLACEMENT_UNIT}
+            value={build.builtDisplacementCc}
+            onChange={(builtDisplacementCc) => setEdits({ ...edits, builtDisplacementCc })}
+          />
+        )}
+        <StateFilter />
+        {CHANGE_BANDS.filter(({ status }) => changes[status].length > 0).map(
+          ({ status, tone, label }) => (
+            <Card
+              key={status}
+              band={{
+                tone,
+                label,
+                detail: formatCount(changes[status].length, 'class', 'classes'),
+              }}
+            >
+              <CardSection>
+                <ClassNameList classes={changes[status]} />
+              </CardSection>
+            </Card>
+          ),
+        )}
+        <RulesNotice />
+      </ScrollContent>
+    </DetailScreen>
+  );
+}
+
+interface ChangeCountProps {
+  label: string;
+  sign: '+' | '−';
+  classes: readonly RaceClass[];
+}
+
+function ChangeCount({ label, sign, classes }: Readonly<ChangeCountProps>): ReactNode {
+  const confirmedCount = classes.filter(isRuleConfirmed).length;
+  const isUnchanged = classes.length === 0;
+  return (
+    <Column isFlexible accessible>
+      <Text variant="label">{label}</Text>
+      <Text variant="metricValue">{isUnchanged ? '0' : `${sign}${classes.length}`}</Text>
+      <Text variant="caption" color="textMuted">
+        {confirmedCount} confirmed{'\n'}
+        {classes.length - confirmedCount} likely
+      </Text>
+    </Column>
+  );
+}
