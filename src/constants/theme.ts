@@ -110,6 +110,8 @@ export const TEXT_STYLES = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
+  /** Table cells that are narrower than a word of `caption`. */
+  dense: { fontFamily: FONTS.heading, fontSize: 14, lineHeight: 16 },
   /** Tab labels and chart axes, where the space is fixed. */
   tick: { fontFamily: FONTS.bodyBold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;

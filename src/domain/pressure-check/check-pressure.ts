@@ -2,8 +2,8 @@ import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
 import type { PressureTarget } from '@/domain/tires/calculate-pressures';
 
 export const MAX_ADJUSTMENT_PSI = 2;
-export const MAX_NORMAL_RISE_PSI = 8;
-const MAX_TARGET_DISTANCE_PSI = 5;
+const MAX_NORMAL_RISE_PSI = 8;
+export const MAX_TARGET_DISTANCE_PSI = 5;
 /** The smallest change that a paddock gauge can set. Adjustments are multiples of it. */
 const GAUGE_STEP_PSI = 0.5;
 /** Exceeds the rounding of a figure shown in bar (0.005 bar), so that typing it back matches it. */
@@ -27,9 +27,10 @@ export interface PressureAdvice {
   position: 'below' | 'inside' | 'above';
   /** True after a rise above MAX_NORMAL_RISE_PSI, when no air is let out. */
   isRiseHigh: boolean;
-  /** True when the minimum cold pressure reduced `amountPsi` or raised `nextColdPsi`. */
+  /** True when the minimum cold pressure reduced the amount to let out, possibly to 0. */
   isLimitedByMinimum: boolean;
-  /** The cold pressure to start from next time. It is null without a cold reading. */
+  isStartBelowMinimum: boolean;
+  /** The next cold pressure. It is null without a cold reading, or for a high rise from a normal one. */
   nextColdPsi: number | null;
 }
 
@@ -37,6 +38,10 @@ export type PressureCheck = PressureQuery | PressureAdvice;
 
 function isPlausible(psi: number): boolean {
   return psi >= PRESSURE_RANGE_PSI.min && psi <= PRESSURE_RANGE_PSI.max;
+}
+
+function getMinColdPsi({ minColdPsi }: PressureTarget): number {
+  return Math.max(minColdPsi ?? 0, PRESSURE_RANGE_PSI.min);
 }
 
 function exceeds(psi: number, limitPsi: number): boolean {
@@ -72,13 +77,31 @@ function getMaxReleasePsi(coldPsi: number | null, minColdPsi: number): number {
   return Math.max(stepCount, 0) * GAUGE_STEP_PSI;
 }
 
+/** After a high rise, returns a start that is nearer the target's own, or null if none is higher. */
+function getRaisedStartPsi(coldPsi: number, target: PressureTarget): number | null {
+  const nearerPsi = Math.min(target.coldPsi ?? coldPsi, coldPsi + MAX_ADJUSTMENT_PSI);
+  const startPsi = Math.max(nearerPsi, getMinColdPsi(target));
+  return exceeds(startPsi, coldPsi) ? startPsi : null;
+}
+
+function getNextColdPsi(
+  coldPsi: number | null,
+  changePsi: number,
+  isRiseHigh: boolean,
+  target: PressureTarget,
+): number | null {
+  if (coldPsi === null) return null;
+  if (isRiseHigh && changePsi === 0) return getRaisedStartPsi(coldPsi, target);
+  return Math.max(coldPsi + changePsi, getMinColdPsi(target));
+}
+
 /** Says whether to keep, add or let out air, or queries readings that cannot be trusted. */
 export function checkPressure(readings: PressureReadings, target: PressureTarget): PressureCheck {
   const cause = findQueryCause(readings, target);
   if (cause) return { action: 'query', cause };
 
   const { hotPsi, coldPsi } = readings;
-  const minColdPsi = Math.max(target.minColdPsi ?? 0, PRESSURE_RANGE_PSI.min);
+  const minColdPsi = getMinColdPsi(target);
   const position = getPosition(hotPsi, target);
   const isRiseHigh = coldPsi !== null && exceeds(hotPsi - coldPsi, MAX_NORMAL_RISE_PSI);
 
@@ -86,7 +109,6 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
   const excessPsi =
     position === 'above' && !isRiseHigh ? getAdjustmentPsi(hotPsi - target.hotRange.max) : 0;
   const releasedPsi = Math.min(excessPsi, getMaxReleasePsi(coldPsi, minColdPsi));
-  const adjustedColdPsi = coldPsi === null ? null : coldPsi + addedPsi - releasedPsi;
   const releaseAction = releasedPsi > 0 ? 'let_out' : 'keep';
 
   return {
@@ -94,8 +116,8 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
     amountPsi: addedPsi + releasedPsi,
     position,
     isRiseHigh,
-    isLimitedByMinimum:
-      releasedPsi < excessPsi || (adjustedColdPsi !== null && exceeds(minColdPsi, adjustedColdPsi)),
-    nextColdPsi: adjustedColdPsi === null ? null : Math.max(adjustedColdPsi, minColdPsi),
+    isLimitedByMinimum: releasedPsi < excessPsi,
+    isStartBelowMinimum: coldPsi !== null && exceeds(minColdPsi, coldPsi),
+    nextColdPsi: getNextColdPsi(coldPsi, addedPsi - releasedPsi, isRiseHigh, target),
   };
 }

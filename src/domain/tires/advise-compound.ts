@@ -46,7 +46,6 @@ export function adviseCompound(
     coldPsi: pressures.coldPsi,
     hotPsi: pressures.hotPsi,
     pressures,
-    missingPressureNote:
-      pressures.kind === 'missing' ? describeMissingPressures(pressures, units.pressure) : null,
+    missingPressureNote: describeMissingPressures(pressures, units.pressure),
   };
 }

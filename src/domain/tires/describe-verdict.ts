@@ -1,4 +1,5 @@
 import type { Axle } from './axle';
+import { PACES } from './pace';
 import type { TireCompound, TrackWindow } from './tire-catalog';
 import {
   FAILURE_MARGIN_C,
@@ -9,6 +10,7 @@ import {
   type VerdictConditions,
 } from './verdict';
 
+import { capitalize } from '@/utils/capitalize';
 import {
   type DisplayUnit,
   formatDegreeDifference,
@@ -41,10 +43,6 @@ const GRIP_LOSS_EFFECTS: Record<Subject, string> = {
 /** The share of the window, at each of its ends, that is not called mid-window. */
 const WINDOW_END_FRACTION = 0.25;
 
-function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 /** Returns the axle whose compound satisfies `predicate`, or "both". */
 function getSubject(tires: Tires, predicate: (compound: TireCompound) => boolean): Subject {
   const [first, second] = tires.filter(({ compound }) => predicate(compound));
@@ -74,9 +72,11 @@ function describeWetTrack(tires: Tires): string {
 
 function describePace(tires: Tires, conditions: VerdictConditions): string | null {
   const affectedTires = tires.filter(({ compound }) => isBelowMinPace(compound, conditions));
-  const compound = affectedTires.at(-1)?.compound;
-  if (!compound) return null;
-  return `${startNeedSentence(affectedTires, tires)} ${compound.minPace} pace to stay hot, and cools off at ${conditions.pace} pace.`;
+  const minPace = PACES.findLast((pace) =>
+    affectedTires.some(({ compound }) => compound.minPace === pace),
+  );
+  if (!minPace) return null;
+  return `${startNeedSentence(affectedTires, tires)} ${minPace} pace to stay hot, and cools off at ${conditions.pace} pace.`;
 }
 
 function formatWindow(tires: Tires, window: TrackWindow, unit: DisplayUnit): string {

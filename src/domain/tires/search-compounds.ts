@@ -1,25 +1,23 @@
 import type { Axle } from './axle';
 import { fitsAxle, type TireCompound } from './tire-catalog';
 
-function normalizeText(text: string): string {
-  return text.toLowerCase().replaceAll(/[^\p{L}\d]/gu, '');
+import { filterByQuery } from '@/utils/filter-by-query';
+
+/** Includes the name without spaces, so that "powercup2" matches as "power cup 2" does. */
+function getSearchText({ maker, name, aliases, type }: TireCompound): string {
+  return [maker, name, name.replaceAll(' ', ''), ...aliases, type].join(' ');
 }
 
 /**
- * Returns the compounds for `axle` that contain every word of `query`, in editorial order. Case,
- * spaces and punctuation are ignored. Matching is not fuzzy, because SC1 and SC2 are different tires.
+ * Returns the compounds for `axle` that contain every word of `query`, in editorial order. Matching
+ * is not fuzzy, because names that differ by one character, such as SC1 and SC2, are other tires.
  */
 export function searchCompounds(
   compounds: readonly TireCompound[],
   axle: Axle,
   query: string,
-): TireCompound[] {
-  const words = query.split(/\s+/).map(normalizeText);
-  const matches = compounds.filter((compound) => {
-    const { maker, name, aliases, type } = compound;
-    const text = normalizeText([maker, name, ...aliases, type].join(' '));
-    return fitsAxle(compound, axle) && words.every((word) => text.includes(word));
-  });
-  matches.sort((first, second) => first.displayOrder - second.displayOrder);
-  return matches;
+): readonly TireCompound[] {
+  const candidates = compounds.filter((compound) => fitsAxle(compound, axle));
+  candidates.sort((first, second) => first.displayOrder - second.displayOrder);
+  return filterByQuery(candidates, query.replaceAll('-', ' '), getSearchText);
 }

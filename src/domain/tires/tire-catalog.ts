@@ -21,7 +21,7 @@ export interface TireSource {
 export interface FigureBasis {
   /** `published` is stated by a source, `derived` is computed from one, `estimate` has none. */
   kind: 'published' | 'derived' | 'estimate';
-  /** A label of a few words, shown beside the figure. */
+  /** A phrase of a few words, shown beside the figure: "a copy of Pirelli’s table". */
   summary: string;
   note: string;
   sourceIds: string[];

@@ -4,6 +4,7 @@ import type { RidingConditions } from './riding-conditions';
 import type { TireCompound, TireType, TrackWindow } from './tire-catalog';
 import { getWorseVerdict, intersectWindows, lacksWarmers, type Verdict } from './verdict';
 
+import type { Bike } from '@/domain/garage/bike';
 import type { DisplayUnit } from '@/utils/units';
 
 export interface TireSet {
@@ -66,4 +67,8 @@ export function createTireSet(
     front,
     rear,
   };
+}
+
+export function isSetFitted({ front, rear }: TireSet, bike: Bike): boolean {
+  return bike.fittedTireFrontId === front.compoundId && bike.fittedTireRearId === rear.compoundId;
 }

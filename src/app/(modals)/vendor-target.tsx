@@ -1,0 +1,1 @@
+export { VendorTargetScreen as default } from '@/components/tires/vendor-target-screen';

@@ -1,0 +1,1 @@
+export { PressureCheckScreen as default } from '@/components/pressure-check/pressure-check-screen';

@@ -1,0 +1,1 @@
+export { TireSetScreen as default } from '@/components/tires/tire-set-screen';

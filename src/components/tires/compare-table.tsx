@@ -1,0 +1,98 @@
+import { Fragment, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { COMPARE_ROWS, NameCell } from './compare-cells';
+
+import { Card } from '@/components/ui/card';
+import { Divider } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import type { CompoundAdvice } from '@/domain/tires/advise-compound';
+import { VERDICT_LABELS } from '@/domain/tires/verdict';
+import { useColors } from '@/hooks/use-colors';
+import { useLayoutWidth } from '@/hooks/use-layout-width';
+
+/** A column this many times its minimum width has room for the larger type. */
+const WIDE_COLUMN_RATIO = 1.55;
+const NARROW_CELL_PADDING = 1;
+
+interface CompareTableProps {
+  columns: readonly CompoundAdvice[];
+  trackC: number;
+  fittedId: string | null;
+}
+
+/**
+ * Four columns fit the narrowest phone. No column is narrower than the longest word that a cell can
+ * hold, so with large text the table scrolls sideways instead of breaking words.
+ */
+export function CompareTable({
+  columns,
+  trackC,
+  fittedId,
+}: Readonly<CompareTableProps>): ReactNode {
+  const colors = useColors();
+  const [tableWidth, onTableLayout] = useLayoutWidth();
+  const [wordWidth, onWordLayout] = useLayoutWidth();
+  const minColumnWidth = wordWidth + 2 * NARROW_CELL_PADDING;
+  const columnWidth = Math.max(tableWidth / columns.length, minColumnWidth);
+  const isWide = columnWidth >= minColumnWidth * WIDE_COLUMN_RATIO;
+  const cellStyle = [styles.cell, isWide && styles.wideCell, { width: columnWidth }];
+  const fittedIndex = columns.findIndex(({ compoundId }) => compoundId === fittedId);
+  const highlightStyle = {
+    left: fittedIndex * columnWidth,
+    width: columnWidth,
+    backgroundColor: colors.warningSurface,
+  };
+
+  return (
+    <Card>
+      <View onLayout={onTableLayout}>
+        <Text aria-hidden variant="dense" onLayout={onWordLayout} style={styles.measuredWord}>
+          {VERDICT_LABELS.recommended}
+        </Text>
+        <ScrollView horizontal bounces={false}>
+          <View>
+            {fittedIndex !== -1 && <View style={[styles.highlight, highlightStyle]} />}
+            <View style={[styles.row, styles.header]}>
+              {columns.map((advice) => (
+                <View key={advice.compoundId} accessible style={cellStyle}>
+                  <NameCell
+                    advice={advice}
+                    isWide={isWide}
+                    isFitted={advice.compoundId === fittedId}
+                  />
+                </View>
+              ))}
+            </View>
+            {COMPARE_ROWS.map(({ label, Cell }) => (
+              <Fragment key={label}>
+                <Divider />
+                <Text role="heading" variant="label" style={styles.rowLabel}>
+                  {label}
+                </Text>
+                <View style={styles.row}>
+                  {columns.map((advice) => (
+                    <View key={advice.compoundId} style={cellStyle}>
+                      <Cell advice={advice} isWide={isWide} trackC={trackC} />
+                    </View>
+                  ))}
+                </View>
+              </Fragment>
+            ))}
+          </View>
+        </ScrollView>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  measuredWord: { position: 'absolute', opacity: 0 },
+  highlight: { position: 'absolute', top: 0, bottom: 0 },
+  header: { paddingTop: SPACING.md, alignItems: 'flex-end' },
+  row: { flexDirection: 'row', paddingBottom: SPACING.md },
+  rowLabel: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  cell: { alignItems: 'center', gap: 2, paddingHorizontal: NARROW_CELL_PADDING },
+  wideCell: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { SourceRow } from './source-row';
+
+import { Card, CardSection } from '@/components/ui/card';
+import { Disclosure } from '@/components/ui/disclosure';
+import { Text } from '@/components/ui/text';
+import { findSources, listCitations, listFigures } from '@/domain/tires/citations';
+import type { BikeSizes } from '@/domain/tires/riding-conditions';
+import type { TireCompound } from '@/domain/tires/tire-catalog';
+import { useTireCatalog } from '@/hooks/use-tire-catalog';
+import { capitalize } from '@/utils/capitalize';
+
+interface CompoundSourcesCardProps {
+  compound: TireCompound;
+  bikeSizes: BikeSizes;
+}
+
+/** A compound's citations, each with the figures that it supports, and how each figure was set. */
+export function CompoundSourcesCard({
+  compound,
+  bikeSizes,
+}: Readonly<CompoundSourcesCardProps>): ReactNode {
+  const { sources } = useTireCatalog();
+  const figures = listFigures(compound, bikeSizes);
+  const estimatedLabels = figures.flatMap(({ label, basis }) =>
+    basis.kind === 'estimate' ? [label.toLowerCase()] : [],
+  );
+  const relatedIds = new Set(figures.flatMap(({ basis }) => basis.contextSourceIds));
+  const uncitedIds = [...relatedIds].filter((id) => !compound.sourceIds.includes(id));
+  return (
+    <Card>
+      <CardSection>
+        <Text variant="label">{compound.maker}</Text>
+        <Text role="heading" variant="heading">
+          {compound.name}
+        </Text>
+        {estimatedLabels.length > 0 && (
+          <Text variant="caption" color="textMuted">
+            Outlap’s own estimates, with no source: {estimatedLabels.join(', ')}.
+          </Text>
+        )}
+      </CardSection>
+      {listCitations(compound, bikeSizes, sources).map(({ source, figureLabels }) => (
+        <SourceRow
+          key={source.id}
+          source={source}
+          label={figureLabels.length > 0 ? figureLabels.join(' · ') : 'Background, no figure'}
+        />
+      ))}
+      {/* The key collapses the row when the list reuses this card for another compound. */}
+      <Disclosure key={compound.id} title="How each figure was set">
+        {figures.map(({ label, basis }) => (
+          <CardSection key={label + basis.note}>
+            <Text variant="label">{label}</Text>
+            <Text variant="bodyBold">{capitalize(basis.summary)}</Text>
+            <Text variant="caption" color="textMuted">
+              {basis.note}
+            </Text>
+          </CardSection>
+        ))}
+        {findSources(sources, uncitedIds).map((source) => (
+          <SourceRow key={source.id} source={source} label="Related reading, no figure" />
+        ))}
+      </Disclosure>
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { PressurePanes } from './pressure-panes';
+import { SetupNotes } from './setup-notes';
+import { SourcesFooter } from './sources-footer';
+import { VendorTargetLink } from './vendor-target-link';
+import { VERDICT_TONES, VerdictChip } from './verdict-chip';
+
+import { Card, CardSection } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { getBikeShortName } from '@/domain/garage/bike';
+import { adviseFittedTires, type FittedTire } from '@/domain/tires/advise-fitted-tires';
+import { AXLE_LABELS } from '@/domain/tires/axle';
+import { VERDICT_LABELS } from '@/domain/tires/verdict';
+import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
+
+/** The verdict and pressures of the tires on the selected bike, or a prompt to name them. */
+export function FittedTiresCard(): ReactNode {
+  const router = useRouter();
+  const { bike, conditions, compounds, options } = useTireAdviceInputs();
+  const advice = bike && adviseFittedTires(bike, conditions, compounds, options.units.temperature);
+  if (!bike || !advice || advice.tires.length === 0) {
+    return (
+      <Card>
+        <ListRow
+          title={bike ? `What’s on your ${getBikeShortName(bike)}?` : 'Add your bike'}
+          subtitle="Get a verdict and pressures for the tires you already have."
+          icon="forward"
+          onPress={() =>
+            router.push({ pathname: '/bike-editor', params: bike ? { bikeId: bike.id } : {} })
+          }
+        />
+      </Card>
+    );
+  }
+
+  const { tires, rating } = advice;
+  const band = {
+    tone: rating ? VERDICT_TONES[rating.verdict] : ('neutral' as const),
+    label: rating ? VERDICT_LABELS[rating.verdict] : 'Not rated',
+    detail: `On your ${getBikeShortName(bike)}`,
+  };
+  const needsVendor = !conditions.isWet && tires.some((tire) => tire.pressures.kind !== 'catalog');
+  return (
+    <Card band={band}>
+      <CardSection>
+        <TireNames tires={tires} />
+        <Text variant="caption" color="textMuted">
+          {rating?.reason ?? 'Outlap can rate only the tires in its catalog.'}
+        </Text>
+      </CardSection>
+      {!conditions.isWet && <PressurePanes tires={tires} />}
+      <SetupNotes tires={tires} hasWarmers={conditions.hasWarmers}>
+        {needsVendor && <VendorTargetLink bike={bike} tires={tires} />}
+      </SetupNotes>
+      {rating && <SourcesFooter name="your tires" tires={tires} />}
+    </Card>
+  );
+}
+
+/** Names a matching pair once. Each tire gets a chip only when the band cannot speak for both. */
+function TireNames({ tires }: Readonly<{ tires: readonly FittedTire[] }>): ReactNode {
+  const [front, rear] = tires;
+  const hasMixedVerdicts = rear !== undefined && front?.verdict !== rear.verdict;
+  if (rear && front?.label === rear.label && !hasMixedVerdicts) {
+    return <Text variant="heading">{rear.label}</Text>;
+  }
+  return tires.map(({ axle, label, verdict }) => (
+    <Row key={axle} isWrapping justify="space-between" gap="xs">
+      <Text variant="subheading">
+        {AXLE_LABELS[axle]}: {label}
+      </Text>
+      {hasMixedVerdicts &&
+        (verdict ? <VerdictChip verdict={verdict} /> : <Chip tone="neutral" label="Not rated" />)}
+    </Row>
+  ));
+}

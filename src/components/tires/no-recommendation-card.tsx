@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+
+import { Card, CardSection } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { explainNoRecommendation } from '@/domain/tires/explain-no-recommendation';
+import type { RidingConditions } from '@/domain/tires/riding-conditions';
+import { useTireCatalog } from '@/hooks/use-tire-catalog';
+import { useUnits } from '@/hooks/use-units';
+
+/** Takes the top card's place when no set is recommended for `conditions`. */
+export function NoRecommendationCard({
+  conditions,
+}: Readonly<{ conditions: RidingConditions }>): ReactNode {
+  const { compounds } = useTireCatalog();
+  const { cause, remedies } = explainNoRecommendation(
+    conditions,
+    compounds,
+    useUnits().temperature,
+  );
+  return (
+    <Card band={{ tone: 'warning', label: 'Take care' }}>
+      <CardSection>
+        <Text role="heading" variant="headline">
+          Nothing is recommended
+        </Text>
+        <Text color="textMuted">{cause}</Text>
+        {conditions.isWet && (
+          <Text variant="bodyBold">There are no wet pressures here. Ask your tire vendor.</Text>
+        )}
+      </CardSection>
+      {remedies.length > 0 && (
+        <CardSection>
+          <Text variant="label">What would change that</Text>
+          {remedies.map((remedy) => (
+            <Row key={remedy}>
+              <Icon name="check" size={16} />
+              <Text variant="bodyBold">{remedy}</Text>
+            </Row>
+          ))}
+        </CardSection>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CardSection } from '@/components/ui/card';
+import { Divider, Row } from '@/components/ui/layout';
+import { Metric } from '@/components/ui/metric';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
+import { AXLE_LABELS } from '@/domain/tires/axle';
+import type { TirePressures } from '@/domain/tires/calculate-pressures';
+import { type AxlePressures, describeTargetScope } from '@/domain/tires/describe-pressures';
+import type { TireCompound } from '@/domain/tires/tire-catalog';
+import { useUnits } from '@/hooks/use-units';
+import { formatValue } from '@/utils/units';
+
+export interface PaneTire extends AxlePressures {
+  compound: TireCompound | undefined;
+}
+
+/** Returns the axle and the compound's name within its line: "Front · SC1". */
+export function getPaneLabel({ axle, compound }: PaneTire): string {
+  const compoundLabel = compound?.compoundLabel;
+  return compoundLabel ? `${AXLE_LABELS[axle]} · ${compoundLabel}` : AXLE_LABELS[axle];
+}
+
+/** The front and rear pressures side by side, as the largest figures of a card. */
+export function PressurePanes({ tires }: Readonly<{ tires: readonly PaneTire[] }>): ReactNode {
+  return (
+    <Row align="stretch" style={styles.panes}>
+      {tires.map((tire, index) => (
+        <Fragment key={tire.axle}>
+          {index > 0 && <Divider isVertical />}
+          <CardSection accessible style={styles.pane}>
+            <Text variant="label">{getPaneLabel(tire)}</Text>
+            <PaneFigures pressures={tire.pressures} />
+          </CardSection>
+        </Fragment>
+      ))}
+    </Row>
+  );
+}
+
+function PaneFigures({ pressures }: Readonly<{ pressures: TirePressures }>): ReactNode {
+  const { pressure } = useUnits();
+  if (pressures.kind === 'missing') return <Text variant="heading">Ask your vendor</Text>;
+  return (
+    <>
+      <Metric
+        variant="metricValue"
+        value={formatValue(pressures.hotPsi, pressure)}
+        unit={`${pressure.symbol} hot`}
+      />
+      {pressures.coldPsi !== null && (
+        <Text color="textMuted">
+          <Text variant="bodyBold">{formatValue(pressures.coldPsi, pressure)}</Text> cold
+        </Text>
+      )}
+      <Text variant="caption" color="textMuted">
+        {describeTargetScope(pressures)}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { gap: 0 },
+  pane: { flex: 1, gap: 0, paddingRight: SPACING.sm },
+});

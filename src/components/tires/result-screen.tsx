@@ -1,0 +1,97 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FittedTiresCard } from './fitted-tires-card';
+import { NoRecommendationCard } from './no-recommendation-card';
+import { TireSetCard } from './tire-set-card';
+import { TireSummaryCard } from './tire-summary-card';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
+import { ListContent } from '@/components/ui/list-content';
+import { ListRow } from '@/components/ui/list-row';
+import { DetailScreen } from '@/components/ui/screen';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { Text } from '@/components/ui/text';
+import { describeColdDay } from '@/domain/tires/describe-pressures';
+import { rankTireSets } from '@/domain/tires/rank-tire-sets';
+import { describeConditions, summarizeRanking } from '@/domain/tires/summarize-ranking';
+import { TIRE_TYPE_LABELS } from '@/domain/tires/tire-catalog';
+import { isSetFitted, type TireSet } from '@/domain/tires/tire-set';
+import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
+
+export function ResultScreen(): ReactNode {
+  const router = useRouter();
+  const { bike, conditions, compounds, options } = useTireAdviceInputs();
+  const sets = rankTireSets(conditions, compounds, options);
+  const { topSet, equalSetNames, rows } = summarizeRanking(sets, conditions);
+  const isTopSetFitted = bike !== undefined && topSet !== null && isSetFitted(topSet, bike);
+  const coldDayNote = describeColdDay(conditions);
+  const openSet = ({ id }: TireSet): void => router.push({ pathname: '/tire-set', params: { id } });
+
+  const header = (
+    <>
+      {topSet ? (
+        <TireSetCard set={topSet} conditions={conditions} bike={bike}>
+          {equalSetNames !== null && (
+            <ListRow titleVariant="caption" label="Suit equally well" title={equalSetNames} />
+          )}
+          <ListRow
+            titleVariant="bodyBold"
+            title={`More on the ${topSet.front.compound.productLine}`}
+            icon="forward"
+            onPress={() => openSet(topSet)}
+          />
+        </TireSetCard>
+      ) : (
+        <NoRecommendationCard conditions={conditions} />
+      )}
+      {coldDayNote !== null && <Banner tone="info" title="Cold day" message={coldDayNote} />}
+      {!isTopSetFitted && <FittedTiresCard />}
+    </>
+  );
+
+  return (
+    <DetailScreen
+      title={describeConditions(conditions, options.units.temperature)}
+      backLabel="Tires"
+      backHref="/"
+      action={{ label: 'Compare', onPress: () => router.push('/compare') }}
+    >
+      <ListContent
+        data={rows}
+        keyExtractor={({ set }) => set.id}
+        ListHeaderComponent={header}
+        renderItem={({ item: { set, heading } }) => (
+          <Column gap="md">
+            {heading !== null && <SectionHeading title={heading} />}
+            <TireSummaryCard
+              label={`${set.maker} · ${TIRE_TYPE_LABELS[set.type]}`}
+              title={set.name}
+              verdict={set.verdict}
+              reason={set.reason}
+              window={set.window}
+              trackC={conditions.trackC}
+              tires={[set.front, set.rear]}
+              onPress={() => openSet(set)}
+            />
+          </Column>
+        )}
+        ListFooterComponent={
+          <>
+            <Button
+              label="All sources"
+              variant="secondary"
+              onPress={() => router.push('/sources')}
+            />
+            <Text variant="caption" color="textMuted">
+              These are starting points for the track. The maker’s current sheet and your tire
+              vendor come first. Go back to road pressures before you ride home.
+            </Text>
+          </>
+        }
+      />
+    </DetailScreen>
+  );
+}

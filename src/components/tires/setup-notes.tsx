@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import type { PaneTire } from './pressure-panes';
+
+import { CardSection } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import {
+  describeHotReference,
+  describeMissingPressures,
+  describeNoWarmersAllowance,
+  joinAxleTexts,
+} from '@/domain/tires/describe-pressures';
+import { describeWarmerUse } from '@/domain/tires/describe-warmers';
+import { useUnits } from '@/hooks/use-units';
+
+interface SetupNotesProps {
+  tires: readonly PaneTire[];
+  hasWarmers: boolean;
+  /** Shown after the notes, such as the link that enters a vendor's target. */
+  children?: ReactNode;
+}
+
+/** How to read and set the pressures above it: warmers, the meaning of hot, and what is missing. */
+export function SetupNotes({ tires, hasWarmers, children }: Readonly<SetupNotesProps>): ReactNode {
+  const { pressure, temperature } = useUnits();
+  const catalogTires = tires.filter(({ pressures }) => pressures.kind === 'catalog');
+  const missingText = joinAxleTexts(tires, (tire) =>
+    describeMissingPressures(tire.pressures, pressure),
+  );
+  const warmerText = joinAxleTexts(tires, ({ compound }) =>
+    compound ? describeWarmerUse(compound, hasWarmers, temperature) : null,
+  );
+  const hotText = joinAxleTexts(catalogTires, (tire) => describeHotReference(tire.pressures));
+  return (
+    <CardSection>
+      {missingText !== null && <Text variant="captionBold">{missingText}</Text>}
+      <Note subject="Warmers:" text={warmerText} />
+      <Note subject="Hot means" text={hotText} />
+      <Note subject="Cold includes" text={describeNoWarmersAllowance(tires, pressure)} />
+      {children}
+    </CardSection>
+  );
+}
+
+function Note({ subject, text }: Readonly<{ subject: string; text: string | null }>): ReactNode {
+  if (text === null) return null;
+  // A text for each axle has one line each, and starts below the subject.
+  const separator = /^(?:Front|Rear):/.test(text) ? '\n' : ' ';
+  return (
+    <Text variant="caption" color="textMuted">
+      <Text variant="captionBold">{subject}</Text>
+      {separator}
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACING } from '@/constants/theme';
+import { getSourceKindLabel } from '@/domain/tires/citations';
+import type { TireSource } from '@/domain/tires/tire-catalog';
+import { useOpenWebPage } from '@/hooks/use-open-web-page';
+
+interface SourceRowProps {
+  source: TireSource;
+  /** What the source supports. */
+  label?: string;
+}
+
+/** A Card row that describes a source and opens it in the in-app browser. */
+export function SourceRow({ source, label }: Readonly<SourceRowProps>): ReactNode {
+  const openWebPage = useOpenWebPage();
+  const details = [getSourceKindLabel(source), source.publisher, source.year];
+  return (
+    <Touchable role="link" onPress={() => openWebPage(source.url)} style={styles.row}>
+      <Column isFlexible style={styles.texts}>
+        {label !== undefined && <Text variant="label">{label}</Text>}
+        <Text variant="bodyBold" color="link">
+          {source.title}
+        </Text>
+        <Text variant="caption">{details.filter((detail) => detail !== null).join(' · ')}</Text>
+        {source.caveat !== null && (
+          <Text variant="caption" color="textMuted">
+            {source.caveat}
+          </Text>
+        )}
+      </Column>
+      <Icon name="external" color="link" size={18} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { gap: 2 },
+});

@@ -1,0 +1,60 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PaneTire } from './pressure-panes';
+
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
+import { countSources } from '@/domain/tires/citations';
+import { describePressureBasis, joinAxleTexts } from '@/domain/tires/describe-pressures';
+import { formatCount } from '@/utils/format-count';
+
+interface BasisRowProps {
+  text: string | null;
+  /** The link to the sources. */
+  children: ReactNode;
+}
+
+/** A card's last row: where its figures come from, and a link to the sources. */
+export function BasisRow({ text, children }: Readonly<BasisRowProps>): ReactNode {
+  return (
+    <Row isWrapping justify="space-between" style={styles.row}>
+      <Text variant="caption" color="textMuted" style={styles.text}>
+        {text}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+interface SourcesFooterProps {
+  /** Names the tires for screen readers. */
+  name: string;
+  tires: readonly PaneTire[];
+}
+
+export function SourcesFooter({ name, tires }: Readonly<SourcesFooterProps>): ReactNode {
+  const router = useRouter();
+  const compounds = [...new Set(tires.flatMap(({ compound }) => compound ?? []))];
+  const label = formatCount(countSources(compounds), 'source');
+  const ids = compounds.map(({ id }) => id).join(',');
+  return (
+    <BasisRow text={joinAxleTexts(tires, ({ pressures }) => describePressureBasis(pressures))}>
+      <TextButton
+        label={label}
+        accessibilityLabel={`${label} for ${name}`}
+        onPress={() => router.push({ pathname: '/sources', params: { ids } })}
+      />
+    </BasisRow>
+  );
+}
+
+const MIN_TEXT_WIDTH = 150;
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, rowGap: 0 },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: SPACING.sm },
+});

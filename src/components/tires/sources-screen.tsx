@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { CompoundSourcesCard } from './compound-sources-card';
+import { GuidanceCard } from './guidance-card';
+
+import { ListContent } from '@/components/ui/list-content';
+import { DetailScreen } from '@/components/ui/screen';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { Text } from '@/components/ui/text';
+import { TIRE_CHOICE_GUIDANCE } from '@/domain/tires/guidance';
+import { findCompound } from '@/domain/tires/tire-catalog';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { useRidingConditions } from '@/hooks/use-riding-conditions';
+import { useTireCatalog } from '@/hooks/use-tire-catalog';
+
+/** The citations of the compounds in the comma-separated `ids` parameter, or of all of them. */
+export function SourcesScreen(): ReactNode {
+  const { ids = '' } = useLocalSearchParams<{ ids?: string }>();
+  const { compounds, versionDate } = useTireCatalog();
+  const { conditions } = useRidingConditions();
+  const requestedCompounds = ids.split(',').flatMap((id) => findCompound(compounds, id) ?? []);
+  return (
+    <DetailScreen title="Sources" backLabel="Back" backHref="/result">
+      <ListContent
+        data={requestedCompounds.length > 0 ? requestedCompounds : compounds}
+        keyExtractor={(compound) => compound.id}
+        renderItem={({ item }) => <CompoundSourcesCard compound={item} bikeSizes={conditions} />}
+        ListHeaderComponent={
+          <Text variant="caption" color="textMuted">
+            No pressure here was read from a maker’s own table. They come from copies, riders’
+            charts and press tests, so the maker’s current sheet and your tire vendor come first.
+          </Text>
+        }
+        ListFooterComponent={
+          <>
+            <SectionHeading title="Trackday guidance" />
+            {TIRE_CHOICE_GUIDANCE.map((guidance) => (
+              <GuidanceCard key={guidance.title} guidance={guidance} />
+            ))}
+            <Text variant="caption" color="textMuted">
+              Tire data as of {formatCalendarDate(versionDate, 'MMMM d, yyyy')}.
+            </Text>
+          </>
+        }
+      />
+    </DetailScreen>
+  );
+}

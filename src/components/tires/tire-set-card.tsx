@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+
+import { PressurePanes } from './pressure-panes';
+import { SetupNotes } from './setup-notes';
+import { SourcesFooter } from './sources-footer';
+import { VendorTargetLink } from './vendor-target-link';
+import { VERDICT_TONES } from './verdict-chip';
+import { WindowBar } from './window-bar';
+
+import { Card, CardSection } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { type Bike, getBikeShortName } from '@/domain/garage/bike';
+import type { RidingConditions } from '@/domain/tires/riding-conditions';
+import { TIRE_TYPE_LABELS } from '@/domain/tires/tire-catalog';
+import { isSetFitted, type TireSet } from '@/domain/tires/tire-set';
+import { VERDICT_LABELS } from '@/domain/tires/verdict';
+
+interface TireSetCardProps {
+  set: TireSet;
+  /** The conditions that `set` was ranked for. */
+  conditions: RidingConditions;
+  bike: Bike | undefined;
+  /** A further section, shown last. */
+  children?: ReactNode;
+}
+
+/** The full answer for one set: slick or DOT, which compounds, why, and at what pressures. */
+export function TireSetCard({
+  set,
+  conditions,
+  bike,
+  children,
+}: Readonly<TireSetCardProps>): ReactNode {
+  const tires = [set.front, set.rear].map((advice) => ({
+    ...advice,
+    tire: { compoundId: advice.compoundId, name: '' },
+  }));
+  const needsVendor = !conditions.isWet && tires.some((tire) => tire.pressures.kind !== 'catalog');
+  const band = {
+    tone: VERDICT_TONES[set.verdict],
+    label: VERDICT_LABELS[set.verdict],
+    detail: TIRE_TYPE_LABELS[set.type],
+  };
+  return (
+    <Card band={band}>
+      <CardSection>
+        <Row isWrapping justify="space-between">
+          <Text variant="label">{set.maker}</Text>
+          {bike && isSetFitted(set, bike) && (
+            <Chip tone="warning" label={`On your ${getBikeShortName(bike)}`} />
+          )}
+        </Row>
+        <Text role="heading" variant="headline">
+          {set.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {set.reason}
+        </Text>
+        <WindowBar hasLabels window={set.window} trackC={conditions.trackC} verdict={set.verdict} />
+      </CardSection>
+      {!conditions.isWet && <PressurePanes tires={tires} />}
+      <SetupNotes tires={tires} hasWarmers={conditions.hasWarmers}>
+        {needsVendor && <VendorTargetLink bike={bike} tires={tires} />}
+      </SetupNotes>
+      <SourcesFooter name={set.name} tires={tires} />
+      {children}
+    </Card>
+  );
+}

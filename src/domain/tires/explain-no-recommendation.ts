@@ -1,0 +1,108 @@
+import { AXLES } from './axle';
+import { PACES } from './pace';
+import type { RidingConditions } from './riding-conditions';
+import { fitsAxle, type TireCompound } from './tire-catalog';
+import { groupCompoundsBySet } from './tire-set';
+import { getVerdict } from './verdict';
+
+import { TRACK_RANGE_C } from '@/domain/records/measurements';
+import { type DisplayUnit, formatMeasurement } from '@/utils/units';
+
+interface NoRecommendation {
+  cause: string;
+  /** Each one is enough by itself for a set to be recommended. */
+  remedies: string[];
+}
+
+const TRACK_TEMPERATURES_C = Array.from(
+  { length: TRACK_RANGE_C.max - TRACK_RANGE_C.min + 1 },
+  (_, index) => TRACK_RANGE_C.min + index,
+);
+
+function hasRecommendedSet(sets: readonly TireCompound[][], conditions: RidingConditions): boolean {
+  return sets.some((candidates) =>
+    AXLES.every((axle) =>
+      candidates.some(
+        (compound) =>
+          fitsAxle(compound, axle) && getVerdict(compound, conditions) === 'recommended',
+      ),
+    ),
+  );
+}
+
+/** Returns the whole-degree track temperature nearest to the current one that has a recommendation. */
+function findNearestTrackC(
+  compounds: readonly TireCompound[],
+  conditions: RidingConditions,
+): number | undefined {
+  const sets = groupCompoundsBySet(compounds, conditions.tireType);
+  const getDistanceC = (trackC: number): number => Math.abs(trackC - conditions.trackC);
+  const candidatesC = [...TRACK_TEMPERATURES_C];
+  candidatesC.sort((first, second) => getDistanceC(first) - getDistanceC(second));
+  return candidatesC.find((trackC) => hasRecommendedSet(sets, { ...conditions, trackC }));
+}
+
+function describeTrackChange(targetC: number, trackC: number, unit: DisplayUnit): string {
+  const temperature = formatMeasurement(targetC, unit, 0);
+  return targetC > trackC
+    ? `Waiting for the track to warm to ${temperature}`
+    : `Waiting for the track to cool to ${temperature}`;
+}
+
+function explainDryConditions(
+  conditions: RidingConditions,
+  compounds: readonly TireCompound[],
+  unit: DisplayUnit,
+): NoRecommendation {
+  const isRemedy = (changes: Partial<RidingConditions>): boolean => {
+    const changed = { ...conditions, ...changes };
+    return hasRecommendedSet(groupCompoundsBySet(compounds, changed.tireType), changed);
+  };
+  const { trackC, tireType, pace } = conditions;
+  const otherType = tireType === 'slick' ? 'DOT tires' : 'slicks';
+  const equipmentRemedies = [
+    ...(isRemedy({ tireType: 'both' }) ? [`Including ${otherType}`] : []),
+    ...(isRemedy({ hasWarmers: true }) ? ['Using tire warmers'] : []),
+  ];
+
+  const nearestC = findNearestTrackC(compounds, conditions);
+  if (nearestC !== undefined) {
+    return {
+      cause: `At ${formatMeasurement(trackC, unit, 0)} the track is too ${nearestC > trackC ? 'cold' : 'hot'} for the tires that suit your setup.`,
+      remedies: [describeTrackChange(nearestC, trackC, unit), ...equipmentRemedies],
+    };
+  }
+
+  const isPaceTooSlow = PACES.some((otherPace) => isRemedy({ pace: otherPace }));
+  const cause = isPaceTooSlow
+    ? `These tires don’t stay hot enough at ${pace} pace.`
+    : 'None of these tires suits your pace and setup on this track.';
+  const unfilteredC = findNearestTrackC(compounds, { ...conditions, tireType: 'both' });
+  if (equipmentRemedies.length > 0 || unfilteredC === undefined) {
+    return { cause, remedies: equipmentRemedies };
+  }
+  const trackChange = describeTrackChange(unfilteredC, trackC, unit);
+  return { cause, remedies: [`${trackChange}, and including ${otherType}`] };
+}
+
+/** Says why no set is recommended, and what would change that. Riding faster is never offered. */
+export function explainNoRecommendation(
+  conditions: RidingConditions,
+  compounds: readonly TireCompound[],
+  temperatureUnit: DisplayUnit,
+): NoRecommendation {
+  if (!conditions.isWet) return explainDryConditions(conditions, compounds, temperatureUnit);
+
+  const dryConditions = { ...conditions, isWet: false };
+  const sets = groupCompoundsBySet(compounds, conditions.tireType);
+  const dryRemedies = hasRecommendedSet(sets, dryConditions)
+    ? ['Waiting for the track to dry']
+    : explainDryConditions(dryConditions, compounds, temperatureUnit).remedies.map(
+        (remedy) => `${remedy}, once it’s dry`,
+      );
+  return {
+    cause:
+      'The track is wet. Spray or standing water calls for rain tires, which Outlap doesn’t list. Road tires cope only at a reduced pace.',
+    remedies: dryRemedies,
+  };
+}
