@@ -9,7 +9,7 @@ import { findSources, listCitations, listFigures } from '@/domain/tires/citation
 import type { BikeSizes } from '@/domain/tires/riding-conditions';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
-import { capitalize } from '@/utils/capitalize';
+import { capitalizeText } from '@/utils/capitalize-text';
 
 interface CompoundSourcesCardProps {
   compound: TireCompound;
@@ -53,7 +53,7 @@ export function CompoundSourcesCard({
         {figures.map(({ label, basis }) => (
           <CardSection key={label + basis.note}>
             <Text variant="label">{label}</Text>
-            <Text variant="bodyBold">{capitalize(basis.summary)}</Text>
+            <Text variant="bodyBold">{capitalizeText(basis.summary)}</Text>
             <Text variant="caption" color="textMuted">
               {basis.note}
             </Text>

@@ -18,7 +18,7 @@ import { rankTireSets } from '@/domain/tires/rank-tire-sets';
 import { getCompoundAxles, type TireCompound } from '@/domain/tires/tire-catalog';
 import { getVerdict } from '@/domain/tires/verdict';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
-import { capitalize } from '@/utils/capitalize';
+import { capitalizeText } from '@/utils/capitalize-text';
 
 const POSITION_LABELS: Record<TireCompound['position'], string> = {
   front: 'Front',
@@ -56,7 +56,7 @@ export function TireSetScreen(): ReactNode {
             <ListRow
               title="Durability"
               titleVariant="bodyBold"
-              subtitle={capitalize(front.basis.durability.summary)}
+              subtitle={capitalizeText(front.basis.durability.summary)}
               trailing={<DurabilityMeter rating={front.durabilityRating} />}
             />
           )}

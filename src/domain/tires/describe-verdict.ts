@@ -10,7 +10,7 @@ import {
   type VerdictConditions,
 } from './verdict';
 
-import { capitalize } from '@/utils/capitalize';
+import { capitalizeText } from '@/utils/capitalize-text';
 import {
   type DisplayUnit,
   formatDegreeDifference,
@@ -100,7 +100,7 @@ function describeFailureLimits(tires: Tires, window: TrackWindow, unit: DisplayU
   const coldSubject = getSubject(tires, ({ minTrackC }) => minTrackC === window.minTrackC);
   const hotSubject = getSubject(tires, ({ maxTrackC }) => maxTrackC === window.maxTrackC);
   const secondSubject = hotSubject === coldSubject ? '' : `${SUBJECT_NAMES[hotSubject]} would `;
-  return `${capitalize(SUBJECT_NAMES[coldSubject])} would tear below ${tearLimit} and ${secondSubject}grease off above ${greaseLimit}.`;
+  return `${capitalizeText(SUBJECT_NAMES[coldSubject])} would tear below ${tearLimit} and ${secondSubject}grease off above ${greaseLimit}.`;
 }
 
 function describeOutsideWindow(
@@ -118,12 +118,12 @@ function describeOutsideWindow(
     const subject = getSubject(tires, (compound) => {
       return getWindowDistanceC(compound, trackC) > FAILURE_MARGIN_C;
     });
-    const effect = `${capitalize(SUBJECT_NAMES[subject])} will ${isCold ? 'tear' : 'grease off'} and ${GRIP_LOSS_EFFECTS[subject]}.`;
+    const effect = `${capitalizeText(SUBJECT_NAMES[subject])} will ${isCold ? 'tear' : 'grease off'} and ${GRIP_LOSS_EFFECTS[subject]}.`;
     return `The track is too ${isCold ? 'cold' : 'hot'}: ${position} ${effect}`;
   }
 
   const subject = getSubject(tires, (tire) => getWindowDistanceC(tire, trackC) === distanceC);
-  const name = capitalize(SUBJECT_NAMES[subject]);
+  const name = capitalizeText(SUBJECT_NAMES[subject]);
   if (!isCold) {
     const greaseLimit = formatDegrees(window.maxTrackC + FAILURE_MARGIN_C, unit);
     return `${position} ${name} may fade late in a session, and would grease off above ${greaseLimit}.`;
