@@ -4,11 +4,12 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 
-import { getConfiguredApiUrl } from '@/adapters/app-config';
+import { appVersion, getConfiguredApiUrl } from '@/adapters/app-config';
 import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
 import { createBleTransport } from '@/adapters/ble-plx';
 import { createCrashlyticsReporter } from '@/adapters/crashlytics';
+import { documents } from '@/adapters/documents';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
 import { setScreenAwake } from '@/adapters/keep-awake';
@@ -27,9 +28,11 @@ const storage = createAsyncStorage(NAMESPACE);
 
 const services: Services = {
   appActivity: createAppActivity(),
+  appVersion,
   bluetooth: createBleTransport(storage),
   crashReporter: createCrashlyticsReporter(),
   createId: randomUUID,
+  documents,
   files: createFileStore(NAMESPACE),
   haptics,
   locale: deviceLocale,

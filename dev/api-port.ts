@@ -1,4 +1,2 @@
-export const DEFAULT_API_PORT = '8000';
-
 /** The localStorage key with which a browser test points the preview at its own server. */
 export const API_PORT_STORAGE_KEY = 'outlap-dev-api-port';

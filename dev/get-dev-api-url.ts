@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { API_PORT_STORAGE_KEY, DEFAULT_API_PORT } from './api-port';
+import { API_PORT_STORAGE_KEY } from './api-port';
+
+const DEFAULT_API_PORT = '8000';
 
 /** Returns the dev server's address, on the computer that serves the app's bundle. */
 export function getDevApiUrl(): string {

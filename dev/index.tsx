@@ -12,13 +12,16 @@ import {
   offerSampleSeasonByUrl,
   offerSampleSeasonInDevMenu,
 } from './sample-season/offer-sample-season';
+import { browserDocuments } from './stand-ins/browser-documents';
 import { createBrowserFileStore } from './stand-ins/browser-file-store';
 import { openBrowserSettingsNotice } from './stand-ins/browser-settings';
 import { createBrowserTokenStorage } from './stand-ins/browser-token-storage';
 import { consoleCrashReporter } from './stand-ins/console-crash-reporter';
 
+import { appVersion } from '@/adapters/app-config';
 import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
+import { documents } from '@/adapters/documents';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
 import { setScreenAwake } from '@/adapters/keep-awake';
@@ -37,9 +40,11 @@ const storage = createAsyncStorage(DEV_NAMESPACE);
 
 const services: Services = {
   appActivity: createAppActivity(),
+  appVersion,
   bluetooth: createDevTransport(storage),
   crashReporter: consoleCrashReporter,
   createId: randomUUID,
+  documents: isBrowser ? browserDocuments : documents,
   files: isBrowser ? createBrowserFileStore(DEV_NAMESPACE) : createFileStore(DEV_NAMESPACE),
   haptics,
   locale: deviceLocale,

@@ -3,17 +3,13 @@
 
 import { concurrently } from 'concurrently';
 
-import { DEFAULT_API_PORT } from '../dev/api-port.ts';
-
-const apiPort = process.env.PORT ?? DEFAULT_API_PORT;
-
 const { commands, result } = concurrently(
   [
-    { name: 'server', command: 'poetry -C server run python -m dev', env: { PORT: apiPort } },
+    { name: 'server', command: 'poetry -C server run python -m dev' },
     {
       name: 'app',
       command: 'expo start dev --dev-client {@}',
-      env: { EXPO_PUBLIC_API_PORT: apiPort },
+      env: { EXPO_PUBLIC_API_PORT: process.env.PORT },
     },
   ],
   // Expo prints its QR code and reads keys only when it has the terminal to itself.

@@ -15,9 +15,15 @@ import { createSimulatedTransport } from '@dev/racebox/simulated-transport';
 export function buildServices(overrides: Partial<Services> = {}): Services {
   return {
     appActivity: createStore<AppActivityState>(() => ({ isInForeground: true })),
+    appVersion: '1.0.0',
     bluetooth: createSimulatedTransport(),
     crashReporter: { reportError: jest.fn() },
     createId: randomUUID,
+    documents: {
+      shareJsonFile: jest.fn(() => Promise.resolve()),
+      pickJsonFile: jest.fn(() => Promise.resolve(null)),
+      deleteCachedFiles: jest.fn(() => Promise.resolve()),
+    },
     files: createMemoryFileStore(),
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
     locale: {

@@ -1,6 +1,7 @@
 import type { ServerConnection } from './api/server-connection';
 import type { AppActivity } from './app-activity';
 import type { CrashReporter } from './crash-reporter';
+import type { Documents } from './documents';
 import type { FileStore } from './file-store';
 import type { KeyValueStorage } from './key-value-storage';
 import type { BluetoothTransport } from './lap-device/bluetooth-transport';
@@ -23,9 +24,11 @@ export interface DeviceLocale {
 /** Everything that the app takes from the phone. Each entry point supplies its own set. */
 export interface Services {
   appActivity: AppActivity;
+  appVersion: string;
   bluetooth: BluetoothTransport;
   crashReporter: CrashReporter;
   createId: () => string;
+  documents: Documents;
   files: FileStore;
   haptics: Haptics;
   locale: DeviceLocale;

@@ -46,6 +46,7 @@ export async function loadStores(services: Services): Promise<Stores> {
   const eraseAttachedData = async (): Promise<void> => {
     await Promise.all(storesErasedWithJournal.map((store) => store.reset()));
     await services.files.deleteAllFiles();
+    await services.documents.deleteCachedFiles();
   };
   const accountActions = new AccountActions({ api, account, journal, sync, eraseAttachedData });
 

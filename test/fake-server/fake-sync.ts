@@ -38,7 +38,7 @@ export class FakeSync {
     if (cursor > revisionBeforePush) throw new FakeHttpError(409, 'cursor_ahead');
 
     const rejected = pushed.flatMap(({ kind, record }) => this.pushRecord(journal, kind, record));
-    resolveOrphans(journal);
+    resolveOrphans(journal, PUSHED_KINDS);
 
     const pushedById = new Map(pushed.map(({ kind, record }) => [kind + record.id, record]));
     const isCorrection = ({ kind, record, revision }: FakeRow): boolean => {

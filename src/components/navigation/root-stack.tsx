@@ -5,11 +5,13 @@ import { useStore } from 'zustand';
 import { AppTheme } from './app-theme';
 
 import { NoticeHost } from '@/components/ui/notice-host';
+import { useSignInPrompt } from '@/hooks/use-sign-in-prompt';
 import { useStores } from '@/hooks/use-stores';
 
 /** Holds the tabs, and presents each route of the (modals) group as a sheet over them. */
 export function RootStack(): ReactNode {
   const appearance = useStore(useStores().preferences.state, (state) => state.appearance);
+  useSignInPrompt();
   return (
     <AppTheme appearance={appearance}>
       <Stack

@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card, CardSection } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Text } from '@/components/ui/text';
 import { usePersistedStore } from '@/hooks/use-persisted-store';
 import { useStores } from '@/hooks/use-stores';
 
@@ -27,20 +30,20 @@ export function PreferencesCard(): ReactNode {
   const [preferences, updatePreferences] = usePersistedStore(useStores().preferences);
   return (
     <Card>
-      <CardSection gap="md">
-        <SegmentedControl
+      <CardSection gap="sm">
+        <PreferenceRow
           label="Temperature"
           options={TEMPERATURE_OPTIONS}
           value={preferences.temperatureUnit}
           onChange={(temperatureUnit) => updatePreferences({ temperatureUnit })}
         />
-        <SegmentedControl
+        <PreferenceRow
           label="Pressure"
           options={PRESSURE_OPTIONS}
           value={preferences.pressureUnit}
           onChange={(pressureUnit) => updatePreferences({ pressureUnit })}
         />
-        <SegmentedControl
+        <PreferenceRow
           label="Distance"
           options={DISTANCE_OPTIONS}
           value={preferences.distanceUnit}
@@ -48,7 +51,7 @@ export function PreferencesCard(): ReactNode {
         />
       </CardSection>
       <CardSection>
-        <SegmentedControl
+        <PreferenceRow
           label="Appearance"
           options={APPEARANCE_OPTIONS}
           value={preferences.appearance}
@@ -58,3 +61,23 @@ export function PreferencesCard(): ReactNode {
     </Card>
   );
 }
+
+function PreferenceRow<Value>(
+  props: Readonly<ComponentProps<typeof SegmentedControl<Value>>>,
+): ReactNode {
+  return (
+    <Row isWrapping gap="xs">
+      <Text variant="subheading" style={styles.label}>
+        {props.label}
+      </Text>
+      <View style={styles.control}>
+        <SegmentedControl isLabelHidden {...props} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1 },
+  control: { minWidth: 190, maxWidth: '100%' },
+});

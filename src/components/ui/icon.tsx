@@ -21,6 +21,7 @@ const ICONS = {
   close: { symbol: 'xmark', path: 'M6 6l12 12M18 6L6 18' },
   collapse: { symbol: 'chevron.up', path: 'M5 15l7-7 7 7' },
   delete: { symbol: 'trash', path: 'M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13M10 11v5M14 11v5' },
+  download: { symbol: 'square.and.arrow.down', path: 'M12 3v12M8 11l4 4 4-4M5 15v5h14v-5' },
   expand: { symbol: 'chevron.down', path: 'M5 9l7 7 7-7' },
   external: { symbol: 'arrow.up.right', path: 'M7 17L17 7M9 7h8v8' },
   forward: { symbol: 'chevron.right', path: 'M9 5l7 7-7 7' },
@@ -29,6 +30,7 @@ const ICONS = {
   location: { symbol: 'location', path: 'M20 4L4 11l7 2 2 7z' },
   remove: { symbol: 'minus', path: 'M5 12h14' },
   search: { symbol: 'magnifyingglass', path: 'M11 4a7 7 0 1 0 0 14 7 7 0 0 0 0-14M16 16l5 5' },
+  share: { symbol: 'square.and.arrow.up', path: 'M12 15V3M8 7l4-4 4 4M5 13v7h14v-7' },
 } satisfies Record<string, { symbol: SFSymbol; path: string }>;
 
 export type IconName = keyof typeof ICONS;

@@ -18,10 +18,11 @@ interface Orphan {
 
 /**
  * Settles each live record whose parent is deleted, by the server's rule: a child that was written
- * after the deletion restores its parent, and any other child is deleted with it.
+ * after the deletion restores its parent, and any other child is deleted with it. Only the
+ * `riderKinds` restore a parent, since the server writes the other kinds without the rider.
  */
-export function resolveOrphans(records: MutableRecordSet): void {
-  for (const kind of [...RECORD_KINDS].reverse()) {
+export function resolveOrphans(records: MutableRecordSet, riderKinds: readonly RecordKind[]): void {
+  for (const kind of [...riderKinds].reverse()) {
     const orphans = findOrphans(records, kind).sort(
       (first, second) => Date.parse(first.child.updatedAt) - Date.parse(second.child.updatedAt),
     );

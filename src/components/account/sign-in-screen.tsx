@@ -1,0 +1,57 @@
+import { type ReactNode, useState } from 'react';
+
+import { CodeStep } from './code-step';
+import { EmailStep } from './email-step';
+import { SwitchAccountStep } from './switch-account-step';
+
+import { ModalScreen } from '@/components/ui/modal-screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { useAccount } from '@/hooks/use-account';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useServices } from '@/hooks/use-services';
+import type { AccountSwitch } from '@/services/account/account-actions';
+
+export function SignInScreen(): ReactNode {
+  const { haptics } = useServices();
+  const goBack = useGoBack();
+  const [email, setEmail] = useState(useAccount().email);
+  const [step, setStep] = useState<'email' | 'code' | AccountSwitch>('email');
+
+  function finishSignIn(): void {
+    haptics.playSuccess();
+    goBack();
+  }
+
+  return (
+    <ModalScreen title="Sign in" leadingAction={{ label: 'Cancel', onPress: goBack }}>
+      <ScrollContent>
+        {step === 'email' && (
+          <EmailStep
+            initialEmail={email}
+            onContinue={(submittedEmail) => {
+              setEmail(submittedEmail);
+              setStep('code');
+            }}
+          />
+        )}
+        {step === 'code' && (
+          <CodeStep
+            email={email}
+            onChangeEmail={() => setStep('email')}
+            onVerified={(accountSwitch) =>
+              accountSwitch ? setStep(accountSwitch) : finishSignIn()
+            }
+          />
+        )}
+        {typeof step === 'object' && (
+          <SwitchAccountStep
+            email={email}
+            accountSwitch={step}
+            onSwitched={finishSignIn}
+            onCancel={goBack}
+          />
+        )}
+      </ScrollContent>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+
+import { describeRequestError, type ErrorText } from './describe-request-error';
+import { ExportButton } from './export-button';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Card, CardSection } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { useJournalSummary } from '@/hooks/use-journal-summary';
+import { useSyncState } from '@/hooks/use-sync-state';
+import type { AccountSwitch } from '@/services/account/account-actions';
+import { formatCount } from '@/utils/format-count';
+
+interface SwitchAccountStepProps {
+  email: string;
+  accountSwitch: AccountSwitch;
+  onSwitched: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before another account's journal replaces the one on the phone. */
+export function SwitchAccountStep({
+  email,
+  accountSwitch,
+  onSwitched,
+  onCancel,
+}: Readonly<SwitchAccountStepProps>): ReactNode {
+  const summary = useJournalSummary();
+  const { pendingCount } = useSyncState();
+  const { isRunning, run } = useAsyncAction();
+  const [errorText, setErrorText] = useState<ErrorText | null>(null);
+  const { previousEmail } = accountSwitch;
+  // The same address gets a new account after its account was deleted from another phone.
+  const isAccountDeleted = previousEmail === email;
+
+  function replaceJournal(): void {
+    run(
+      () => accountSwitch.confirm().then(onSwitched),
+      (error) => setErrorText(describeRequestError(error)),
+    );
+  }
+
+  function keepJournal(): void {
+    accountSwitch.cancel();
+    onCancel();
+  }
+
+  return (
+    <>
+      <Card band={{ tone: 'warning', label: 'Different account' }}>
+        <CardSection>
+          <Text role="heading" variant="headline">
+            Replace this phone’s journal?
+          </Text>
+          <Text color="textMuted">
+            {isAccountDeleted
+              ? 'It belongs to an account that was deleted, so this is its last copy. To keep it, export it now and restore it after you sign in.'
+              : 'A phone holds one account’s journal at a time. Whatever has synced stays safe in its own account.'}
+          </Text>
+        </CardSection>
+        <ListRow
+          label="Leaves this phone"
+          title={previousEmail || 'Another account'}
+          subtitle={summary ?? undefined}
+        />
+        <ListRow label="Takes its place" title={email} />
+      </Card>
+      {pendingCount > 0 && (
+        <Banner
+          tone="danger"
+          title={`${formatCount(pendingCount, 'change')} never synced`}
+          message="An export keeps them, except for GPS traces and photos."
+        />
+      )}
+      {errorText && <Banner tone="danger" {...errorText} />}
+      <ExportButton />
+      <Button
+        label="Replace journal"
+        variant="danger"
+        isBusy={isRunning}
+        onPress={replaceJournal}
+      />
+      <Button
+        label="Keep this journal"
+        variant="secondary"
+        isDisabled={isRunning}
+        onPress={keepJournal}
+      />
+    </>
+  );
+}

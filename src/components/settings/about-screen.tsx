@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+
+import { CREDITS, TRACK_DATA_LICENSE_TEXT, WEATHER_LICENSE_URL } from './credits';
+
+import { BikeScene } from '@/components/drawings/bike-scene';
+import { Card, CardSection } from '@/components/ui/card';
+import { Disclosure } from '@/components/ui/disclosure';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { DetailScreen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { Text } from '@/components/ui/text';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { TIRE_CATALOG } from '@/data/tires';
+import { useOpenWebPage } from '@/hooks/use-open-web-page';
+import { useServices } from '@/hooks/use-services';
+
+export function AboutScreen(): ReactNode {
+  const { appVersion } = useServices();
+  const openWebPage = useOpenWebPage();
+  return (
+    <DetailScreen title="About" backLabel="Settings" backHref="/settings">
+      <ScrollContent>
+        <EmptyState
+          drawing={<BikeScene color="red" />}
+          title={`Outlap ${appVersion}`}
+          message="No ads, and your journal belongs to you."
+        />
+        <SectionHeading title="Data" />
+        <Card>
+          <DataRow
+            title="Tire data"
+            subtitle="Check with your tire vendor"
+            versionDate={TIRE_CATALOG.versionDate}
+          />
+        </Card>
+        <SectionHeading title="Credits" />
+        <Card>
+          {CREDITS.map(({ subject, title, license, url }) => (
+            <ListRow
+              key={url}
+              role="link"
+              label={subject}
+              title={title}
+              subtitle={license}
+              icon="external"
+              onPress={() => openWebPage(url)}
+            />
+          ))}
+        </Card>
+        <Card>
+          <ListRow
+            role="link"
+            title="CC BY 4.0 license"
+            titleVariant="bodyBold"
+            icon="external"
+            onPress={() => openWebPage(WEATHER_LICENSE_URL)}
+          />
+          <Disclosure title="MIT License of track_data">
+            <CardSection>
+              <Text variant="caption">{TRACK_DATA_LICENSE_TEXT}</Text>
+            </CardSection>
+          </Disclosure>
+        </Card>
+      </ScrollContent>
+    </DetailScreen>
+  );
+}
+
+interface DataRowProps {
+  title: string;
+  subtitle: string;
+  versionDate: string;
+}
+
+function DataRow({ versionDate, ...rowProps }: Readonly<DataRowProps>): ReactNode {
+  const dateText = formatCalendarDate(versionDate, 'MMM d, yyyy');
+  return <ListRow {...rowProps} trailing={<Text variant="captionBold">{dateText}</Text>} />;
+}

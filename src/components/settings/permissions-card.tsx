@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import type { Tone } from '@/constants/theme';
+import { showNotice } from '@/hooks/notices';
+import { type PermissionState, usePermission } from '@/hooks/use-permission';
+import { useServices } from '@/hooks/use-services';
+
+const PERMISSION_CHIPS: Record<PermissionState, { tone: Tone; label: string }> = {
+  granted: { tone: 'success', label: 'Allowed' },
+  denied: { tone: 'danger', label: 'Denied' },
+  undetermined: { tone: 'neutral', label: 'Not asked' },
+};
+
+export function PermissionsCard(): ReactNode {
+  const { bluetooth, location, openSystemSettings } = useServices();
+
+  function openSettings(): void {
+    openSystemSettings().catch(() =>
+      showNotice(
+        'warning',
+        'Couldn’t open your phone’s settings',
+        'Find Outlap in its list of apps.',
+      ),
+    );
+  }
+
+  return (
+    <Card>
+      <PermissionRow
+        icon="location"
+        title="Location"
+        purpose="For local weather"
+        getPermission={location.getPermission}
+      />
+      <PermissionRow
+        icon="bluetooth"
+        title="Bluetooth"
+        purpose="For your lap timer"
+        getPermission={bluetooth.getPermission}
+      />
+      <ListRow
+        title="Change in phone settings"
+        titleVariant="bodyBold"
+        titleColor="link"
+        subtitle="Outlap asks only when you use the feature."
+        icon="external"
+        onPress={openSettings}
+      />
+    </Card>
+  );
+}
+
+interface PermissionRowProps {
+  icon: IconName;
+  title: string;
+  purpose: string;
+  getPermission: () => Promise<PermissionState>;
+}
+
+function PermissionRow({
+  icon,
+  title,
+  purpose,
+  getPermission,
+}: Readonly<PermissionRowProps>): ReactNode {
+  const permission = usePermission(getPermission);
+  return (
+    <ListRow
+      title={title}
+      subtitle={purpose}
+      leading={<Icon name={icon} />}
+      trailing={permission && <Chip {...PERMISSION_CHIPS[permission]} />}
+    />
+  );
+}

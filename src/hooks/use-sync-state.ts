@@ -1,0 +1,11 @@
+import { useStore } from 'zustand';
+
+import { useStores } from './use-stores';
+
+import type { SyncState } from '@/services/sync/sync-engine';
+
+export function useSyncState(): SyncState & { lastSyncedAt: string | null } {
+  const { account, sync } = useStores();
+  const lastSyncedAt = useStore(account.owner.state, (owner) => owner.lastSyncedAt);
+  return { ...useStore(sync.state), lastSyncedAt };
+}
