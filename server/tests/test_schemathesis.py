@@ -1,6 +1,7 @@
 """Generated valid and invalid requests for every operation in the OpenAPI document."""
 
 import pytest
+import requests
 import schemathesis
 from hypothesis import HealthCheck, Phase
 from hypothesis import settings as hypothesis_settings
@@ -34,14 +35,13 @@ def client(create_client):
     )
 
 
-def build_request(client, case, user):
+def send_case(client, case, user):
+    """Schemathesis writes its arguments for requests, and httpx cannot encode all of them."""
     arguments = case.as_transport_kwargs(base_url=str(client.base_url), headers=user.auth_headers)
-    if isinstance(arguments.get("data"), bytes | str):
-        arguments["content"] = arguments.pop("data")
-    request = client.build_request(**arguments)
-    # Schemathesis inspects the body, which httpx would otherwise stream for multipart.
-    request.read()
-    return request
+    request = requests.Request(**arguments).prepare()
+    return client.request(
+        request.method, request.url, headers=dict(request.headers), content=request.body
+    )
 
 
 @schema.parametrize()
@@ -57,4 +57,4 @@ def test_operation_answers_as_documented(case, client, user):
     if isinstance(case.body, dict) and isinstance(case.body.get("cursor"), int):
         case.body["cursor"] = min(case.body["cursor"], 0)
 
-    case.validate_response(client.send(build_request(client, case, user)), checks=CHECKS)
+    case.validate_response(send_case(client, case, user), checks=CHECKS)
