@@ -5,6 +5,7 @@ import { useTrackForecast } from './use-track-forecast';
 import { useTracks } from './use-tracks';
 
 import type { Bike } from '@/domain/garage/bike';
+import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import type { LocalTime } from '@/domain/tracks/local-time';
 import type { Track } from '@/domain/tracks/track';
 import {
@@ -20,15 +21,6 @@ import {
   getAdviceTime,
   getForecastWeather,
 } from '@/domain/weather/track-weather';
-
-interface RidingConditions extends Pick<AdviceInputs, 'hasWarmers' | 'pace' | 'tireType'> {
-  ambientC: number;
-  trackC: number;
-  isWet: boolean;
-  displacementCc: number | null;
-  frontTireSize?: string;
-  rearTireSize?: string;
-}
 
 export interface RidingSelection {
   bike: Bike | undefined;
@@ -71,8 +63,8 @@ export function useRidingConditions(): RidingSelection {
     pace: inputs.pace,
     tireType: inputs.tireType,
     displacementCc: bike?.displacementCc ?? null,
-    frontTireSize: bike?.frontTireSize ?? undefined,
-    rearTireSize: bike?.rearTireSize ?? undefined,
+    frontTireSize: bike?.frontTireSize,
+    rearTireSize: bike?.rearTireSize,
   };
 
   return {

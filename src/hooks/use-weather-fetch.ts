@@ -21,6 +21,7 @@ export type WeatherFailure = ForecastFailure | 'dateNotCovered';
 export interface WeatherFetch {
   isFetching: boolean;
   failure: WeatherFailure | null;
+  clearFailure: () => void;
   /** Stores a new forecast, and resolves to its weather for the date, or to null on a failure. */
   fetchWeather: () => Promise<ForecastWeather | null>;
 }
@@ -55,6 +56,7 @@ export function useWeatherFetch(track: Track | undefined, date: string): Weather
   return {
     isFetching,
     failure: lastFailure?.key === key ? lastFailure.failure : null,
+    clearFailure: () => setLastFailure(undefined),
     fetchWeather,
   };
 }

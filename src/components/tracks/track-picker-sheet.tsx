@@ -1,9 +1,18 @@
 import { type ReactNode, useState } from 'react';
 
+import { TrackCredits } from './track-credits';
+import { TrackEditorSheet } from './track-editor-sheet';
 import { TrackRow } from './track-row';
 
+import { SignpostDrawing } from '@/components/drawings/signpost-drawing';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { CheckRow } from '@/components/ui/check-row';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
 import { ListContent } from '@/components/ui/list-content';
 import { Sheet } from '@/components/ui/modal-screen';
+import { ScreenFooter } from '@/components/ui/screen';
 import { TextField } from '@/components/ui/text-field';
 import { searchTracks } from '@/domain/tracks/search-tracks';
 import type { Track } from '@/domain/tracks/track';
@@ -13,40 +22,93 @@ import { useTracks } from '@/hooks/use-tracks';
 interface TrackPickerSheetProps {
   selectedTrackId: string | null;
   onSelect: (track: Track) => void;
+  /** Adds the choice of no track, for the weather at the phone's location. */
+  onSelectNone?: () => void;
   onClose: () => void;
 }
 
 export function TrackPickerSheet({
   selectedTrackId,
   onSelect,
+  onSelectNone,
   onClose,
 }: Readonly<TrackPickerSheetProps>): ReactNode {
   const { presets, customTracks } = useTracks();
   const outlines = useTrackOutlines();
   const [query, setQuery] = useState('');
+  const [editor, setEditor] = useState<{ track?: Track } | null>(null);
+  const tracks = searchTracks([...customTracks, ...presets], query);
+
+  function finishEditing(savedTrack: Track): void {
+    setEditor(null);
+    if (!editor?.track) onSelect(savedTrack);
+  }
+
   return (
     <Sheet title="Choose a track" onClose={onClose}>
       <ListContent
-        data={searchTracks([...presets, ...customTracks], query)}
+        data={tracks}
         keyExtractor={(track) => track.id}
-        ListHeaderComponent={
-          <TextField
-            label="Search tracks"
-            isLabelHidden
-            icon="search"
-            value={query}
-            onChangeText={setQuery}
-          />
-        }
-        renderItem={({ item }) => (
+        renderItem={({ item: track }) => (
           <TrackRow
-            track={item}
-            outline={outlines.get(item.id)}
-            isSelected={item.id === selectedTrackId}
-            onSelect={() => onSelect(item)}
+            track={track}
+            outline={outlines.get(track.id)}
+            isSelected={track.id === selectedTrackId}
+            onSelect={() => onSelect(track)}
+            onEdit={track.isPreset ? undefined : () => setEditor({ track })}
           />
         )}
+        ListHeaderComponent={
+          <>
+            <TextField
+              label="Search tracks"
+              isLabelHidden
+              icon="search"
+              placeholder="Search by name or state"
+              autoCorrect={false}
+              returnKeyType="search"
+              value={query}
+              onChangeText={setQuery}
+            />
+            {onSelectNone && query === '' && (
+              <Card>
+                <CheckRow
+                  role="radio"
+                  title="No track"
+                  subtitle="Use the weather where I am"
+                  leading={<Icon name="location" />}
+                  isChecked={selectedTrackId === null}
+                  onPress={onSelectNone}
+                />
+              </Card>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            drawing={<SignpostDrawing />}
+            title="No track by that name"
+            message="Check the spelling, or add it as a track of your own."
+          />
+        }
+        ListFooterComponent={tracks.length > 0 ? <TrackCredits /> : null}
       />
+      <ScreenFooter>
+        <Button
+          label="Add a custom track"
+          variant="secondary"
+          icon="add"
+          onPress={() => setEditor({})}
+        />
+      </ScreenFooter>
+      {editor && (
+        <TrackEditorSheet
+          track={editor.track}
+          suggestedName={tracks.length === 0 ? query.trim() : ''}
+          onSave={finishEditing}
+          onClose={() => setEditor(null)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -26,6 +26,7 @@ interface StepperProps {
   startValue: number;
   error?: string;
   ref?: Ref<TextInputHandle>;
+  onBlur?: () => void;
 }
 
 /** Returns the next multiple of the unit's step in `direction`, limited to `range`. */
@@ -51,6 +52,7 @@ export function Stepper({
   startValue,
   error,
   ref,
+  onBlur,
 }: Readonly<StepperProps>): ReactNode {
   const [text, setText] = useNumberText(value, unit, onChange);
 
@@ -77,6 +79,7 @@ export function Stepper({
           variant="headline"
           value={text}
           onChangeText={setText}
+          onBlur={onBlur}
           placeholder="–"
           keyboardType={getNumberKeyboardType(unit, range.min < 0)}
           returnKeyType="done"

@@ -10,6 +10,8 @@ export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
 const HOURS_PER_HALF_DAY = 12;
 const DATE_FORMAT = 'yyyy-MM-dd';
 
+export const NOON_MINUTE = HOURS_PER_HALF_DAY * MINUTES_PER_HOUR;
+
 /** What a calendar and a clock show in one time zone. */
 export interface LocalTime {
   /** As `yyyy-MM-dd`. */

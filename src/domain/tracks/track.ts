@@ -41,7 +41,7 @@ function createTrackCode(name: string): string {
   return characters.slice(0, CODE_LENGTH).join('').toUpperCase();
 }
 
-export function convertCustomTrack(customTrack: CustomTrack): Track {
+export function convertCustomTrack(customTrack: Omit<CustomTrack, 'updatedAt'>): Track {
   return {
     ...customTrack,
     isPreset: false,

@@ -1,12 +1,10 @@
-import { MINUTES_PER_HOUR } from '@/domain/tracks/local-time';
+import { isColdDay } from '@/domain/tires/riding-conditions';
+import { MINUTES_PER_HOUR, NOON_MINUTE } from '@/domain/tracks/local-time';
 
-export const SUN_OFFSET_C = 15;
+const SUN_OFFSET_C = 15;
 export const SHADE_OFFSET_C = 5;
-export const SUN_START_HOUR = 10;
-export const SUN_END_HOUR = 16;
-
-const COLD_MORNING_AMBIENT_C = 15;
-const NOON_MINUTE = 12 * MINUTES_PER_HOUR;
+const SUN_START_HOUR = 10;
+const SUN_END_HOUR = 16;
 
 /** Is true in clear sun from 10:00 to 16:00 inclusive. `minuteOfDay` is the track's local time. */
 export function isSunOnTrack(isClear: boolean, minuteOfDay: number): boolean {
@@ -23,5 +21,5 @@ export function estimateTrackC(ambientC: number, isClear: boolean, minuteOfDay: 
 
 /** Asphalt warms more slowly than air, so on a cold morning the estimate can be too high. */
 export function isColdMorning(ambientC: number, minuteOfDay: number): boolean {
-  return ambientC < COLD_MORNING_AMBIENT_C && minuteOfDay < NOON_MINUTE;
+  return isColdDay({ ambientC }) && minuteOfDay < NOON_MINUTE;
 }

@@ -2,10 +2,8 @@ import { estimateTrackC } from './estimate-track-temperature';
 import { findWeather, type Forecast } from './forecast';
 
 import { AMBIENT_RANGE_C } from '@/domain/records/measurements';
-import { getInstantMs, type LocalTime, MINUTES_PER_HOUR } from '@/domain/tracks/local-time';
+import { getInstantMs, type LocalTime, NOON_MINUTE } from '@/domain/tracks/local-time';
 import type { DisplayUnit } from '@/utils/units';
-
-const MIDDAY_MINUTE = 12 * MINUTES_PER_HOUR;
 
 /** The weather at the track at one time. */
 export interface TrackWeather {
@@ -30,7 +28,7 @@ export interface ForecastContext {
 
 /** Returns the time that advice for `date` refers to: now for today, and noon for another day. */
 export function getAdviceTime(date: string, now: LocalTime): LocalTime {
-  return date === now.date ? now : { date, minuteOfDay: MIDDAY_MINUTE };
+  return date === now.date ? now : { date, minuteOfDay: NOON_MINUTE };
 }
 
 /**

@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabScreen } from '@/components/ui/screen';
-
-export default function TiresRoute(): ReactNode {
-  return <TabScreen title="Tires">{null}</TabScreen>;
-}
+export { TireSelectorScreen as default } from '@/components/tire-selector/tire-selector-screen';

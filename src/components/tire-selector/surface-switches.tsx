@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { SplitRow } from './split-row';
+
+import { SwitchRow } from '@/components/ui/switch-row';
+import type { RidingSelection } from '@/hooks/use-riding-conditions';
+
+/** "Wet track", and "Sunny" while there is no forecast to tell the estimate about the sun. */
+export function SurfaceSwitches({
+  selection,
+}: Readonly<{ selection: RidingSelection }>): ReactNode {
+  const { weather, forecastWeather, scope, updateInputs } = selection;
+  const wetSwitch = (
+    <SwitchRow
+      label="Wet track"
+      description={forecastWeather?.isWet ? 'Rain is in the forecast' : undefined}
+      value={weather.isWet}
+      onChange={(isWet) => updateInputs({ isWet, wetScope: scope })}
+    />
+  );
+  if (forecastWeather) return wetSwitch;
+  return (
+    <SplitRow
+      first={wetSwitch}
+      second={
+        <SwitchRow
+          label="Sunny"
+          value={weather.isClear}
+          onChange={(isClear) => updateInputs({ isClear })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SplitRow } from './split-row';
+
+import { CardSection } from '@/components/ui/card';
+import { Stepper } from '@/components/ui/stepper';
+import { SPACING } from '@/constants/theme';
+import type { TemperatureFields } from '@/hooks/use-temperature-fields';
+
+export function TemperatureSteppers({
+  fields,
+}: Readonly<{ fields: TemperatureFields }>): ReactNode {
+  return (
+    <SplitRow
+      first={
+        <CardSection style={styles.cell}>
+          <Stepper label="Air" accessibilityLabel="Air temperature" {...fields.air.stepperProps} />
+        </CardSection>
+      }
+      second={
+        <CardSection style={styles.cell}>
+          <Stepper
+            label="Track"
+            accessibilityLabel="Track temperature"
+            {...fields.track.stepperProps}
+          />
+        </CardSection>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+});
