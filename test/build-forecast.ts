@@ -1,6 +1,8 @@
 import { getInstantMs, MS_PER_HOUR } from '@/domain/tracks/local-time';
 import type { Forecast, Weather } from '@/domain/weather/forecast';
+import type { ForecastContext } from '@/domain/weather/track-weather';
 import type { ApiSchemas } from '@/services/api/api-types';
+import { TEMPERATURE_UNITS } from '@/utils/units';
 
 const HOURS_PER_DAY = 24;
 const HOUR_COUNT = 7 * HOURS_PER_DAY;
@@ -49,4 +51,12 @@ export function buildForecast({
   ...options
 }: WeatherOptions & Partial<Pick<Forecast, 'locationKey' | 'fetchedAtMs'>> = {}): Forecast {
   return { ...buildWeatherResponse(options), locationKey, fetchedAtMs };
+}
+
+/** Builds a forecast that is read in Pacific time and °C. */
+export function buildForecastContext(
+  options?: Parameters<typeof buildForecast>[0],
+): ForecastContext {
+  const forecast = buildForecast(options);
+  return { forecast, timeZone: forecast.timeZone, temperatureUnit: TEMPERATURE_UNITS.celsius };
 }

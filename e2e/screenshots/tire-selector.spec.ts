@@ -41,8 +41,16 @@ test('reading from an earlier day', async ({ page }) => {
 });
 
 test('long names, no connection and an invalid temperature', async ({ page }) => {
-  const track = buildCustomTrack({ name: 'Autodromo Internazionale del Mugello', lat: 44, lon: 11.37 });
-  const bike = buildBike({ nickname: 'The expensive one', make: 'Ducati', model: 'Panigale V4 SP2 Anniversario' });
+  const track = buildCustomTrack({
+    name: 'Autodromo Internazionale del Mugello',
+    lat: 44,
+    lon: 11.37,
+  });
+  const bike = buildBike({
+    nickname: 'The expensive one',
+    make: 'Ducati',
+    model: 'Panigale V4 SP2 Anniversario',
+  });
   await page.route('**/weather?*', (route) => route.abort());
   await openApp(page, '/', {
     records: { bike: [bike], customTrack: [track] },

@@ -29,12 +29,21 @@ function getHour(hour: number, dayOffset: number): Partial<Weather> {
 }
 
 /** Opens `url` at Thunderhill East at noon on May 8, 2027, with a week's forecast stored. */
-export async function openWithForecast(page: Page, url: string, inputs: Partial<AdviceInputs> = {}): Promise<void> {
+export async function openWithForecast(
+  page: Page,
+  url: string,
+  inputs: Partial<AdviceInputs> = {},
+): Promise<void> {
   await page.clock.setFixedTime('2027-05-08T12:00:00-07:00');
   await openApp(page, url, {
     records: { bike: [buildBike({ color: 'red' })] },
     values: {
-      'advice-inputs': { trackId: 'thunderhill-east', hasWarmers: true, pace: 'advanced', ...inputs },
+      'advice-inputs': {
+        trackId: 'thunderhill-east',
+        hasWarmers: true,
+        pace: 'advanced',
+        ...inputs,
+      },
       forecasts: { forecasts: [buildForecast({ getHour })] },
     },
   });

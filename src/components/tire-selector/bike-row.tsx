@@ -20,9 +20,8 @@ export function BikeRow({ bike, onChooseBike }: Readonly<BikeRowProps>): ReactNo
     return (
       <View style={{ backgroundColor: colors.warningSurface }}>
         <ListRow
-          aria-label="Add a bike"
           title="No bike yet"
-          subtitle="Get pressures for its tire sizes."
+          subtitle="Pressures depend on tire size."
           trailing={
             <Text variant="bodyBold" color="link">
               Add a bike
@@ -35,7 +34,6 @@ export function BikeRow({ bike, onChooseBike }: Readonly<BikeRowProps>): ReactNo
   }
   return (
     <ListRow
-      aria-label={`${getBikeFullName(bike)}, change bike`}
       label={bike.nickname ? `Bike · ${bike.nickname}` : 'Bike'}
       title={getBikeFullName(bike)}
       trailing={

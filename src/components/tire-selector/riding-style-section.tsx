@@ -31,7 +31,7 @@ export function RidingStyleSection({
         value={inputs.pace}
         onChange={(pace) => updateInputs({ pace })}
       />
-      <Row isWrapping gap="md">
+      <Row isWrapping gap="lg" style={styles.pair}>
         <View style={{ flexGrow: WARMER_OPTIONS.length }}>
           <SegmentedControl
             label="Warmers"
@@ -55,4 +55,5 @@ export function RidingStyleSection({
 
 const styles = StyleSheet.create({
   section: { paddingVertical: SPACING.sm },
+  pair: { rowGap: SPACING.sm },
 });

@@ -88,5 +88,6 @@ const styles = StyleSheet.create({
     marginBottom: -SCENE_OVERLAP,
   },
   button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  dayButton: { paddingBottom: SPACING.xl },
+  /** Large text wraps before it reaches the sun. */
+  dayButton: { maxWidth: '78%', paddingBottom: SPACING.xl },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
-const MIN_CELL_WIDTH = 170;
+const MIN_CELL_WIDTH = 160;
 
 /** Two divided cells of a Card, side by side, or stacked on a narrow screen. */
 export function SplitRow({

@@ -5,7 +5,7 @@ import { SplitRow } from './split-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { RidingSelection } from '@/hooks/use-riding-conditions';
 
-/** "Wet track", and "Sunny" while there is no forecast to tell the estimate about the sun. */
+/** "Wet track", and "Sun" while there is no forecast to tell the estimate about the sun. */
 export function SurfaceSwitches({
   selection,
 }: Readonly<{ selection: RidingSelection }>): ReactNode {
@@ -13,7 +13,7 @@ export function SurfaceSwitches({
   const wetSwitch = (
     <SwitchRow
       label="Wet track"
-      description={forecastWeather?.isWet ? 'Rain is in the forecast' : undefined}
+      description={forecastWeather?.isWet && !weather.isWet ? 'Rain is in the forecast' : undefined}
       value={weather.isWet}
       onChange={(isWet) => updateInputs({ isWet, wetScope: scope })}
     />
@@ -24,7 +24,7 @@ export function SurfaceSwitches({
       first={wetSwitch}
       second={
         <SwitchRow
-          label="Sunny"
+          label="Sun"
           value={weather.isClear}
           onChange={(isClear) => updateInputs({ isClear })}
         />

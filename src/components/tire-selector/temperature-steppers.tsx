@@ -32,5 +32,5 @@ export function TemperatureSteppers({
 }
 
 const styles = StyleSheet.create({
-  cell: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+  cell: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },
 });

@@ -21,7 +21,7 @@ import { useUnits } from '@/hooks/use-units';
 import type { WeatherFetch } from '@/hooks/use-weather-fetch';
 import { formatDegrees } from '@/utils/units';
 
-const MIN_TEXT_WIDTH = 150;
+const MIN_TEXT_WIDTH = 130;
 
 interface WeatherSectionProps {
   selection: RidingSelection;

@@ -102,5 +102,11 @@ const INPUT_WIDTH = 58;
 
 const styles = StyleSheet.create({
   controls: { gap: 0 },
-  input: { flexGrow: 1, width: INPUT_WIDTH, minHeight: SIZES.touchTarget, textAlign: 'center' },
+  input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: INPUT_WIDTH,
+    minHeight: SIZES.touchTarget,
+    textAlign: 'center',
+  },
 });

@@ -15,10 +15,11 @@ export const TURN_UNIT = createPlainUnit('');
 const MAX_LAT = 90;
 const MAX_LON = 180;
 const COORDINATES_ERROR = 'Enter latitude, then longitude, such as 39.54, -122.33.';
-/** One coordinate: a signed decimal, then optionally a degree sign and a hemisphere. */
-const COORDINATE_SOURCE = String.raw`([-+−]?\d+(?:[.,]\d+)?)\s?°?\s?([NSEW])?`;
+const DEGREES_SOURCE = String.raw`([-+−]?\d+(?:[.,]\d+)?)\s?°?\s?`;
+/** A comma between two digits is a decimal comma, so it does not separate the coordinates. */
+const SEPARATOR_SOURCE = String.raw`(?:[,;]?\s+|;|,(?=[-+−]|\d+\.))`;
 const COORDINATES_PATTERN = new RegExp(
-  String.raw`^\(?${COORDINATE_SOURCE}[\s,;]+${COORDINATE_SOURCE}\)?$`,
+  String.raw`^\(?${DEGREES_SOURCE}([NS])?${SEPARATOR_SOURCE}${DEGREES_SOURCE}([EW])?\)?$`,
   'i',
 );
 

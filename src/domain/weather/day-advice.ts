@@ -24,7 +24,10 @@ export function getHourConditions(
   return { ...conditions, ambientC, trackC, isWet };
 }
 
-function getConcern({ isWet, trackC }: RidingHour, window: TrackWindow): (typeof CONCERNS)[number] | null {
+function getConcern(
+  { isWet, trackC }: RidingHour,
+  window: TrackWindow,
+): (typeof CONCERNS)[number] | null {
   if (isWet) return 'Wet';
   const distanceC = getWindowDistanceC(window, trackC);
   if (distanceC === 0) return null;
@@ -35,14 +38,20 @@ function getConcern({ isWet, trackC }: RidingHour, window: TrackWindow): (typeof
 /** Says when the track is wet or outside `window`: "Too cold before 9 AM." */
 export function describeDay(hours: readonly RidingHour[], window: TrackWindow): string {
   const sentences = CONCERNS.flatMap((concern) => {
-    const affectedHours = hours.filter((hour) => getConcern(hour, window) === concern).map(({ hour }) => hour);
+    const affectedHours = hours
+      .filter((hour) => getConcern(hour, window) === concern)
+      .map(({ hour }) => hour);
     return affectedHours.length === 0 ? [] : [`${concern} ${describeHours(affectedHours)}.`];
   });
   return sentences.join(' ') || 'Dry and inside the window all day.';
 }
 
 /** Judges the same front and rear compounds as `set` has, under other conditions. */
-export function reassessSet(set: TireSet, conditions: RidingConditions, options: AdviceOptions = {}): TireSet {
+export function reassessSet(
+  set: TireSet,
+  conditions: RidingConditions,
+  options: AdviceOptions = {},
+): TireSet {
   return createTireSet(
     adviseCompound(set.front.compound, 'front', conditions, options),
     adviseCompound(set.rear.compound, 'rear', conditions, options),
@@ -58,7 +67,9 @@ export function getHourAdvice(
   options?: AdviceOptions,
 ): HourAdvice {
   const set = reassessSet(chartedSet, hourConditions, options);
-  const bestSet = rankTireSets(hourConditions, compounds, options).find(({ lacksWarmers }) => !lacksWarmers);
+  const bestSet = rankTireSets(hourConditions, compounds, options).find(
+    ({ lacksWarmers }) => !lacksWarmers,
+  );
   const isBetter = bestSet && VERDICTS.indexOf(bestSet.verdict) < VERDICTS.indexOf(set.verdict);
   return { set, betterSet: isBetter ? bestSet : null };
 }

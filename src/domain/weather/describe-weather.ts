@@ -9,11 +9,11 @@ import { type DisplayUnit, formatDegreeDifference, formatMeasurement } from '@/u
 
 const HOURS_PER_DAY = 24;
 
-export function formatAge(ageMs: number): string {
+function formatAge(ageMs: number): string {
   const hourCount = Math.floor(ageMs / MS_PER_HOUR);
   if (ageMs < MS_PER_MINUTE) return 'just now';
   if (hourCount === 0) return `${Math.floor(ageMs / MS_PER_MINUTE)} min ago`;
-  if (hourCount < HOURS_PER_DAY) return `${formatCount(hourCount, 'hour')} ago`;
+  if (hourCount < HOURS_PER_DAY) return `${hourCount} hr ago`;
   return `${formatCount(Math.floor(hourCount / HOURS_PER_DAY), 'day')} ago`;
 }
 

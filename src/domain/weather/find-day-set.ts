@@ -22,7 +22,10 @@ export interface DaySet extends Coverage {
   set: TireSet;
 }
 
-export function getPairVerdict({ front, rear }: CompoundPair, conditions: RidingConditions): Verdict {
+export function getPairVerdict(
+  { front, rear }: CompoundPair,
+  conditions: RidingConditions,
+): Verdict {
   return getWorseVerdict(getVerdict(front, conditions), getVerdict(rear, conditions));
 }
 
@@ -53,7 +56,9 @@ function findBestPair(
   const rears = line.filter((compound) => fitsAxle(compound, 'rear'));
   const pairs = line
     .filter((compound) => fitsAxle(compound, 'front'))
-    .flatMap((front) => rears.map((rear) => ({ front, rear, ...getCoverage({ front, rear }, hourlyConditions) })));
+    .flatMap((front) =>
+      rears.map((rear) => ({ front, rear, ...getCoverage({ front, rear }, hourlyConditions) })),
+    );
   pairs.sort(compareCoverage);
   return pairs.slice(0, 1);
 }
