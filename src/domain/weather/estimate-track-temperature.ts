@@ -1,7 +1,7 @@
 import { isColdDay } from '@/domain/tires/riding-conditions';
 import { MINUTES_PER_HOUR, NOON_MINUTE } from '@/domain/tracks/local-time';
 
-const SUN_OFFSET_C = 15;
+export const SUN_OFFSET_C = 15;
 export const SHADE_OFFSET_C = 5;
 const SUN_START_HOUR = 10;
 const SUN_END_HOUR = 16;
