@@ -36,7 +36,7 @@ export function DayCard({ day, isPersonalBest, outline }: Readonly<DayCardProps>
       <ListRow
         label={formatCalendarDate(day.date)}
         title={trackName}
-        subtitle={`${bikeName} · ${formatCount(sessionCount, 'session')}`}
+        subtitle={`${bikeName} · ${sessionCount === 0 ? 'No sessions' : formatCount(sessionCount, 'session')}`}
         leading={<TrackBadge track={track} outline={outline} direction={day.direction} />}
         trailing={
           best && (
@@ -55,6 +55,6 @@ export function DayCard({ day, isPersonalBest, outline }: Readonly<DayCardProps>
 }
 
 const styles = StyleSheet.create({
-  time: { alignItems: 'flex-end' },
+  time: { marginLeft: 'auto', alignItems: 'flex-end' },
   timeText: { fontFamily: FONTS.display },
 });

@@ -10,6 +10,7 @@ import { TrackBadge } from '@/components/tracks/track-badge';
 import { TrackPickerSheet } from '@/components/tracks/track-picker-sheet';
 import { Card, CardSection } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
+import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { DIRECTIONS } from '@/domain/tracks/custom-track';
@@ -69,16 +70,18 @@ export function DayFields({ form }: Readonly<{ form: DayForm }>): ReactNode {
           icon="forward"
           onPress={() => setOpenPicker('date')}
         />
-        <ListRow
-          label="Track"
-          title={trackId === '' ? 'Choose a track' : trackName}
-          titleColor={trackId === '' ? 'link' : 'text'}
-          subtitle={track && describeTrack(track, distance, direction)}
-          accessory={track && <TrackBadge track={track} direction={direction} size={48} />}
-          icon="forward"
-          onPress={() => setOpenPicker('track')}
-        />
-        {errors.trackId && <RowError message={errors.trackId.message} />}
+        <Column>
+          <ListRow
+            label="Track"
+            title={trackId === '' ? 'Choose a track' : trackName}
+            titleColor={trackId === '' ? 'link' : 'text'}
+            subtitle={track && describeTrack(track, distance, direction)}
+            accessory={track && <TrackBadge track={track} direction={direction} size={48} />}
+            icon="forward"
+            onPress={() => setOpenPicker('track')}
+          />
+          <RowError message={errors.trackId?.message} />
+        </Column>
         {hasDirectionChoice && (
           <CardSection>
             <SegmentedControl
@@ -89,15 +92,17 @@ export function DayFields({ form }: Readonly<{ form: DayForm }>): ReactNode {
             />
           </CardSection>
         )}
-        <ListRow
-          label="Bike"
-          title={bikeId === '' ? 'Add a bike' : bikeName}
-          titleColor={bikeId === '' ? 'link' : 'text'}
-          accessory={bike && <BikeDrawing color={bike.color} width={72} />}
-          icon="forward"
-          onPress={() => (newestBikeId ? setOpenPicker('bike') : router.push('/bike-editor'))}
-        />
-        {errors.bikeId && <RowError message={errors.bikeId.message} />}
+        <Column>
+          <ListRow
+            label="Bike"
+            title={bikeId === '' ? 'Add a bike' : bikeName}
+            titleColor={bikeId === '' ? 'link' : 'text'}
+            accessory={bike && <BikeDrawing color={bike.color} width={72} />}
+            icon="forward"
+            onPress={() => (newestBikeId ? setOpenPicker('bike') : router.push('/bike-editor'))}
+          />
+          <RowError message={errors.bikeId?.message} />
+        </Column>
       </Card>
       {openPicker === 'date' && (
         <CalendarSheet
@@ -122,8 +127,9 @@ export function DayFields({ form }: Readonly<{ form: DayForm }>): ReactNode {
 }
 
 function RowError({ message }: Readonly<{ message: string | undefined }>): ReactNode {
+  if (message === undefined) return null;
   return (
-    <CardSection>
+    <CardSection style={{ paddingTop: 0 }}>
       <FieldError message={message} />
     </CardSection>
   );

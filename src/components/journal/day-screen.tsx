@@ -19,7 +19,7 @@ export function DayScreen({ dayId }: Readonly<{ dayId: string }>): ReactNode {
   if (!day) return <MissingScreen subject="track day" />;
   return (
     <DetailScreen
-      title={formatCalendarDate(day.date, 'EEE, MMM d, yyyy')}
+      title={formatCalendarDate(day.date)}
       backLabel="Journal"
       backHref="/journal"
       action={{

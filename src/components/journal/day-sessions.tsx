@@ -8,13 +8,12 @@ import { SettingChangeList } from './setting-changes';
 
 import { PitBoardDrawing } from '@/components/drawings/pit-board-drawing';
 import { Card, CardSection } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import {
   findBestLap,
   findFastest,
@@ -42,15 +41,7 @@ export function DaySessions({ day }: Readonly<{ day: TrackDay }>): ReactNode {
   const sessions = getDaySessions(tables, day.id);
   const bests = getSessionBests(tables, day, sessions);
   const bestSession = findFastest(bests)?.session;
-  if (sessions.length === 0) {
-    return (
-      <EmptyState
-        drawing={<PitBoardDrawing />}
-        title="No sessions yet"
-        message="Add one when you come in. The next starts from its tires, pressures and clicks."
-      />
-    );
-  }
+  if (sessions.length === 0) return <NoSessionsCard />;
   return (
     <>
       {bests.length > 1 && (
@@ -77,6 +68,29 @@ export function DaySessions({ day }: Readonly<{ day: TrackDay }>): ReactNode {
         ))}
       </Card>
     </>
+  );
+}
+
+/** Is smaller than an EmptyState, which would push the day's other actions off the screen. */
+function NoSessionsCard(): ReactNode {
+  return (
+    <Card>
+      <CardSection>
+        <Row isWrapping gap="md">
+          <View style={styles.drawing}>
+            <PitBoardDrawing />
+          </View>
+          <Column style={styles.message}>
+            <Text role="heading" variant="heading">
+              No sessions yet
+            </Text>
+            <Text variant="caption" color="textMuted">
+              Add one each time you come in from the track.
+            </Text>
+          </Column>
+        </Row>
+      </CardSection>
+    </Card>
   );
 }
 
@@ -130,6 +144,8 @@ function SessionRow({ session, previous, timeZone, isBest }: Readonly<SessionRow
 }
 
 const styles = StyleSheet.create({
+  drawing: { flexGrow: 1, flexBasis: 130, overflow: 'hidden', borderRadius: RADII.chip },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   summary: { flex: 1, rowGap: 0 },
   changes: { paddingLeft: SPACING.sm, borderLeftWidth: 3 },
 });

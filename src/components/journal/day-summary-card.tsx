@@ -30,7 +30,7 @@ export function DaySummaryCard({ day }: Readonly<{ day: TrackDay }>): ReactNode 
   return (
     <Card band={personalBest?.day.id === day.id ? PERSONAL_BEST_BAND : undefined}>
       <CardSection gap="md">
-        <Column gap="xs">
+        <Column>
           <Row>
             <Column isFlexible>
               <Text variant="label">{bikeName}</Text>
@@ -41,6 +41,11 @@ export function DaySummaryCard({ day }: Readonly<{ day: TrackDay }>): ReactNode 
             <TrackBadge track={track} outline={outline} direction={day.direction} />
           </Row>
           {track && <TrackFacts track={track} direction={day.direction} />}
+          {day.weatherSummary !== '' && (
+            <Text variant="caption" color="textMuted">
+              {day.weatherSummary}
+            </Text>
+          )}
         </Column>
         {best && personalBest && <BestLapMetric best={best} personalBest={personalBest} />}
       </CardSection>
@@ -53,13 +58,6 @@ export function DaySummaryCard({ day }: Readonly<{ day: TrackDay }>): ReactNode 
         />
         <Metric label="Surface" value={day.isWet ? 'Wet' : 'Dry'} />
       </SplitRow>
-      {day.weatherSummary !== '' && (
-        <CardSection>
-          <Text variant="caption" color="textMuted">
-            {day.weatherSummary}
-          </Text>
-        </CardSection>
-      )}
     </Card>
   );
 }

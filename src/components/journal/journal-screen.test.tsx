@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildBike, buildCustomTrack, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
+import {
+  buildBike,
+  buildCustomTrack,
+  buildLapList,
+  buildSession,
+  buildTrackDay,
+} from '@test/build-records';
 import { createMemoryStorage } from '@test/memory-storage';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
 
@@ -29,13 +35,21 @@ describe('Journal list', () => {
     const newerDay = buildTrackDay({ bikeId: bike.id, date: '2026-06-06' });
     await renderApp('/journal', { records: { ...records, trackDay: [day, newerDay] } });
 
-    expect(screen.getAllByText(/^Sat, /).map((date) => date.props.children)).toEqual(['Sat, Jun 6', 'Sat, May 9']);
+    expect(screen.getAllByText(/^Sat, /).map((date) => date.props.children)).toEqual([
+      'Sat, Jun 6',
+      'Sat, May 9',
+    ]);
   });
 
   it('keeps the history of a deleted bike and a deleted track', async () => {
     const track = buildCustomTrack({ deleted: true });
     await renderApp('/journal', {
-      records: { ...records, bike: [{ ...bike, deleted: true }], customTrack: [track], trackDay: [{ ...day, trackId: track.id }] },
+      records: {
+        ...records,
+        bike: [{ ...bike, deleted: true }],
+        customTrack: [track],
+        trackDay: [{ ...day, trackId: track.id }],
+      },
     });
 
     expect(screen.getByText('Airfield Circuit (removed)')).toBeOnTheScreen();
@@ -57,7 +71,9 @@ describe('Personal Bests', () => {
   it('shows the faster of two sessions and links to it', async () => {
     const second = buildSession({ trackDayId: day.id, number: 2 });
     const lapLists = [buildLapList(session.id, [112_300]), buildLapList(second.id, [110_100])];
-    await renderApp('/journal/bests', { records: { ...records, session: [session, second], lapList: lapLists } });
+    await renderApp('/journal/bests', {
+      records: { ...records, session: [session, second], lapList: lapLists },
+    });
 
     expect(screen.getByText('Thunderhill East')).toBeOnTheScreen();
     expect(screen.getByText('YZF-R6')).toBeOnTheScreen();
@@ -82,13 +98,20 @@ describe('Session Detail', () => {
     expect(screen.getByRole('button', { name: 'Lap 2, 1:50.100, Best lap' })).toBeOnTheScreen();
   });
 
-  it.each(['America/Denver', 'UTC'])('shows the track’s time on a phone set to %s', async (timeZone) => {
-    const locale = { isFahrenheit: () => true, getMeasurementSystem: () => 'us', getTimeZone: () => timeZone };
+  it.each(['America/Denver', 'UTC'])(
+    'shows the track’s time on a phone set to %s',
+    async (timeZone) => {
+      const locale = {
+        isFahrenheit: () => true,
+        getMeasurementSystem: () => 'us',
+        getTimeZone: () => timeZone,
+      };
 
-    await renderApp(url, { records, services: { locale } });
+      await renderApp(url, { records, services: { locale } });
 
-    expect(screen.getByText(/Sat, May 9 · 5:20 PM/)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(/Sat, May 9 · 5:20 PM/)).toBeOnTheScreen();
+    },
+  );
 
   it('deletes the session after a confirmation', async () => {
     await renderApp(`/journal/days/${day.id}`, { records });
@@ -105,7 +128,12 @@ describe('Track Day Detail', () => {
   const url = `/journal/days/${day.id}`;
 
   it('charts the sessions and lists what changed between them', async () => {
-    const second = buildSession({ trackDayId: day.id, number: 2, coldPsiRear: 23, changes: 'Gearing' });
+    const second = buildSession({
+      trackDayId: day.id,
+      number: 2,
+      coldPsiRear: 23,
+      changes: 'Gearing',
+    });
     await renderApp(url, {
       records: {
         ...records,
@@ -114,7 +142,9 @@ describe('Track Day Detail', () => {
       },
     });
 
-    expect(screen.getByLabelText('Best lap by session. S1: 0:48.000, S2: 1:50.100.')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Best lap by session. S1: 0:48.000, S2: 1:50.100.'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('24 → 23 psi')).toBeOnTheScreen();
     expect(screen.getByText('Gearing')).toBeOnTheScreen();
   });
@@ -149,7 +179,10 @@ describe('Track Day Editor', () => {
   });
 
   it('records the direction at the track selected on the Tires tab', async () => {
-    await renderApp('/journal', { records: { bike: [bike] }, values: { 'advice-inputs': { trackId: 'chuckwalla' } } });
+    await renderApp('/journal', {
+      records: { bike: [bike] },
+      values: { 'advice-inputs': { trackId: 'chuckwalla' } },
+    });
     await press('Add a track day');
 
     await press('Counterclockwise', 'radio');

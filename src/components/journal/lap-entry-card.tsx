@@ -66,7 +66,7 @@ export function LapEntryCard({ form }: Readonly<{ form: SessionForm }>): ReactNo
               ref={ref}
               label="Lap time"
               variant="heading"
-              placeholder="1.52.300"
+              placeholder="m:ss.sss"
               keyboardType="decimal-pad"
               submitBehavior="submit"
               value={lapText}

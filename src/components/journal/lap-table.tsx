@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LapTimeText } from './lap-time-text';
 
-import { Card } from '@/components/ui/card';
+import { Card, CardSection } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -67,6 +67,13 @@ export function LapTable({
           </View>
         );
       })}
+      {selectedLapId === undefined && (
+        <CardSection>
+          <Text variant="caption" color="textMuted">
+            Tap a lap to strike or restore it.
+          </Text>
+        </CardSection>
+      )}
     </Card>
   );
 }

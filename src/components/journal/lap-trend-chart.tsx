@@ -9,8 +9,9 @@ import { formatLapTime } from '@/domain/journal/lap-time';
 import { useColors } from '@/hooks/use-colors';
 import { useLayoutWidth } from '@/hooks/use-layout-width';
 
-const CHART_HEIGHT = 140;
+const CHART_HEIGHT = 116;
 const CHART_BOX = { left: 58, right: 22, top: 10, bottom: CHART_HEIGHT - 30 };
+const TICK_COUNT = 3;
 const MAX_AXIS_LABEL_COUNT = 7;
 const AXIS_CHARACTER_WIDTH = 8;
 const SPARKLINE = { width: 112, height: 64, margin: 8 };
@@ -35,7 +36,7 @@ export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): 
   const timesMs = points.map(({ timeMs }) => timeMs);
   const { left, right, top, bottom } = CHART_BOX;
   const getX = scaleLinear([0, points.length - 1], [left, width - right]);
-  const getY = scaleLinear(getSecondsDomain(timesMs), [bottom, top]).nice(2);
+  const getY = scaleLinear(getSecondsDomain(timesMs), [bottom, top]).nice(TICK_COUNT);
   const labelWidth = AXIS_CHARACTER_WIDTH * Math.max(...points.map(({ label }) => label.length));
   const labelCount = Math.min(MAX_AXIS_LABEL_COUNT, (width - left - right) / labelWidth);
   const labelStep = Math.max(1, Math.ceil(points.length / labelCount));
@@ -52,7 +53,7 @@ export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): 
       {width > 0 && (
         <Svg width={width} height={CHART_HEIGHT}>
           {getY
-            .ticks(2)
+            .ticks(TICK_COUNT)
             .filter((seconds) => Number.isInteger(seconds))
             .map((seconds) => (
               <G key={seconds} transform={`translate(0 ${getY(seconds)})`}>

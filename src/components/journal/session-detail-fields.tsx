@@ -54,7 +54,7 @@ export function SessionDetailFields({
         <FormNumberField
           control={control}
           name="trackC"
-          label="Track temperature"
+          label="Track temp"
           placeholder={
             day.trackC === null ? 'Optional' : `Day’s ${formatValue(day.trackC, temperature, 0)}`
           }

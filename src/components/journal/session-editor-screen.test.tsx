@@ -13,7 +13,12 @@ const session = buildSession({
   hotPsiRear: 25,
   suspension: { ...buildSession().suspension, rReb: { value: 12, unit: 'clicks' } },
 });
-const records = { bike: [bike], trackDay: [day], session: [session], lapList: [buildLapList(session.id, [112_300])] };
+const records = {
+  bike: [bike],
+  trackDay: [day],
+  session: [session],
+  lapList: [buildLapList(session.id, [112_300])],
+};
 
 async function press(name, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
@@ -72,7 +77,10 @@ it('stores the unit with a suspension value', async () => {
   await press('Rear rebound in clicks. Switch to turns');
   await press('Save session');
 
-  expect(getWrittenRecords(writeSpy)[0].record.suspension.rReb).toEqual({ value: 1.25, unit: 'turns' });
+  expect(getWrittenRecords(writeSpy)[0].record.suspension.rReb).toEqual({
+    value: 1.25,
+    unit: 'turns',
+  });
 });
 
 it('saves added laps and the lap still in the field', async () => {
@@ -83,18 +91,23 @@ it('saves added laps and the lap still in the field', async () => {
   await typeText('Lap time', '153100');
   await press('Save session');
 
-  expect(getWrittenRecords(writeSpy)[0].record.laps.map(({ timeMs }) => timeMs)).toEqual([115_300, 114_200, 113_100]);
+  expect(getWrittenRecords(writeSpy)[0].record.laps.map(({ timeMs }) => timeMs)).toEqual([
+    115_300, 114_200, 113_100,
+  ]);
 });
 
-it.each(['Add', 'Save session'])('refuses a 12-second lap on %s and keeps the text', async (buttonName) => {
-  await openNewSession();
+it.each(['Add', 'Save session'])(
+  'refuses a 12-second lap on %s and keeps the text',
+  async (buttonName) => {
+    await openNewSession();
 
-  await typeText('Lap time', '12.5');
-  await press(buttonName);
+    await typeText('Lap time', '12.5');
+    await press(buttonName);
 
-  expect(screen.getByText(/A lap takes from 30 seconds to 10 minutes/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Lap time')).toHaveDisplayValue('12.5');
-});
+    expect(screen.getByText(/A lap takes from 30 seconds to 10 minutes/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Lap time')).toHaveDisplayValue('12.5');
+  },
+);
 
 it('celebrates a new personal best', async () => {
   await openNewSession();

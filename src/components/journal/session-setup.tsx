@@ -3,18 +3,19 @@ import type { ReactNode } from 'react';
 import { LoggedTires } from './logged-tires';
 import { SplitRow } from './split-row';
 
+import { PressureAnswer } from '@/components/pressure-check/pressure-answer';
 import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { describeSessionConditions } from '@/domain/journal/describe-conditions';
+import { getHotReadings } from '@/domain/journal/hot-readings';
 import type { Session } from '@/domain/journal/session';
 import { ADJUSTERS, formatSuspensionSetting } from '@/domain/journal/suspension';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { AXLE_LABELS, AXLES } from '@/domain/tires/axle';
+import { useDayContext } from '@/hooks/use-day-context';
 import { useUnits } from '@/hooks/use-units';
-
-const CELL_WIDTH = 140;
 
 /** The tires, pressures and suspension that a session was ridden with. */
 export function SessionSetup({
@@ -22,6 +23,7 @@ export function SessionSetup({
   session,
 }: Readonly<{ day: TrackDay; session: Session }>): ReactNode {
   const { temperature } = useUnits();
+  const { bike } = useDayContext(day);
   const hasSuspension = Object.values(session.suspension).some((setting) => setting !== null);
   return (
     <>
@@ -29,7 +31,7 @@ export function SessionSetup({
       <Card>
         <LoggedTires session={session} />
         {hasSuspension && (
-          <SplitRow minCellWidth={CELL_WIDTH}>
+          <SplitRow minCellWidth="auto">
             {AXLES.map((axle) => (
               <Column key={axle} gap="xs">
                 <Text variant="label">{AXLE_LABELS[axle]} suspension</Text>
@@ -54,6 +56,9 @@ export function SessionSetup({
           </Text>
         </CardSection>
       </Card>
+      {getHotReadings(session, day, bike).map((reading) => (
+        <PressureAnswer key={reading.setup.axle} {...reading} />
+      ))}
     </>
   );
 }

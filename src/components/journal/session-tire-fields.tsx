@@ -5,8 +5,11 @@ import { SplitRow } from './split-row';
 
 import { TireField } from '@/components/tires/tire-field';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
 import { Stepper } from '@/components/ui/stepper';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { getHotReadings, type HotReading } from '@/domain/journal/hot-readings';
 import {
   AXLE_FIELDS,
   getSessionTire,
@@ -14,6 +17,8 @@ import {
 } from '@/domain/journal/session-changes';
 import type { SessionFormValues } from '@/domain/journal/session-form';
 import type { TrackDay } from '@/domain/journal/track-day';
+import { checkPressure } from '@/domain/pressure-check/check-pressure';
+import { describePressureCheck } from '@/domain/pressure-check/describe-pressure-check';
 import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
 import { type Axle, AXLE_LABELS, AXLES } from '@/domain/tires/axle';
 import { getTirePressures } from '@/domain/tires/calculate-pressures';
@@ -34,7 +39,7 @@ interface SessionTireFieldsProps {
   carriedSetup: SessionSettings | null;
 }
 
-/** Pressures, tires and warmers, followed by the answer to each hot pressure. */
+/** Pressures with the pressure check's answer in brief, then tires and warmers. */
 export function SessionTireFields({
   form,
   day,
@@ -42,6 +47,7 @@ export function SessionTireFields({
 }: Readonly<SessionTireFieldsProps>): ReactNode {
   const { bike } = useDayContext(day);
   const { compounds } = useTireCatalog();
+  const pressureUnit = useUnits().pressure;
   const values = useWatch({ control: form.control, compute: (all: SessionFormValues) => all });
   const { hasWarmers } = values;
 
@@ -61,37 +67,47 @@ export function SessionTireFields({
     return target[pressure] ?? STEPPER_START_PSI;
   }
 
+  function renderAnswer({ setup, readings }: HotReading): ReactNode {
+    const target = getTirePressures(setup, compounds);
+    if (target.kind === 'missing') return null;
+    const check = checkPressure(readings, target);
+    const { headline, detail } = describePressureCheck(check, readings, target, pressureUnit);
+    const title = `${AXLE_LABELS[setup.axle]}: ${headline}`;
+    return (
+      <ListRow key={setup.axle} leading={<Icon name="gauge" />} title={title} subtitle={detail} />
+    );
+  }
+
   return (
-    <>
-      <Card>
-        {(['coldPsi', 'hotPsi'] as const).map((pressure) => (
-          <SplitRow key={pressure}>
-            {AXLES.map((axle) => (
-              <PressureStepper
-                key={axle}
-                form={form}
-                axle={axle}
-                pressure={pressure}
-                startPsi={getStartPsi(axle, pressure)}
-              />
-            ))}
-          </SplitRow>
-        ))}
-        {AXLES.map((axle) => (
-          <TireField
-            key={axle}
-            axle={axle}
-            value={getSessionTire(values, axle)}
-            onChange={(tire) => selectTire(axle, tire)}
-          />
-        ))}
-        <SwitchRow
-          label="Tire warmers"
-          value={hasWarmers}
-          onChange={(value) => form.setValue('hasWarmers', value, { shouldDirty: true })}
+    <Card>
+      {(['coldPsi', 'hotPsi'] as const).map((pressure) => (
+        <SplitRow key={pressure}>
+          {AXLES.map((axle) => (
+            <PressureStepper
+              key={axle}
+              form={form}
+              axle={axle}
+              pressure={pressure}
+              startPsi={getStartPsi(axle, pressure)}
+            />
+          ))}
+        </SplitRow>
+      ))}
+      {getHotReadings(values, day, bike).map(renderAnswer)}
+      {AXLES.map((axle) => (
+        <TireField
+          key={axle}
+          axle={axle}
+          value={getSessionTire(values, axle)}
+          onChange={(tire) => selectTire(axle, tire)}
         />
-      </Card>
-    </>
+      ))}
+      <SwitchRow
+        label="Tire warmers"
+        value={hasWarmers}
+        onChange={(value) => form.setValue('hasWarmers', value, { shouldDirty: true })}
+      />
+    </Card>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { SplitRow } from './split-row';
 
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/number-field';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
@@ -14,11 +15,13 @@ import { ADJUSTERS, getAdjusterLabel, type SuspensionKey } from '@/domain/journa
 import { AXLES } from '@/domain/tires/axle';
 import type { SessionForm } from '@/hooks/use-session-form';
 
+const CELL_WIDTH = 160;
+
 export function SuspensionFields({ form }: Readonly<{ form: SessionForm }>): ReactNode {
   return (
     <Card>
       {ADJUSTERS.map((adjuster) => (
-        <SplitRow key={adjuster.name}>
+        <SplitRow key={adjuster.name} minCellWidth={CELL_WIDTH}>
           {AXLES.map((axle) => (
             <AdjusterField
               key={axle}
@@ -55,8 +58,8 @@ function AdjusterField({
   return (
     <>
       <Text variant="label">{label.replace('compression', 'comp.')}</Text>
-      <Row>
-        <Column isFlexible>
+      <Row isWrapping style={styles.controls}>
+        <View style={styles.value}>
           <NumberField
             ref={ref}
             label={label}
@@ -67,7 +70,7 @@ function AdjusterField({
             onChange={onChange}
             unit={SUSPENSION_VALUE_UNIT}
           />
-        </Column>
+        </View>
         <TextButton
           label={unit}
           accessibilityLabel={`${label} in ${unit}. Switch to ${otherUnit}`}
@@ -79,3 +82,8 @@ function AdjusterField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { rowGap: 0 },
+  value: { flexGrow: 1, flexBasis: 64 },
+});

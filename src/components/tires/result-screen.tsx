@@ -6,6 +6,8 @@ import { NoRecommendationCard } from './no-recommendation-card';
 import { TireSetCard } from './tire-set-card';
 import { TireSummaryCard } from './tire-summary-card';
 
+import { LastTimeHere } from '@/components/journal/last-time-here';
+import { SessionFromAdviceButton } from '@/components/journal/session-from-advice-button';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
@@ -47,8 +49,10 @@ export function ResultScreen(): ReactNode {
       ) : (
         <NoRecommendationCard conditions={conditions} />
       )}
+      {topSet && <SessionFromAdviceButton set={topSet} />}
       {coldDayNote !== null && <Banner tone="info" title="Cold day" message={coldDayNote} />}
       {!isTopSetFitted && <FittedTiresCard />}
+      <LastTimeHere />
     </>
   );
 

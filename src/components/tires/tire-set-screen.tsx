@@ -5,6 +5,7 @@ import { DurabilityMeter } from './durability-meter';
 import { TireSetCard } from './tire-set-card';
 import { TireSummaryCard } from './tire-summary-card';
 
+import { SessionFromAdviceButton } from '@/components/journal/session-from-advice-button';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { CardSection } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -66,6 +67,7 @@ export function TireSetScreen(): ReactNode {
             </CardSection>
           )}
         </TireSetCard>
+        <SessionFromAdviceButton set={set} />
         {!isSingleCompound && (
           <>
             <SectionHeading title="Every compound in this line" />

@@ -1,4 +1,10 @@
-import { BLANK_WEATHER, changeAmbientC, getDayFields, getDayFormValues, mergeFetchedWeather } from './day-form';
+import {
+  BLANK_WEATHER,
+  changeAmbientC,
+  getDayFields,
+  getDayFormValues,
+  mergeFetchedWeather,
+} from './day-form';
 
 import { buildTrackDay } from '@test/build-records';
 
@@ -20,7 +26,9 @@ it('keeps a measured track temperature when the air changes', () => {
 it('keeps a measurement, a wet track and a summary through a fetch', () => {
   const entered = { ...MEASURED, isWet: true, weatherSummary: 'Drizzle' };
 
-  expect(mergeFetchedWeather(entered, { ...ESTIMATED, ambientC: 12, weatherSummary: 'Clear' })).toEqual({
+  expect(
+    mergeFetchedWeather(entered, { ...ESTIMATED, ambientC: 12, weatherSummary: 'Clear' }),
+  ).toEqual({
     ambientC: 12,
     trackC: 41,
     estimateOffsetC: null,
@@ -32,5 +40,9 @@ it('keeps a measurement, a wet track and a summary through a fetch', () => {
 it('stores the forecast when no weather was entered', () => {
   const values = { ...getDayFormValues(buildTrackDay()), weather: null };
 
-  expect(getDayFields(values, ESTIMATED)).toMatchObject({ ambientC: 20, trackC: 35, isTrackCEstimated: true });
+  expect(getDayFields(values, ESTIMATED)).toMatchObject({
+    ambientC: 20,
+    trackC: 35,
+    isTrackCEstimated: true,
+  });
 });

@@ -1,12 +1,21 @@
 import { formatLapGain, formatLapGap, formatLapTime, parseLapTime } from './lap-time';
 
 describe('parseLapTime', () => {
-  it.each(['1:52.300', '1:52.3', '1.52.3', '1:52,3', '1,52,3', '01:52.30', "1'52.300", '112.3', '112,3', '152300', '1523'])(
-    'reads %s as 112,300 ms',
-    (text) => {
-      expect(parseLapTime(text)).toBe(112_300);
-    },
-  );
+  it.each([
+    '1:52.300',
+    '1:52.3',
+    '1.52.3',
+    '1:52,3',
+    '1,52,3',
+    '01:52.30',
+    "1'52.300",
+    '112.3',
+    '112,3',
+    '152300',
+    '1523',
+  ])('reads %s as 112,300 ms', (text) => {
+    expect(parseLapTime(text)).toBe(112_300);
+  });
 
   it.each(['1:52', '1.52', '112'])('reads %s as 112,000 ms', (text) => {
     expect(parseLapTime(text)).toBe(112_000);
@@ -16,9 +25,12 @@ describe('parseLapTime', () => {
     expect(parseLapTime('48.25')).toBe(48_250);
   });
 
-  it.each(['', 'fast', '1:75.0', '1:5.3', '-1:52', '1e2', '4530', '45300'])('rejects "%s"', (text) => {
-    expect(parseLapTime(text)).toBeNull();
-  });
+  it.each(['', 'fast', '1:75.0', '1:5.3', '-1:52', '1e2', '4530', '45300'])(
+    'rejects "%s"',
+    (text) => {
+      expect(parseLapTime(text)).toBeNull();
+    },
+  );
 
   it('reads back formatted times across the range', () => {
     const timesMs = Array.from({ length: 5000 }, (_, index) => 30_000 + index * 113);

@@ -9,12 +9,15 @@ const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });
 const lastDay = buildTrackDay({ bikeId: bike.id, date: '2026-04-04' });
 
 function buildNextSession(session, otherDays = []) {
-  return buildNewSession(buildTables({ bike: [bike], trackDay: [day, lastDay, ...otherDays], session }), {
-    id: 'new',
-    day,
-    startTime: '2026-05-09T18:00:00.000Z',
-    ridingStyle: { hasWarmers: false, pace: 'novice' },
-  });
+  return buildNewSession(
+    buildTables({ bike: [bike], trackDay: [day, lastDay, ...otherDays], session }),
+    {
+      id: 'new',
+      day,
+      startTime: '2026-05-09T18:00:00.000Z',
+      ridingStyle: { hasWarmers: false, pace: 'novice' },
+    },
+  );
 }
 
 it('starts from the previous session’s tires, cold pressures and suspension', () => {
@@ -27,9 +30,20 @@ it('starts from the previous session’s tires, cold pressures and suspension', 
 });
 
 it('does not carry readings or notes over', () => {
-  const previous = buildSession({ trackDayId: day.id, hotPsiRear: 26, trackC: 40, changes: 'Gearing', notes: 'Good' });
+  const previous = buildSession({
+    trackDayId: day.id,
+    hotPsiRear: 26,
+    trackC: 40,
+    changes: 'Gearing',
+    notes: 'Good',
+  });
 
-  expect(buildNextSession([previous])).toMatchObject({ hotPsiRear: null, trackC: null, changes: '', notes: '' });
+  expect(buildNextSession([previous])).toMatchObject({
+    hotPsiRear: null,
+    trackC: null,
+    changes: '',
+    notes: '',
+  });
 });
 
 it('starts a day from the last session of the bike’s last ridden day', () => {
@@ -43,13 +57,21 @@ it('starts a day from the last session of the bike’s last ridden day', () => {
     buildSession({ trackDayId: laterDay.id, coldPsiRear: 31 }),
   ];
 
-  expect(buildNextSession(sessions, [emptyDay, otherBikeDay, laterDay])).toMatchObject({ number: 1, coldPsiRear: 22 });
+  expect(buildNextSession(sessions, [emptyDay, otherBikeDay, laterDay])).toMatchObject({
+    number: 1,
+    coldPsiRear: 22,
+  });
 });
 
 it('does not take the setup of a session that starts later', () => {
   const sessions = [
     buildSession({ trackDayId: day.id, number: 1, coldPsiRear: 24 }),
-    buildSession({ trackDayId: day.id, number: 2, coldPsiRear: 22, startTime: '2026-05-09T20:00:00.000Z' }),
+    buildSession({
+      trackDayId: day.id,
+      number: 2,
+      coldPsiRear: 22,
+      startTime: '2026-05-09T20:00:00.000Z',
+    }),
   ];
 
   expect(buildNextSession(sessions).coldPsiRear).toBe(24);

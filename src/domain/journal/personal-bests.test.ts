@@ -1,5 +1,10 @@
 import { compareWithPersonalBest, describeProgress } from './describe-progress';
-import { calculatePersonalBests, findBestAtTrack, findNewBest, findPersonalBest } from './personal-bests';
+import {
+  calculatePersonalBests,
+  findBestAtTrack,
+  findNewBest,
+  findPersonalBest,
+} from './personal-bests';
 
 import { buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { buildTables } from '@test/build-tables';
@@ -8,7 +13,9 @@ const SCOPE = { trackId: 'chuckwalla', bikeId: 'r6', direction: 'cw' };
 
 /** Builds one day with one session for each entry. */
 function buildJournal(...entries) {
-  const trackDay = entries.map(([date, , overrides]) => buildTrackDay({ ...SCOPE, date, ...overrides }));
+  const trackDay = entries.map(([date, , overrides]) =>
+    buildTrackDay({ ...SCOPE, date, ...overrides }),
+  );
   const session = trackDay.map(({ id }) => buildSession({ trackDayId: id }));
   const lapList = session.map(({ id }, index) => buildLapList(id, entries[index][1]));
   return buildTables({ trackDay, session, lapList });
@@ -17,7 +24,10 @@ function buildJournal(...entries) {
 it('takes the fastest lap of any day', () => {
   const tables = buildJournal(['2026-03-07', [112_300, 110_100]], ['2026-04-04', [111_000]]);
 
-  expect(findPersonalBest(tables, SCOPE)).toMatchObject({ timeMs: 110_100, day: { date: '2026-03-07' } });
+  expect(findPersonalBest(tables, SCOPE)).toMatchObject({
+    timeMs: 110_100,
+    day: { date: '2026-03-07' },
+  });
 });
 
 it.each([{ trackId: 'sonoma' }, { bikeId: 'sv650' }, { direction: 'ccw' }])(
@@ -42,7 +52,10 @@ it('ignores a deleted day and a day with no laps', () => {
 });
 
 it('finds the best at a track in the direction last ridden', () => {
-  const tables = buildJournal(['2026-03-07', [110_100]], ['2026-04-04', [115_000], { direction: 'ccw' }]);
+  const tables = buildJournal(
+    ['2026-03-07', [110_100]],
+    ['2026-04-04', [115_000], { direction: 'ccw' }],
+  );
 
   expect(findBestAtTrack(tables, 'chuckwalla', 'r6').timeMs).toBe(115_000);
 });
@@ -57,9 +70,12 @@ describe('findNewBest', () => {
     });
   });
 
-  it.each([{ timeMs: 110_100 }, undefined])('reports nothing when the previous best is %j', (previousBest) => {
-    expect(findNewBest(tables, SCOPE, previousBest)).toBeUndefined();
-  });
+  it.each([{ timeMs: 110_100 }, undefined])(
+    'reports nothing when the previous best is %j',
+    (previousBest) => {
+      expect(findNewBest(tables, SCOPE, previousBest)).toBeUndefined();
+    },
+  );
 });
 
 it.each([
@@ -79,7 +95,12 @@ it.each([
   [3, 'Equals your personal best'],
 ])('compares the best of day index %d with the personal best', (dayIndex, expected) => {
   const personalBest = findPersonalBest(
-    buildJournal(['2026-03-01', [114_000]], ['2026-03-02', [111_500]], ['2026-03-03', [110_000]], ['2026-03-04', [110_000]]),
+    buildJournal(
+      ['2026-03-01', [114_000]],
+      ['2026-03-02', [111_500]],
+      ['2026-03-03', [110_000]],
+      ['2026-03-04', [110_000]],
+    ),
     SCOPE,
   );
 

@@ -5,7 +5,10 @@ import { PRESSURE_UNITS, TEMPERATURE_UNITS } from '@/utils/units';
 import { buildSession, buildTrackDay } from '@test/build-records';
 
 function listChanges(previous, current, pressureUnit = PRESSURE_UNITS.psi) {
-  return listSettingChanges(buildSession(previous), buildSession(current), { pressureUnit, compounds: [] });
+  return listSettingChanges(buildSession(previous), buildSession(current), {
+    pressureUnit,
+    compounds: [],
+  });
 }
 
 function buildRebound(value, unit) {
@@ -27,7 +30,9 @@ it('does not list a setting that one session left blank', () => {
 });
 
 it('does not list a difference too small to show', () => {
-  expect(listChanges({ coldPsiRear: 29 }, { coldPsiRear: 29.0076 }, PRESSURE_UNITS.bar)).toEqual([]);
+  expect(listChanges({ coldPsiRear: 29 }, { coldPsiRear: 29.0076 }, PRESSURE_UNITS.bar)).toEqual(
+    [],
+  );
 });
 
 it.each([
@@ -36,5 +41,7 @@ it.each([
 ])('describes a session whose own track temperature is %s', (trackC, expected) => {
   const day = buildTrackDay({ isTrackCEstimated: true });
 
-  expect(describeSessionConditions(day, buildSession({ trackC }), TEMPERATURE_UNITS.celsius)).toBe(expected);
+  expect(describeSessionConditions(day, buildSession({ trackC }), TEMPERATURE_UNITS.celsius)).toBe(
+    expected,
+  );
 });
