@@ -47,7 +47,7 @@ export function describeDay(hours: readonly RidingHour[], window: TrackWindow): 
 }
 
 /** Judges the same front and rear compounds as `set` has, under other conditions. */
-export function reassessSet(
+function reassessSet(
   set: TireSet,
   conditions: RidingConditions,
   options: AdviceOptions = {},

@@ -5,7 +5,12 @@ import type { ForecastWeather, TrackWeather } from './track-weather';
 
 import { formatCalendarDate, MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/tracks/local-time';
 import { formatCount } from '@/utils/format-count';
-import { type DisplayUnit, formatDegreeDifference, formatMeasurement } from '@/utils/units';
+import {
+  type DisplayUnit,
+  formatDegreeDifference,
+  formatDegrees,
+  formatMeasurement,
+} from '@/utils/units';
 
 const HOURS_PER_DAY = 24;
 
@@ -50,4 +55,13 @@ export function getClampedNote(weather: ForecastWeather, unit: DisplayUnit): str
   if (!weather.isClamped) return null;
   const comparison = weather.ambientC < 0 ? 'colder' : 'hotter';
   return `The forecast is ${comparison} than ${formatMeasurement(weather.ambientC, unit, 0)}, the limit of this advice.`;
+}
+
+/** Returns "Air 52° · track about 61° · wet". */
+export function describeHourWeather(
+  { ambientC, trackC, isWet }: TrackWeather,
+  unit: DisplayUnit,
+): string {
+  const temperatures = `Air ${formatDegrees(ambientC, unit)} · track about ${formatDegrees(trackC, unit)}`;
+  return isWet ? `${temperatures} · wet` : temperatures;
 }

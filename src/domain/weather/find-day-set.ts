@@ -22,15 +22,17 @@ export interface DaySet extends Coverage {
   set: TireSet;
 }
 
-export function getPairVerdict(
-  { front, rear }: CompoundPair,
-  conditions: RidingConditions,
-): Verdict {
+function getPairVerdict({ front, rear }: CompoundPair, conditions: RidingConditions): Verdict {
   return getWorseVerdict(getVerdict(front, conditions), getVerdict(rear, conditions));
 }
 
-export function getSetPair(set: TireSet): CompoundPair {
+function getSetPair(set: TireSet): CompoundPair {
   return { front: set.front.compound, rear: set.rear.compound };
+}
+
+/** Returns the verdict of the front and rear compounds of `set` under other conditions. */
+export function getSetVerdict(set: TireSet, conditions: RidingConditions): Verdict {
+  return getPairVerdict(getSetPair(set), conditions);
 }
 
 function getCoverage(pair: CompoundPair, hourlyConditions: readonly RidingConditions[]): Coverage {
@@ -68,7 +70,7 @@ function findBestPair(
  * most, or null when no pair is either. A tie goes to `preferredSet`, then to the usual ranking.
  */
 export function findDaySet(
-  preferredSet: TireSet,
+  preferredSet: TireSet | null,
   hours: readonly RidingHour[],
   conditions: RidingConditions,
   compounds: readonly TireCompound[],
@@ -85,8 +87,8 @@ export function findDaySet(
   const { recommendedHourCount, marginalHourCount } = bestPair;
   if (recommendedHourCount + marginalHourCount === 0) return null;
 
-  const preferredCoverage = getCoverage(getSetPair(preferredSet), hourlyConditions);
-  if (!preferredSet.lacksWarmers && compareCoverage(preferredCoverage, bestPair) === 0) {
+  const preferredCoverage = preferredSet && getCoverage(getSetPair(preferredSet), hourlyConditions);
+  if (preferredCoverage && compareCoverage(preferredCoverage, bestPair) === 0) {
     return { set: preferredSet, recommendedHourCount, marginalHourCount };
   }
   const tiedCompounds = pairs

@@ -1,0 +1,126 @@
+import { scaleLinear } from 'd3-scale';
+import { curveMonotoneX, line } from 'd3-shape';
+import type { ReactNode } from 'react';
+import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+
+import { VERDICT_TONES } from '@/components/tires/verdict-chip';
+import { TEXT_STYLES, TONE_COLORS } from '@/constants/theme';
+import type { TrackWindow } from '@/domain/tires/tire-catalog';
+import type { Verdict } from '@/domain/tires/verdict';
+import { formatHour } from '@/domain/tracks/local-time';
+import {
+  FIRST_RIDING_HOUR,
+  LAST_RIDING_HOUR,
+  type RidingHour,
+} from '@/domain/weather/riding-hours';
+import { useColors } from '@/hooks/use-colors';
+import { useUnits } from '@/hooks/use-units';
+import { formatDegrees } from '@/utils/units';
+
+export const PLOT_HEIGHT = 164;
+
+const CURVE_TOP = 26;
+const CURVE_BOTTOM = 130;
+const AXIS_Y = 156;
+const LABEL_INTERVAL_HOURS = 3;
+const RAINDROP_PATH = 'M0-10Q7-1 7 2A7 7 0 0 1-7 2Q-7-1 0-10Z';
+
+export interface ChartPoint extends RidingHour {
+  verdict: Verdict;
+}
+
+interface DayPlotProps {
+  points: readonly ChartPoint[];
+  window: TrackWindow;
+  selectedHour: number | null;
+  width: number;
+  insets: { left: number; right: number };
+}
+
+/** Draws the track temperature over the window's band. A wet hour's marker is a raindrop. */
+export function DayPlot({
+  points,
+  window,
+  selectedHour,
+  width,
+  insets,
+}: Readonly<DayPlotProps>): ReactNode {
+  const colors = useColors();
+  const unit = useUnits().temperature;
+  const limitsC = [window.minTrackC, window.maxTrackC];
+  const temperaturesC = [...limitsC, ...points.map(({ trackC }) => trackC)];
+  const getX = scaleLinear(
+    [FIRST_RIDING_HOUR - 0.5, LAST_RIDING_HOUR + 0.5],
+    [insets.left, width - insets.right],
+  );
+  const getY = scaleLinear(
+    [Math.min(...temperaturesC), Math.max(...temperaturesC)],
+    [CURVE_BOTTOM, CURVE_TOP],
+  );
+  const createCurve = line<ChartPoint>(
+    ({ hour }) => getX(hour),
+    ({ trackC }) => getY(trackC),
+  ).curve(curveMonotoneX);
+  const labeledPoints = points.filter((_, index) => index % LABEL_INTERVAL_HOURS === 0);
+
+  return (
+    <Svg width={width} height={PLOT_HEIGHT}>
+      <Path
+        d={`M0 ${getY(window.maxTrackC)}H${width}V${getY(window.minTrackC)}H0Z`}
+        fill={colors.successSurface}
+      />
+      {selectedHour !== null && (
+        <Path
+          d={`M${getX(selectedHour)} 0V${CURVE_BOTTOM + 12}`}
+          stroke={colors.text}
+          strokeWidth={1.5}
+          strokeDasharray="3 4"
+        />
+      )}
+      <Path d={createCurve(points) ?? ''} fill="none" stroke={colors.text} strokeWidth={3} />
+      {points.map(({ hour, trackC, isWet, verdict }) => (
+        <G
+          key={hour}
+          transform={`translate(${getX(hour)} ${getY(trackC)}) scale(${hour === selectedHour ? 1.4 : 1})`}
+          fill={colors[TONE_COLORS[VERDICT_TONES[verdict]].fill]}
+          stroke={colors.onStatus}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        >
+          {isWet ? <Path d={RAINDROP_PATH} /> : <Circle r={6} />}
+        </G>
+      ))}
+      <PlotLabel
+        x={insets.left / 2 + 2}
+        y={getY(window.maxTrackC) + 14}
+        text={formatDegrees(window.maxTrackC, unit)}
+      />
+      <PlotLabel
+        x={insets.left / 2 + 2}
+        y={getY(window.minTrackC) - 5}
+        text={formatDegrees(window.minTrackC, unit)}
+      />
+      {labeledPoints.map(({ hour, trackC }) => (
+        <G key={hour}>
+          <PlotLabel x={getX(hour)} y={AXIS_Y} text={formatHour(hour)} />
+          <PlotLabel x={getX(hour)} y={getY(trackC) - 14} text={formatDegrees(trackC, unit)} />
+        </G>
+      ))}
+    </Svg>
+  );
+}
+
+function PlotLabel({ x, y, text }: Readonly<{ x: number; y: number; text: string }>): ReactNode {
+  const { fontFamily, fontSize } = TEXT_STYLES.tick;
+  return (
+    <SvgText
+      transform={`translate(${x} ${y})`}
+      textAnchor="middle"
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      fill={useColors().textMuted}
+    >
+      {text}
+    </SvgText>
+  );
+}
