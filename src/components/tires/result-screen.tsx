@@ -16,6 +16,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { DetailScreen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
+import { ThroughTheDay } from '@/components/weather/through-the-day';
 import { describeColdDay } from '@/domain/tires/describe-pressures';
 import { rankTireSets } from '@/domain/tires/rank-tire-sets';
 import { describeConditions, summarizeRanking } from '@/domain/tires/summarize-ranking';
@@ -52,6 +53,7 @@ export function ResultScreen(): ReactNode {
       {topSet && <SessionFromAdviceButton set={topSet} />}
       {coldDayNote !== null && <Banner tone="info" title="Cold day" message={coldDayNote} />}
       {!isTopSetFitted && <FittedTiresCard />}
+      <ThroughTheDay topSet={topSet} sets={sets} />
       <LastTimeHere />
     </>
   );
