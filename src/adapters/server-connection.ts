@@ -1,4 +1,4 @@
-import { getAdapter } from 'axios';
+import axios, { getAdapter } from 'axios';
 
 import type { ServerConnection } from '@/services/api/server-connection';
 
@@ -6,7 +6,7 @@ export function createServerConnection(baseUrl: string): ServerConnection {
   const socketBaseUrl = baseUrl.replace(/^http/, 'ws').replace(/\/$/, '');
   return {
     baseUrl,
-    httpAdapter: getAdapter('xhr'),
+    httpAdapter: getAdapter(axios.defaults.adapter),
     openSocket(path, { onOpen, onMessage, onClose }) {
       const socket = new WebSocket(socketBaseUrl + path);
       socket.addEventListener('open', onOpen);
