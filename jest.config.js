@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const ES_MODULE_PACKAGES = ['@shopify/flash-list', 'd3-', 'internmap'];
+const ES_MODULE_PACKAGES = ['@shopify/flash-list', 'd3-', 'fast-check', 'internmap', 'pure-rand'];
 const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
 
 const sharedOptions = {
