@@ -5,6 +5,8 @@ import { lapListSchema } from '@/domain/journal/lap-list';
 import { sessionSchema } from '@/domain/journal/session';
 import { trackDaySchema } from '@/domain/journal/track-day';
 import { customTrackSchema } from '@/domain/tracks/custom-track';
+import { wearAnalysisSchema } from '@/domain/wear/wear-analysis';
+import { wearPhotoSchema } from '@/domain/wear/wear-photo';
 
 const SCHEMAS = {
   bike: bikeSchema,
@@ -12,6 +14,8 @@ const SCHEMAS = {
   trackDay: trackDaySchema,
   session: sessionSchema,
   lapList: lapListSchema,
+  wearPhoto: wearPhotoSchema,
+  wearAnalysis: wearAnalysisSchema,
 };
 
 export type RecordKind = keyof typeof SCHEMAS;
@@ -38,4 +42,6 @@ interface ParentLink<Kind extends RecordKind> {
 export const PARENT_LINKS: { [Kind in RecordKind]?: ParentLink<Kind> } = {
   session: { kind: 'trackDay', getId: (session) => session.trackDayId },
   lapList: { kind: 'session', getId: (lapList) => lapList.id },
+  wearPhoto: { kind: 'session', getId: (photo) => photo.sessionId },
+  wearAnalysis: { kind: 'session', getId: (analysis) => analysis.sessionId },
 };

@@ -8,6 +8,8 @@ const IS_PUSHED: Record<RecordKind, boolean> = {
   trackDay: true,
   session: true,
   lapList: true,
+  wearPhoto: true,
+  wearAnalysis: false,
 } satisfies {
   [Kind in RecordKind]: Kind extends keyof ApiSchemas['PushedRecords'] ? true : false;
 };
