@@ -6,6 +6,7 @@ import { DaySummaryCard } from './day-summary-card';
 import { DeleteButton } from './delete-button';
 import { NotesCard } from './notes-card';
 
+import { ImportButton } from '@/components/device-import/import-button';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Button } from '@/components/ui/button';
 import { DetailScreen, ScreenFooter } from '@/components/ui/screen';
@@ -30,6 +31,7 @@ export function DayScreen({ dayId }: Readonly<{ dayId: string }>): ReactNode {
       <ScrollContent>
         <DaySummaryCard day={day} />
         <DaySessions day={day} />
+        <ImportButton dayId={dayId} />
         <NotesCard notes={day.notes} />
         <DeleteButton
           subject="track day"

@@ -10,6 +10,8 @@ import { SessionSummaryCard } from './session-summary-card';
 import { SettingChangesCard } from './setting-changes';
 
 import { MissingScreen } from '@/components/navigation/missing-screen';
+import { SessionTraceAction } from '@/components/traces/session-trace-action';
+import { SessionTraceCard } from '@/components/traces/session-trace-card';
 import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { getSessionLaps } from '@/domain/journal/best-lap';
@@ -45,6 +47,7 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
     >
       <ScrollContent>
         <SessionSummaryCard day={day} session={session} onAddLaps={editSession} />
+        <SessionTraceCard session={session} laps={laps} selectedLapId={selectedLapId} />
         {laps.length > 0 && (
           <LapTable
             laps={laps}
@@ -53,6 +56,7 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
             onToggleLap={saveToggledLap}
           />
         )}
+        <SessionTraceAction day={day} session={session} selectedLapId={selectedLapId} />
         <SettingChangesCard day={day} session={session} note={session.changes} />
         <SessionSetup day={day} session={session} />
         <NotesCard notes={session.notes} />

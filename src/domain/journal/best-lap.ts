@@ -13,8 +13,10 @@ export interface BestLap {
 }
 
 /** Returns the fastest valid lap. The earlier lap wins a tie. */
-export function findBestLap(laps: readonly Lap[]): Lap | undefined {
-  let bestLap: Lap | undefined;
+export function findBestLap<TimedLap extends Pick<Lap, 'timeMs' | 'valid'>>(
+  laps: readonly TimedLap[],
+): TimedLap | undefined {
+  let bestLap: TimedLap | undefined;
   for (const lap of laps) {
     if (lap.valid && (!bestLap || lap.timeMs < bestLap.timeMs)) bestLap = lap;
   }

@@ -31,6 +31,7 @@ interface LapPath {
 }
 
 const STEP_COUNT = 300;
+const SECTION_COUNT = 10;
 
 /** Riding lines differ in length, so equal fractions of two laps can be this far apart. */
 const MAX_DRIFT_M = 60;
@@ -147,4 +148,30 @@ export function compareLaps(lap: TracedLap, referenceLap: TracedLap): Comparison
     };
   });
   return separatedCount > STEP_COUNT * MAX_SEPARATED_FRACTION ? null : samples;
+}
+
+export interface GapChange {
+  fromM: number;
+  toM: number;
+  middleIndex: number;
+  /** Is positive where the lap loses time to the reference lap. */
+  changeMs: number;
+}
+
+/** Returns the tenth of the lap in which the gap moves furthest toward its final value. */
+export function findDecisiveSection(samples: readonly ComparisonSample[]): GapChange {
+  const sectionLength = Math.round(samples.length / SECTION_COUNT);
+  const direction = (samples.at(-1)?.gapMs ?? 0) < 0 ? -1 : 1;
+  let decisive: GapChange = { fromM: 0, toM: 0, middleIndex: 0, changeMs: 0 };
+  for (const [index, from] of samples.entries()) {
+    const to = samples[index + sectionLength];
+    if (!to || (to.gapMs - from.gapMs) * direction <= decisive.changeMs * direction) continue;
+    decisive = {
+      fromM: from.distanceM,
+      toM: to.distanceM,
+      middleIndex: index + (sectionLength >> 1),
+      changeMs: to.gapMs - from.gapMs,
+    };
+  }
+  return decisive;
 }

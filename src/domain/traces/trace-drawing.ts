@@ -1,6 +1,6 @@
 import { createProjection, type PlanePoint } from './geometry';
 import { simplifyPath } from './simplify-path';
-import type { TraceExtremes } from './trace';
+import { getTraceExtremes, type LeanPoint, type TraceExtremes } from './trace';
 import { downsamplePoints, MAX_SAMPLE_INTERVAL_MS, type TracePoint } from './trace-point';
 
 import { MAX_TRACE_OUTLINE_LENGTH } from '@/domain/journal/session';
@@ -13,9 +13,18 @@ export interface DrawingBox {
   padding: number;
 }
 
-export type BoxProjection = (position: Coordinates) => PlanePoint;
+type BoxProjection = (position: Coordinates) => PlanePoint;
 
-export const SPEED_BAND_COUNT = 4;
+export interface TraceDrawing {
+  box: DrawingBox;
+  /** SVG path data for each speed band, slowest first. */
+  speedPaths: string[];
+  start: PlanePoint | undefined;
+  extremes: TraceExtremes;
+  project: BoxProjection;
+}
+
+const SPEED_BAND_COUNT = 4;
 
 /** A circuit that is this much taller than wide is turned a quarter, to fill a landscape card. */
 const MAX_UPRIGHT_ASPECT_RATIO = 1.15;
@@ -25,7 +34,7 @@ const TOLERANCE = 0.2;
 const OUTLINE_BOX: DrawingBox = { width: 100, height: 100, padding: 0 };
 
 /** Creates a projection that centers `positions` in `box`, at one scale for both axes. */
-export function fitToBox(positions: readonly Coordinates[], box: DrawingBox): BoxProjection {
+function fitToBox(positions: readonly Coordinates[], box: DrawingBox): BoxProjection {
   const lats = positions.map(({ lat }) => lat);
   const lons = positions.map(({ lon }) => lon);
   const northEast = { lat: Math.max(...lats), lon: Math.max(...lons) };
@@ -59,8 +68,8 @@ function samplePoints(points: readonly TracePoint[]): TracePoint[] {
   return [...downsamplePoints(points.slice(0, -1), SAMPLE_INTERVAL_MS), ...points.slice(-1)];
 }
 
-/** Returns SVG path data for each speed band, slowest first. A gap in `points` is left open. */
-export function buildSpeedPaths(
+/** Divides the speed range into equal bands. A gap in `points` is left open. */
+function buildSpeedPaths(
   points: readonly TracePoint[],
   { minSpeedKmh, topSpeedKmh }: TraceExtremes,
   project: BoxProjection,
@@ -85,6 +94,13 @@ export function buildSpeedPaths(
       .map((segment) => formatPath(segment.points, TOLERANCE))
       .join(''),
   );
+}
+
+export function buildTraceDrawing(points: readonly LeanPoint[], box: DrawingBox): TraceDrawing {
+  const project = fitToBox(points, box);
+  const extremes = getTraceExtremes(points);
+  const speedPaths = buildSpeedPaths(points, extremes, project);
+  return { box, speedPaths, start: points[0] && project(points[0]), extremes, project };
 }
 
 /** Returns a session's `traceOutline`: SVG path data of `points` in a 100 × 100 box. */

@@ -12,12 +12,21 @@ import { getLapDeviceFailure, LapDeviceError, type LapDeviceFailure } from './la
 
 import type { Services } from '@/services/services';
 
+export type UnlockAttempt = 'none' | 'pending' | 'rejected';
+
+export interface ListedState {
+  step: 'listed';
+  device: NearbyDevice;
+  listing: SessionListing;
+  usedPercent: number;
+}
+
 export type DownloadState =
   | { step: 'scanning'; devices: NearbyDevice[]; isFinished: boolean }
   | { step: 'connecting'; device: NearbyDevice }
-  | { step: 'locked'; device: NearbyDevice; attempt: 'none' | 'pending' | 'rejected' }
+  | { step: 'locked'; device: NearbyDevice; attempt: UnlockAttempt }
   | { step: 'downloading'; device: NearbyDevice; progress: DownloadProgress }
-  | { step: 'listed'; device: NearbyDevice; listing: SessionListing; usedPercent: number }
+  | ListedState
   | { step: 'failed'; failure: LapDeviceFailure };
 
 type Update = (state: DownloadState) => void;
@@ -125,6 +134,10 @@ export class DownloadFlow {
 
     if (listing.interruption)
       this.reportFailure(listing.interruption, new LapDeviceError(listing.interruption));
+    if (listing.corruptFrameCount > 0) {
+      const error = new RangeError(`corruptFrameCount=${listing.corruptFrameCount}`);
+      this.services.crashReporter.reportError('import.corruptFrames', error);
+    }
     update({ step: 'listed', device, listing, usedPercent: this.usedPercent });
   }
 

@@ -1,0 +1,1 @@
+export { DeviceImportScreen as default } from '@/components/device-import/device-import-screen';

@@ -1,0 +1,1 @@
+export { CompareLapsScreen as default } from '@/components/traces/compare-laps-screen';
