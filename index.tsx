@@ -8,6 +8,7 @@ import { appVersion, getConfiguredApiUrl } from '@/adapters/app-config';
 import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
 import { createBleTransport } from '@/adapters/ble-plx';
+import { deviceCamera } from '@/adapters/camera';
 import { createCrashlyticsReporter } from '@/adapters/crashlytics';
 import { documents } from '@/adapters/documents';
 import { createFileStore } from '@/adapters/file-system';
@@ -30,6 +31,7 @@ const services: Services = {
   appActivity: createAppActivity(),
   appVersion,
   bluetooth: createBleTransport(storage),
+  camera: deviceCamera,
   crashReporter: createCrashlyticsReporter(),
   createId: randomUUID,
   documents,

@@ -21,6 +21,7 @@ import { consoleCrashReporter } from './stand-ins/console-crash-reporter';
 import { appVersion } from '@/adapters/app-config';
 import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
+import { deviceCamera } from '@/adapters/camera';
 import { documents } from '@/adapters/documents';
 import { createFileStore } from '@/adapters/file-system';
 import { haptics } from '@/adapters/haptics';
@@ -42,6 +43,7 @@ const services: Services = {
   appActivity: createAppActivity(),
   appVersion,
   bluetooth: createDevTransport(storage),
+  camera: deviceCamera,
   crashReporter: consoleCrashReporter,
   createId: randomUUID,
   documents: isBrowser ? browserDocuments : documents,

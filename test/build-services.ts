@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createStore } from 'zustand/vanilla';
 
+import { buildCamera } from './build-camera';
 import { FakeConnection } from './fake-server/fake-connection';
 import { createMemoryFileStore } from './memory-file-store';
 import { createMemorySecureStorage } from './memory-secure-storage';
@@ -17,6 +18,7 @@ export function buildServices(overrides: Partial<Services> = {}): Services {
     appActivity: createStore<AppActivityState>(() => ({ isInForeground: true })),
     appVersion: '1.0.0',
     bluetooth: createSimulatedTransport(),
+    camera: buildCamera(),
     crashReporter: { reportError: jest.fn() },
     createId: randomUUID,
     documents: {

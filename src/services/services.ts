@@ -1,5 +1,6 @@
 import type { ServerConnection } from './api/server-connection';
 import type { AppActivity } from './app-activity';
+import type { CameraService } from './camera';
 import type { CrashReporter } from './crash-reporter';
 import type { Documents } from './documents';
 import type { FileStore } from './file-store';
@@ -26,6 +27,7 @@ export interface Services {
   appActivity: AppActivity;
   appVersion: string;
   bluetooth: BluetoothTransport;
+  camera: CameraService;
   crashReporter: CrashReporter;
   createId: () => string;
   documents: Documents;

@@ -12,6 +12,9 @@ import type { FileSync } from './sync/file-sync';
 import { SyncEngine } from './sync/sync-engine';
 import { closeUndoLog } from './traces/import-undo-log';
 import { TraceStore } from './traces/trace-store';
+import { AnalysisQueue } from './wear/analysis-queue';
+import { NextSessionNotes } from './wear/next-session-notes';
+import { PhotoStore } from './wear/photo-store';
 
 import type { AdviceInputs } from '@/domain/weather/advice-inputs';
 
@@ -20,10 +23,13 @@ export interface Stores {
   account: AccountStore;
   accountActions: AccountActions;
   adviceInputs: PersistedStore<AdviceInputs>;
+  analysisQueue: AnalysisQueue;
   api: ApiClient;
   classFinder: PersistedStore<ClassFinderInputs>;
   forecasts: ForecastStore;
   journal: JournalStore;
+  nextSessionNotes: NextSessionNotes;
+  photos: PhotoStore;
   preferences: PersistedStore<Preferences>;
   sync: SyncEngine;
   traces: TraceStore;
@@ -39,10 +45,20 @@ export async function loadStores(services: Services): Promise<Stores> {
   const journal = new JournalStore(services);
   const preferences = createPreferencesStore(services);
   const traces = new TraceStore(services, journal, account);
+  const photos = new PhotoStore(services, journal, account);
+  const analysisQueue = new AnalysisQueue(services, journal, account, photos);
+  const nextSessionNotes = new NextSessionNotes(services, journal);
 
-  const fileSyncs: FileSync[] = [traces];
+  const fileSyncs: FileSync[] = [traces, analysisQueue];
   const sync = new SyncEngine({ services, journal, account, fileSyncs });
-  const storesErasedWithJournal = [adviceInputs, classFinder, forecasts, ...fileSyncs];
+  const storesErasedWithJournal = [
+    adviceInputs,
+    classFinder,
+    forecasts,
+    nextSessionNotes,
+    photos,
+    ...fileSyncs,
+  ];
   const eraseAttachedData = async (): Promise<void> => {
     await Promise.all(storesErasedWithJournal.map((store) => store.reset()));
     await services.files.deleteAllFiles();
@@ -59,16 +75,20 @@ export async function loadStores(services: Services): Promise<Stores> {
     journal.load(),
     preferences.load(),
   ]);
-  await traces.load();
+  await Promise.all([traces.load(), photos.load(), nextSessionNotes.load()]);
+  await analysisQueue.load();
 
   return {
     account,
     accountActions,
     adviceInputs,
+    analysisQueue,
     api,
     classFinder,
     forecasts,
     journal,
+    nextSessionNotes,
+    photos,
     preferences,
     sync,
     traces,

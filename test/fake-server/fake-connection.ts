@@ -99,7 +99,9 @@ function createErrorResponse(
   config: InternalAxiosRequestConfig,
 ): AxiosResponse {
   const headers = { 'retry-after': retryAfterSeconds?.toString() };
-  return createResponse(status, { code, message }, headers, config);
+  const bytes = Uint8Array.from(new TextEncoder().encode(JSON.stringify({ code, message }))).buffer;
+  const body = config.responseType === 'arraybuffer' ? bytes : { code, message };
+  return createResponse(status, body, headers, config);
 }
 
 function createResponse(

@@ -5,6 +5,7 @@ import { FakeJournal } from './fake-journal';
 import { FakeHttpError, type FakeRequest, type FakeRoute } from './fake-route';
 import { FakeSync } from './fake-sync';
 import { createTraceRoutes } from './fake-traces';
+import { FakeWear } from './fake-wear';
 import { FakeWeather } from './fake-weather';
 
 export interface ReceivedRequest extends Omit<FakeRequest, 'pathParams'> {
@@ -23,6 +24,7 @@ export class FakeServer {
     () => this.events.notifySockets(),
   );
   readonly sync: FakeSync = new FakeSync(this);
+  readonly wear: FakeWear = new FakeWear(this);
   readonly weather = new FakeWeather();
   readonly journalsByUserId = new Map<string, FakeJournal>();
   /** Every request that has reached the server, oldest first. */
@@ -33,6 +35,7 @@ export class FakeServer {
     ...createTraceRoutes(this),
     ...this.auth.routes,
     ...this.sync.routes,
+    ...this.wear.routes,
     ...this.weather.routes,
   ];
 

@@ -16,7 +16,7 @@ const PERMISSION_CHIPS: Record<PermissionState, { tone: Tone; label: string }> =
 };
 
 export function PermissionsCard(): ReactNode {
-  const { bluetooth, location, openSystemSettings } = useServices();
+  const { bluetooth, camera, location, openSystemSettings } = useServices();
 
   function openSettings(): void {
     openSystemSettings().catch(() =>
@@ -41,6 +41,12 @@ export function PermissionsCard(): ReactNode {
         title="Bluetooth"
         purpose="For your lap timer"
         getPermission={bluetooth.getPermission}
+      />
+      <PermissionRow
+        icon="camera"
+        title="Camera"
+        purpose="For tire wear photos"
+        getPermission={camera.getPermission}
       />
       <ListRow
         title="Change in phone settings"

@@ -2,6 +2,13 @@ import type { AxiosError } from 'axios';
 
 import type { ApiSchemas } from './api-types';
 
+import { parseJson } from '@/utils/parse-json';
+
+type ErrorBody = Partial<ApiSchemas['ErrorBody']> | null | undefined;
+
+/** Request Timeout and Too Many Requests. */
+const TEMPORARY_STATUSES = new Set<unknown>([408, 429]);
+
 /**
  * - `offline`: no reply arrived, which includes a timeout. The server may have acted on the request.
  * - `unauthorized`: the rider is not signed in, or the server refused the token.
@@ -39,12 +46,20 @@ export function isApiError(error: unknown, kind: ApiErrorKind): error is ApiErro
   return error instanceof ApiError && error.kind === kind;
 }
 
-export function convertAxiosError({
-  response,
-}: AxiosError<Partial<ApiSchemas['ErrorBody']> | null | undefined>): ApiError {
+/** Whether the server refused the request itself, so that waiting and repeating it cannot help. */
+export function isFinalRefusal(error: unknown): error is ApiError {
+  return isApiError(error, 'refused') && !TEMPORARY_STATUSES.has(error.status);
+}
+
+export function convertAxiosError({ response }: AxiosError<ErrorBody | ArrayBuffer>): ApiError {
   // React Native reports a connection that failed midway as a response with status 0.
   if (!response?.status) return new ApiError('offline');
-  const { status, data, headers } = response;
+  const { status, headers } = response;
+  // A request for a file also receives its error as bytes.
+  const data =
+    response.data instanceof ArrayBuffer
+      ? (parseJson(new TextDecoder().decode(response.data)) as ErrorBody)
+      : response.data;
   const retryAfterSeconds = Number(headers['retry-after']);
   return new ApiError(getErrorKind(status, data?.code), {
     status,

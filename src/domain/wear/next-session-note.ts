@@ -1,0 +1,30 @@
+import type { WearSuggestion } from './wear-analysis';
+
+import type { JournalTables } from '@/domain/journal/best-lap';
+import { getDaySessions, sortDays } from '@/domain/journal/journal-order';
+import type { Session } from '@/domain/journal/session';
+import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
+
+/** Returns the session after `session` on its day, or else the bike's first one on a later day. */
+export function findNextSession(tables: JournalTables, session: Session): Session | undefined {
+  const day = tables.trackDay.get(session.trackDayId);
+  if (!day) return undefined;
+  const laterDays = tables.trackDay
+    .getAll()
+    .filter(({ id, bikeId, date }) => bikeId === day.bikeId && date >= day.date && id !== day.id);
+  return (
+    getDaySessions(tables, day.id).find(({ number }) => number > session.number) ??
+    sortDays(laterDays)
+      .flatMap(({ id }) => getDaySessions(tables, id))
+      .find(({ startTime }) => startTime > session.startTime)
+  );
+}
+
+export function formatSuggestionNote(axle: Axle, { title, detail }: WearSuggestion): string {
+  return `${AXLE_LABELS[axle]} tire wear, last session: ${title}. ${detail}`;
+}
+
+/** Adds `note` as a new paragraph. */
+export function appendNote(notes: string, note: string): string {
+  return [notes, note].filter(Boolean).join('\n\n');
+}
