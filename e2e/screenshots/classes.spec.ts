@@ -53,6 +53,7 @@ test('two limiting mods under older rules, and the bike picker', async ({ page }
     records: { bike: [BORED_SV650] },
     values: { 'class-finder': { state: 'CA' } },
   });
+  await page.getByRole('button', { name: /^Displacement change/ }).click();
   await captureScreen(page, 'classes/california');
 
   await page.getByRole('button', { name: 'Change bike' }).click();

@@ -3,26 +3,20 @@ import { test } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
 
-import { buildBike, buildTrackDay } from '@test/build-records';
+import { buildCatalogBike } from '@test/build-catalog-bike';
+import { buildTrackDay } from '@test/build-records';
 
-const R6 = buildBike({
+const R6 = buildCatalogBike('yamaha-yzf-r6', {
   year: 2019,
-  catalogId: 'yamaha-yzf-r6',
   mods: ['exhaust', 'suspension', 'bodywork'],
   createdAt: '2026-06-01T00:00:00.000Z',
 });
-const SV650 = buildBike({
+const SV650 = buildCatalogBike('suzuki-sv650', {
   nickname: 'The endurance bike we share',
   year: 2005,
-  make: 'Suzuki',
-  model: 'SV650',
   color: 'red',
-  catalogId: 'suzuki-sv650',
-  stockDisplacementCc: 645,
   displacementCc: 677,
-  cylinders: 2,
   mods: ['displacement_change'],
-  rearTireSize: '160/60-17',
   fittedTireRearName: 'Take-off slick',
 });
 

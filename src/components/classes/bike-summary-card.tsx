@@ -2,6 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SaveBikeOffer } from './save-bike-offer';
+
 import { BikeDrawing } from '@/components/drawings/bike-drawing';
 import { Card, CardSection } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -9,38 +11,27 @@ import { Metric } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
-import type { ResultCounts } from '@/domain/classes/class-results';
+import { describeCounts, type ResultCounts } from '@/domain/classes/class-results';
 import type { BikeDetails } from '@/domain/garage/bike';
 
 interface BikeSummaryCardProps {
   bike: BikeDetails;
   counts: ResultCounts;
+  /** Is true for a bike that is not in the garage. */
+  isAdHoc: boolean;
   onChangeBike: () => void;
   onEditBike: () => void;
-}
-
-function describeCounts({ confirmedCount, likelyCount }: ResultCounts): {
-  value: string;
-  unit: string;
-} {
-  const leadingCount = confirmedCount || likelyCount;
-  const noun = leadingCount === 1 ? 'class' : 'classes';
-  const value = String(leadingCount);
-  if (leadingCount === 0) return { value, unit: noun };
-  if (confirmedCount === 0) return { value, unit: `likely ${noun}, none confirmed` };
-  return {
-    value,
-    unit: likelyCount === 0 ? `confirmed ${noun}` : `confirmed, ${likelyCount} more likely`,
-  };
 }
 
 export function BikeSummaryCard({
   bike,
   counts,
+  isAdHoc,
   onChangeBike,
   onEditBike,
 }: Readonly<BikeSummaryCardProps>): ReactNode {
   const router = useRouter();
+  const { count, noun, detail } = describeCounts(counts);
   const displacement = bike.displacementCc === null ? '' : ` · ${bike.displacementCc} cc`;
   return (
     <Card>
@@ -51,10 +42,10 @@ export function BikeSummaryCard({
         </Text>
         <Row>
           <Column isFlexible>
-            <Metric variant="metricValue" {...describeCounts(counts)} />
-            {counts.unconfirmedCount > 0 && (
+            <Metric variant="metricValue" value={String(count)} unit={noun} />
+            {detail !== '' && (
               <Text variant="caption" color="textMuted">
-                {counts.unconfirmedCount} to ask the club about
+                {detail}
               </Text>
             )}
           </Column>
@@ -70,6 +61,7 @@ export function BikeSummaryCard({
           onPress={() => router.push('/classes/what-if')}
         />
       </Row>
+      {isAdHoc && <SaveBikeOffer bike={bike} />}
     </Card>
   );
 }

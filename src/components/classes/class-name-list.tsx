@@ -1,38 +1,22 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { TextButton } from '@/components/ui/text-button';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import type { RaceClass } from '@/domain/classes/race-class';
 import { isRuleConfirmed } from '@/domain/classes/rulebook-basis';
 
-/** Names `classes` by organization. With many organizations, only the first shows until a press. */
+/** Names `classes` in one paragraph per organization. */
 export function ClassNameList({ classes }: Readonly<{ classes: readonly RaceClass[] }>): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(false);
-  const lines = RACE_CLASS_CATALOG.organizations.flatMap(({ id, shortName }) => {
+  return RACE_CLASS_CATALOG.organizations.map(({ id, shortName }) => {
     const members = classes.filter(({ organizationId }) => organizationId === id);
-    if (members.length === 0) return [];
-    return {
-      label: members.every(isRuleConfirmed) ? shortName : `${shortName} (likely)`,
-      names: members.map(({ name }) => name).join(', '),
-    };
+    if (members.length === 0) return null;
+    return (
+      <Text key={id} variant="caption" color="textMuted">
+        <Text variant="captionBold">
+          {members.every(isRuleConfirmed) ? shortName : `${shortName} (likely)`}:
+        </Text>{' '}
+        {members.map(({ name }) => name).join(', ')}
+      </Text>
+    );
   });
-  const isCollapsible = lines.length > 2;
-  return (
-    <Column gap="xs">
-      {(isCollapsible && !isExpanded ? lines.slice(0, 1) : lines).map(({ label, names }) => (
-        <Text key={label} variant="caption" color="textMuted">
-          <Text variant="captionBold">{label}:</Text> {names}
-        </Text>
-      ))}
-      {isCollapsible && (
-        <TextButton
-          label={isExpanded ? 'Show less' : `${lines.length - 1} more clubs`}
-          trailingIcon={isExpanded ? 'collapse' : 'expand'}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      )}
-    </Column>
-  );
 }

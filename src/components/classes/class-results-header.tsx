@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { BikeSummaryCard } from './bike-summary-card';
 import { LimitingModsCard } from './limiting-mods-card';
 import { RulesNotice } from './rules-notice';
-import { SaveBikeOffer } from './save-bike-offer';
 import { StateFilter } from './state-filter';
 
 import { BikePickerSheet } from '@/components/garage/bike-picker-sheet';
@@ -45,6 +44,7 @@ export function ClassResultsHeader({
       <BikeSummaryCard
         bike={bike}
         counts={countResults(results)}
+        isAdHoc={bikeId === null}
         onChangeBike={() => setIsPickerOpen(true)}
         onEditBike={editBike}
       />
@@ -55,7 +55,6 @@ export function ClassResultsHeader({
           action={{ label: 'Add what’s missing', onPress: editBike }}
         />
       )}
-      {bikeId === null && <SaveBikeOffer bike={bike} />}
       <StateFilter />
       <LimitingModsCard limitingMods={findLimitingMods(bike, classes)} />
       <RulesNotice />

@@ -13,11 +13,12 @@ import { getRulebookLabel } from '@/domain/classes/rulebook-basis';
 
 export function ClassRow({ raceClass, status, reason }: Readonly<ClassResult>): ReactNode {
   const router = useRouter();
+  const reasonLines = reason.replaceAll('. ', '.\n').split(' · ');
   const riderRequirement = status === 'eligible' && raceClass.riderRequirement;
   return (
     <ListRow
       title={raceClass.name}
-      subtitle={[reason, riderRequirement].filter(Boolean).join('\n')}
+      subtitle={[...reasonLines, riderRequirement].filter(Boolean).join('\n')}
       trailing={
         <Column style={styles.verdict}>
           <Chip {...getEligibilityVerdict(status, raceClass)} />

@@ -1,13 +1,16 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ClassNameList } from './class-name-list';
 
 import { Card, CardSection } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { describeLimitingMod, formatClassCount } from '@/domain/classes/limiting-mod-text';
 import type { LimitingMod } from '@/domain/classes/limiting-mods';
-import { formatMods, MOD_LABELS } from '@/domain/garage/mods';
-import { formatCount } from '@/utils/format-count';
+import type { RaceClass } from '@/domain/classes/race-class';
+import { MOD_LABELS } from '@/domain/garage/mods';
 
 export function LimitingModsCard({
   limitingMods,
@@ -16,44 +19,50 @@ export function LimitingModsCard({
   return (
     <Card band={{ tone: 'warning', label: 'Mods that limit you' }}>
       {limitingMods.map((limitingMod) => (
-        <LimitingModSection key={limitingMod.mod} {...limitingMod} />
+        <LimitingModRow key={limitingMod.mod} limitingMod={limitingMod} />
       ))}
     </Card>
   );
 }
 
-function LimitingModSection({
-  mod,
-  classes,
-  outOfRangeClasses,
-  sharedClassCount,
-  otherMods,
-}: Readonly<LimitingMod>): ReactNode {
-  const isEveryClassShared = sharedClassCount === classes.length + outOfRangeClasses.length;
-  const sharedScope = isEveryClassShared ? '' : ` for ${sharedClassCount} of these`;
+function LimitingModRow({ limitingMod }: Readonly<{ limitingMod: LimitingMod }>): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { mod, classes, outOfRangeClasses } = limitingMod;
   return (
-    <CardSection>
-      <Row isWrapping align="baseline" justify="space-between">
-        <Text variant="subheading">{MOD_LABELS[mod]}</Text>
-        {classes.length > 0 && (
-          <Text variant="captionBold">−{formatCount(classes.length, 'class', 'classes')}</Text>
-        )}
-      </Row>
-      {sharedClassCount > 0 && (
-        <Text variant="caption">
-          Removing only this isn’t enough{sharedScope}. Also in the way: {formatMods(otherMods)}.
-        </Text>
-      )}
-      <ClassNameList classes={classes} />
-      {outOfRangeClasses.length > 0 && (
-        <>
-          <Text variant="captionBold">
-            The new size also misses the limit in{' '}
-            {formatCount(outOfRangeClasses.length, 'class', 'classes')}:
+    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+      <CardSection>
+        <Row isWrapping justify="space-between">
+          <Text variant="subheading">{MOD_LABELS[mod]}</Text>
+          <Row>
+            {classes.length > 0 && <Text variant="captionBold">−{formatClassCount(classes)}</Text>}
+            <Icon name={isExpanded ? 'collapse' : 'expand'} color="textMuted" size={18} />
+          </Row>
+        </Row>
+        {describeLimitingMod(limitingMod).map((line) => (
+          <Text key={line} variant="caption" color="textMuted">
+            {line}
           </Text>
-          <ClassNameList classes={outOfRangeClasses} />
+        ))}
+      </CardSection>
+      {isExpanded && (
+        <>
+          <ClassGroup label="Not allowed in" classes={classes} />
+          <ClassGroup label="Wrong size for" classes={outOfRangeClasses} />
         </>
       )}
+    </Touchable>
+  );
+}
+
+function ClassGroup({
+  label,
+  classes,
+}: Readonly<{ label: string; classes: readonly RaceClass[] }>): ReactNode {
+  if (classes.length === 0) return null;
+  return (
+    <CardSection>
+      <Text variant="label">{label}</Text>
+      <ClassNameList classes={classes} />
     </CardSection>
   );
 }

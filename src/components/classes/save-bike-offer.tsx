@@ -1,6 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
 import type { BikeDetails } from '@/domain/garage/bike';
 import { showNotice } from '@/hooks/notices';
 import { useAddBike } from '@/hooks/use-add-bike';
@@ -24,10 +28,15 @@ export function SaveBikeOffer({ bike }: Readonly<{ bike: BikeDetails }>): ReactN
   }
 
   return (
-    <Banner
-      tone="info"
-      message="This bike isn’t in your garage."
-      action={isSaving ? undefined : { label: 'Save to garage', onPress: () => void saveBike() }}
-    />
+    <Row isWrapping justify="space-between" style={styles.offer}>
+      <Text variant="caption" color="textMuted">
+        Not in your garage
+      </Text>
+      <TextButton label="Save to garage" isDisabled={isSaving} onPress={() => void saveBike()} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { paddingHorizontal: SPACING.lg },
+});

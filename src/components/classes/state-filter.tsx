@@ -34,5 +34,5 @@ export function StateFilter(): ReactNode {
 const styles = StyleSheet.create({
   // The pills scroll through the screen's margins.
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  pills: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  pills: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
 });

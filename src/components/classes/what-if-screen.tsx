@@ -13,6 +13,7 @@ import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { compareBuilds } from '@/domain/classes/compare-builds';
+import { formatClassCount } from '@/domain/classes/limiting-mod-text';
 import type { RaceClass } from '@/domain/classes/race-class';
 import { isRuleConfirmed } from '@/domain/classes/rulebook-basis';
 import { type BikeDetails, getBikeFullName } from '@/domain/garage/bike';
@@ -24,7 +25,6 @@ import {
   getDisplacementAsBuilt,
 } from '@/domain/garage/bike-form';
 import { useClassFinder } from '@/hooks/use-class-finder';
-import { formatCount } from '@/utils/format-count';
 
 const CHANGE_BANDS = [
   { status: 'ineligible', tone: 'danger', label: 'You would lose' },
@@ -91,7 +91,7 @@ function WhatIf({
               band={{
                 tone,
                 label,
-                detail: formatCount(changes[status].length, 'class', 'classes'),
+                detail: formatClassCount(changes[status]),
               }}
             >
               <CardSection>
@@ -120,8 +120,7 @@ function ChangeCount({ label, sign, classes }: Readonly<ChangeCountProps>): Reac
       <Text variant="label">{label}</Text>
       <Text variant="metricValue">{isUnchanged ? '0' : `${sign}${classes.length}`}</Text>
       <Text variant="caption" color="textMuted">
-        {confirmedCount} confirmed{'\n'}
-        {classes.length - confirmedCount} likely
+        {confirmedCount} confirmed, {classes.length - confirmedCount} likely
       </Text>
     </Column>
   );

@@ -37,3 +37,23 @@ export function countResults(results: readonly ClassResult[]): ResultCounts {
     unconfirmedCount: results.filter(({ status }) => status === 'unconfirmed').length,
   };
 }
+
+/** Leads with the confirmed count, or with the likely count when no class is confirmed. */
+export function describeCounts({ confirmedCount, likelyCount, unconfirmedCount }: ResultCounts): {
+  count: number;
+  noun: string;
+  detail: string;
+} {
+  const isOnlyLikely = confirmedCount === 0 && likelyCount > 0;
+  const count = isOnlyLikely ? likelyCount : confirmedCount;
+  const details = [
+    isOnlyLikely && 'None confirmed',
+    !isOnlyLikely && likelyCount > 0 && `${likelyCount} more likely`,
+    unconfirmedCount > 0 && `${unconfirmedCount} to ask about`,
+  ];
+  return {
+    count,
+    noun: `${isOnlyLikely ? 'likely' : 'confirmed'} ${count === 1 ? 'class' : 'classes'}`,
+    detail: details.filter(Boolean).join(', '),
+  };
+}
