@@ -1,14 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCatalogBike } from '@test/build-catalog-bike';
-import { advanceTime, renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
+import { pressControl, typeText } from '@test/user-actions';
 
 const R6 = buildCatalogBike('yamaha-yzf-r6', { year: 2019 });
-
-async function pressButton(name) {
-  await fireEvent.press(getButton(name));
-  await advanceTime(0);
-}
 
 function getButton(name) {
   return screen.getByRole('button', { name });
@@ -26,7 +22,7 @@ it('lists the classes that forbid a displacement change, and the mod as limiting
   await renderClasses(bike, 'WA');
   expect(screen.queryByText('600 Supersport')).not.toBeOnTheScreen();
 
-  await pressButton(/you can’t enter/);
+  await pressControl(/you can’t enter/);
 
   expect(getButton(/^600 Supersport/)).toHaveTextContent(
     /Not allowed: displacement change\.Not eligible/,
@@ -55,7 +51,7 @@ it('calls a class from an older rulebook or an estimate only likely', async () =
 it('filters by state, also after a restart', async () => {
   const services = await renderClasses(R6, 'WA');
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'Utah' }));
+  await pressControl('Utah', 'radio');
   await restartApp('/classes', services);
 
   expect(screen.getByRole('heading', { name: 'Utah · UtahSBA' })).toBeOnTheScreen();
@@ -72,13 +68,13 @@ it('asks for a missing figure instead of guessing', async () => {
 it('checks an ad hoc bike and saves it on request', async () => {
   const services = await renderApp('/classes', { values: { 'class-finder': { state: 'WA' } } });
 
-  await pressButton('Check a bike');
-  await fireEvent.changeText(screen.getByLabelText('Year'), '2023');
-  await fireEvent.changeText(screen.getByLabelText('Model'), 'r7');
-  await pressButton(/Yamaha YZF-R7/);
-  await pressButton('Find classes');
+  await pressControl('Check a bike');
+  await typeText('Year', '2023');
+  await typeText('Model', 'r7');
+  await pressControl(/Yamaha YZF-R7/);
+  await pressControl('Find classes');
   expect(getButton(/^Middleweight Supersport/)).toHaveTextContent(/Admitted by name/);
-  await pressButton('Save to garage');
+  await pressControl('Save to garage');
 
   await restartApp('/garage', services);
   expect(screen.getByText('2023 Yamaha YZF-R7')).toBeOnTheScreen();
@@ -86,21 +82,21 @@ it('checks an ad hoc bike and saves it on request', async () => {
 
 it('shows what a mod would cost without changing the bike', async () => {
   await renderClasses(R6, 'WA');
-  await pressButton('What if');
+  await pressControl('What if');
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Aftermarket wheels' }));
+  await pressControl('Aftermarket wheels', 'checkbox');
 
   expect(screen.getByText('You would lose')).toBeOnTheScreen();
   expect(screen.getByText('WMRRA: Open Supersport, 600 Supersport')).toBeOnTheScreen();
-  await pressButton('Back to Classes');
+  await pressControl('Back to Classes');
   expect(screen.queryByText('Mods that limit you')).not.toBeOnTheScreen();
 });
 
 it('shows the classes that a planned displacement would gain', async () => {
   await renderClasses(buildCatalogBike('suzuki-sv650'), 'WA', '/classes/what-if');
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Displacement change' }));
-  await fireEvent.changeText(screen.getByLabelText('New displacement'), '700');
+  await pressControl('Displacement change', 'checkbox');
+  await typeText('New displacement', '700');
 
   expect(screen.getByText('You would gain')).toBeOnTheScreen();
   expect(screen.getByText('WMRRA: Formula Ultra')).toBeOnTheScreen();
@@ -109,8 +105,8 @@ it('shows the classes that a planned displacement would gain', async () => {
 it('opens a class to its rules and the rulebook', async () => {
   const services = await renderClasses(R6, 'WA');
 
-  await pressButton(/^600 Supersport/);
-  await pressButton('Open the rulebook');
+  await pressControl(/^600 Supersport/);
+  await pressControl('Open the rulebook');
 
   expect(screen.getByText('Up to 675 cc')).toBeOnTheScreen();
   expect(screen.getByText('Expert license')).toBeOnTheScreen();
@@ -122,8 +118,8 @@ it('opens a class to its rules and the rulebook', async () => {
 it('opens the source of a limit', async () => {
   const services = await renderApp('/classes/ccs-southwest-moto3');
 
-  await pressButton(/^Limits/);
-  await fireEvent.press(screen.getByRole('link', { name: /CCS Moto3 limits/ }));
+  await pressControl(/^Limits/);
+  await pressControl(/CCS Moto3 limits/, 'link');
 
   expect(services.openWebPage).toHaveBeenCalledWith('https://roadracingworld.com/?p=18554');
 });

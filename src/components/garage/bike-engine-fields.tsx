@@ -6,8 +6,8 @@ import type { BikeFieldsProps } from './use-bike-form';
 import { FormNumberField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { CYLINDER_COUNTS } from '@/domain/garage/engine';
 import { DISPLACEMENT_UNIT } from '@/domain/garage/bike-form';
+import { CYLINDER_COUNTS } from '@/domain/garage/engine';
 
 const CYLINDER_OPTIONS = CYLINDER_COUNTS.map((value) => ({ value, label: String(value) }));
 

@@ -2,20 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCatalogBike } from '@test/build-catalog-bike';
 import { buildTrackDay } from '@test/build-records';
-import { advanceTime, renderApp, restartApp } from '@test/render-app';
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
-async function typeText(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
-}
+import { renderApp, restartApp } from '@test/render-app';
+import { pressControl, typeText } from '@test/user-actions';
 
 async function openEditor(bike) {
   const services = await renderApp('/garage', { records: { bike: [bike] } });
-  await pressButton(`Edit ${bike.model}`);
+  await pressControl(`Edit ${bike.model}`);
   return services;
 }
 
@@ -23,11 +15,11 @@ it('lists an added bike, also after a restart', async () => {
   const services = await renderApp('/garage');
   expect(screen.getByText('Your garage is empty')).toBeOnTheScreen();
 
-  await pressButton('Add a bike');
+  await pressControl('Add a bike');
   await typeText('Year', '2021');
   await typeText('Make', 'Fantic');
   await typeText('Model', 'Caballero');
-  await pressButton('Save bike');
+  await pressControl('Save bike');
 
   expect(screen.getByText('2021 Fantic Caballero')).toBeOnTheScreen();
   await restartApp('/garage', services);
@@ -38,7 +30,7 @@ it('blocks the save until the year, make and model are valid', async () => {
   await renderApp('/bike-editor');
 
   await typeText('Year', '21');
-  await pressButton('Save bike');
+  await pressControl('Save bike');
 
   expect(screen.getByText('Enter a year like 2021.')).toBeOnTheScreen();
   expect(screen.getByText('Enter the make.')).toBeOnTheScreen();
@@ -49,7 +41,7 @@ it('fills the figures from a selected match', async () => {
   await renderApp('/bike-editor');
 
   await typeText('Model', 'gixxer 600');
-  await pressButton(/Suzuki GSX-R600/);
+  await pressControl(/Suzuki GSX-R600/);
 
   expect(screen.getByLabelText('Make')).toHaveDisplayValue('Suzuki');
   expect(screen.getByLabelText('Displacement')).toHaveDisplayValue('599');
@@ -86,9 +78,9 @@ it('drops the match and its figures when the model is edited away from it', asyn
 it('saves a displacement change with its new figure', async () => {
   await openEditor(buildCatalogBike('suzuki-sv650'));
 
-  await fireEvent.press(screen.getByRole('checkbox', { name: 'Displacement change' }));
+  await pressControl('Displacement change', 'checkbox');
   await typeText('New displacement', '677');
-  await pressButton('Save bike');
+  await pressControl('Save bike');
 
   expect(screen.getByText('677 cc twin · 1 mod')).toBeOnTheScreen();
 });
@@ -96,9 +88,9 @@ it('saves a displacement change with its new figure', async () => {
 it('saves a fitted tire from the tire catalog', async () => {
   await openEditor(buildCatalogBike('suzuki-sv650'));
 
-  await pressButton('Rear tire, not set');
+  await pressControl('Rear tire, not set');
   await fireEvent.press(screen.getAllByText(/KR451/)[0]);
-  await pressButton('Save bike');
+  await pressControl('Save bike');
 
   expect(screen.getByText(/^Rear: Dunlop KR451/)).toBeOnTheScreen();
 });
@@ -108,7 +100,7 @@ it('keeps the form when the write fails', async () => {
   jest.spyOn(services.storage, 'setEntries').mockRejectedValue(new Error('Disk is full.'));
 
   await typeText('Nickname', 'Twin');
-  await pressButton('Save bike');
+  await pressControl('Save bike');
 
   expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
   expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Twin');
@@ -120,9 +112,9 @@ it('deletes a bike after saying that its track days stay', async () => {
     records: { bike: [bike], trackDay: [buildTrackDay({ bikeId: bike.id })] },
   });
 
-  await pressButton('Delete SV650');
+  await pressControl('Delete SV650');
   expect(screen.getByText(/Your journal keeps its 1 track day/)).toBeOnTheScreen();
-  await pressButton('Delete bike');
+  await pressControl('Delete bike');
 
   expect(screen.getByText('Your garage is empty')).toBeOnTheScreen();
 });
@@ -130,8 +122,8 @@ it('deletes a bike after saying that its track days stay', async () => {
 it('keeps the bike when the deletion is canceled', async () => {
   await renderApp('/garage', { records: { bike: [buildCatalogBike('suzuki-sv650')] } });
 
-  await pressButton('Delete SV650');
-  await pressButton('Cancel');
+  await pressControl('Delete SV650');
+  await pressControl('Cancel');
 
   expect(screen.getByText('1999 Suzuki SV650')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ export interface Eligibility {
 export function checkEligibility(
   bike: RaceBike,
   raceClass: RaceClass,
-  catalog: readonly CatalogBike[] = CATALOG_BIKES,
+  catalog = CATALOG_BIKES,
 ): Eligibility {
   const modelFailure = getModelFailure(bike, raceClass, catalog);
   if (modelFailure !== null) return { status: 'ineligible', reason: modelFailure };
