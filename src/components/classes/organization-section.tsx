@@ -22,12 +22,8 @@ export function OrganizationSection({
   organization,
   results,
 }: Readonly<OrganizationSectionProps>): ReactNode {
-  const openResults = [
-    ...results.filter(({ status }) => status === 'eligible'),
-    ...results.filter(({ status }) => status === 'unconfirmed'),
-  ];
-  // The largest limit comes first, since it is the nearest miss.
-  const closedResults = results.filter(({ status }) => status === 'ineligible').reverse();
+  const openResults = results.filter(({ status }) => status !== 'ineligible');
+  const closedResults = results.filter(({ status }) => status === 'ineligible');
   const isConfirmed = closedResults.every(({ raceClass }) => isRuleConfirmed(raceClass));
   return (
     <Column gap="sm">

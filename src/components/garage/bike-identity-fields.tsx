@@ -4,8 +4,8 @@ import { Keyboard } from 'react-native';
 
 import { CatalogSuggestions } from './catalog-suggestions';
 import { FieldPair } from './field-pair';
+import { updateCatalogMatch } from './update-catalog-match';
 import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
-import { useCatalogMatch } from './use-catalog-match';
 
 import { Banner } from '@/components/ui/banner';
 import { FormNumberField, FormTextField } from '@/components/ui/form-fields';
@@ -23,7 +23,6 @@ import { formatEngine } from '@/domain/garage/engine';
 /** Year, make and model, which complete from the catalog. */
 export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
   const { control } = form;
-  useCatalogMatch(form);
   const [typedYear, make, model, catalogId] = useWatch({
     control,
     name: ['year', 'make', 'model', 'catalogId'],
@@ -32,6 +31,7 @@ export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNo
   const year = yearInputSchema.safeParse(typedYear).data ?? null;
   const catalogBike = getCatalogBike(CATALOG_BIKES, catalogId);
   const isNameEdited = dirtyFields.make === true || dirtyFields.model === true;
+  const updateMatch = (): void => updateCatalogMatch(form);
 
   function selectBike(bike: CatalogBike): void {
     setBikeFields(form, {
@@ -50,6 +50,7 @@ export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNo
         <FormNumberField
           control={control}
           name="year"
+          onEdit={updateMatch}
           label="Year"
           unit={YEAR_UNIT}
           returnKeyType="next"
@@ -57,6 +58,7 @@ export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNo
         <FormTextField
           control={control}
           name="make"
+          onEdit={updateMatch}
           label="Make"
           autoCapitalize="words"
           autoCorrect={false}
@@ -66,6 +68,7 @@ export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNo
       <FormTextField
         control={control}
         name="model"
+        onEdit={updateMatch}
         label="Model"
         icon="search"
         placeholder="Try r6, zx6r or gixxer 600"

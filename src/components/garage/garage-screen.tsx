@@ -18,7 +18,9 @@ import { useBikes } from '@/hooks/use-bikes';
 export function GarageScreen(): ReactNode {
   const router = useRouter();
   // The newest bike comes first, so that it is in view after it is added.
-  const bikes = [...useBikes()].reverse();
+  const bikes = [...useBikes()].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
   const [bikeToDelete, setBikeToDelete] = useState<Bike | null>(null);
   const addBike = (): void => router.push('/bike-editor');
 

@@ -12,17 +12,20 @@ import { TextField, type TextFieldProps } from './text-field';
 interface FormBinding<Values extends FieldValues, Value, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, Value>;
+  /** Is called once the form holds a typed value. It is not called for `setValue`. */
+  onEdit?: () => void;
 }
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onEdit,
   ...fieldProps
 }: Readonly<FormBinding<Values, string, Output> & TextFieldProps>): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { onChange: onEdit } });
   return (
     <TextField
       ref={ref}
@@ -38,6 +41,7 @@ export function FormTextField<Values extends FieldValues, Output>({
 export function FormNumberField<Values extends FieldValues, Output>({
   control,
   name,
+  onEdit,
   ...fieldProps
 }: Readonly<
   FormBinding<Values, number | null, Output> & Omit<NumberFieldProps, 'value' | 'onChange'>
@@ -45,7 +49,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { onChange: onEdit } });
   return (
     <NumberField
       ref={ref}

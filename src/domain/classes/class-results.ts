@@ -1,5 +1,5 @@
-import { checkEligibility, type Eligibility } from './check-eligibility';
-import { getMaxDisplacementCc } from './displacement-limits';
+import { checkEligibility, type Eligibility, type EligibilityStatus } from './check-eligibility';
+import { getLimitDistanceCc } from './displacement-limits';
 import type { RaceBike, RaceClass } from './race-class';
 import { isRuleConfirmed } from './rulebook-basis';
 
@@ -15,15 +15,28 @@ export interface ResultCounts {
   unconfirmedCount: number;
 }
 
-/** Checks every class. The tightest limit comes first, since the bike is most competitive there. */
+const STATUS_ORDER: Record<EligibilityStatus, number> = {
+  eligible: 0,
+  unconfirmed: 1,
+  ineligible: 2,
+};
+
+/**
+ * Checks every class, and sorts by status. Within a status, the limit nearest to the bike's
+ * displacement comes first: it is the most competitive class, or the nearest miss.
+ */
 export function checkClasses(bike: RaceBike, classes: readonly RaceClass[]): ClassResult[] {
   return classes
     .map((raceClass) => ({
-      raceClass,
-      maxCc: getMaxDisplacementCc(raceClass.displacementLimits, bike),
+      result: { raceClass, ...checkEligibility(bike, raceClass) },
+      distanceCc: getLimitDistanceCc(raceClass.displacementLimits, bike),
     }))
-    .sort((first, second) => first.maxCc - second.maxCc)
-    .map(({ raceClass }) => ({ raceClass, ...checkEligibility(bike, raceClass) }));
+    .sort(
+      (first, second) =>
+        STATUS_ORDER[first.result.status] - STATUS_ORDER[second.result.status] ||
+        first.distanceCc - second.distanceCc,
+    )
+    .map(({ result }) => result);
 }
 
 export function countResults(results: readonly ClassResult[]): ResultCounts {

@@ -28,12 +28,13 @@ export function getPossibleLimits(
   );
 }
 
-/** Returns the largest displacement that `limits` allow the bike's kind of engine. */
-export function getMaxDisplacementCc(limits: readonly DisplacementLimit[], bike: RaceBike): number {
+/** Returns how far the bike's displacement is from the largest that `limits` allow its engine. */
+export function getLimitDistanceCc(limits: readonly DisplacementLimit[], bike: RaceBike): number {
   const maxima = getEngineLimits(limits, bike).map(
     ({ ccMax }) => ccMax ?? DISPLACEMENT_RANGE_CC.max,
   );
-  return Math.max(0, ...maxima);
+  if (maxima.length === 0) return DISPLACEMENT_RANGE_CC.max;
+  return Math.abs(Math.max(...maxima) - (bike.displacementCc ?? 0));
 }
 
 type DisplacementRange = Pick<DisplacementLimit, 'ccMin' | 'ccMax'>;

@@ -72,12 +72,14 @@ export function createCatalogSearch(
       if (hasExactMatch && !isPrefixMatch(term, pattern)) return [];
       const bike = selectGeneration(term.generations, year);
       if (!bike) return [];
-      return {
-        bike,
-        score: isExactMatch(term, pattern) ? 0 : score,
-        isTypedMake: term.make.startsWith(typedMake),
-        yearDistance: year === null ? 0 : getYearDistance(bike, year),
-      };
+      return [
+        {
+          bike,
+          score: isExactMatch(term, pattern) ? 0 : score,
+          isTypedMake: term.make.startsWith(typedMake),
+          yearDistance: year === null ? 0 : getYearDistance(bike, year),
+        },
+      ];
     });
     matches.sort(
       (first, second) =>
