@@ -1,0 +1,84 @@
+import { calculatePressures } from './calculate-pressures';
+import {
+  describeColdDay,
+  describeHotReference,
+  describeNoWarmersAllowance,
+  describePressureBasis,
+  joinAxleTexts,
+} from './describe-pressures';
+import { describeWarmerUse } from './describe-warmers';
+
+import { PRESSURE_UNITS, TEMPERATURE_UNITS } from '@/utils/units';
+import { buildBasis, buildCompound, buildConditions } from '@test/build-tires';
+
+function calculateRear(compoundOverrides, conditionOverrides) {
+  const conditions = buildConditions(conditionOverrides);
+  return calculatePressures(buildCompound(compoundOverrides), 'rear', conditions);
+}
+
+it.each([
+  ['same', 'same', 'same'],
+  ['one', 'two', 'Front: one\nRear: two'],
+  [null, 'two', 'Rear: two'],
+  [null, null, null],
+])('joins the axle texts %s and %s', (frontText, rearText, expectedText) => {
+  const tires = [
+    { axle: 'front', text: frontText },
+    { axle: 'rear', text: rearText },
+  ];
+
+  expect(joinAxleTexts(tires, ({ text }) => text)).toBe(expectedText);
+});
+
+it('names a shared basis once', () => {
+  expect(describePressureBasis(calculateRear({}))).toBe('From a test chart');
+});
+
+it('names the cold and hot bases when they differ', () => {
+  const basis = { ...buildCompound().basis, hotPressure: buildBasis({ summary: 'a rider' }) };
+
+  expect(describePressureBasis(calculateRear({ basis }))).toBe('Cold: a test chart. Hot: a rider');
+});
+
+it('says when hot means off the warmers', () => {
+  expect(describeHotReference(calculateRear({ hotPressureReference: 'off_warmers' }))).toMatch(
+    /^off the warmers/,
+  );
+});
+
+it('labels the no-warmers allowance as the app’s rule, in the rider’s unit', () => {
+  const tires = [{ axle: 'rear', pressures: calculateRear({}, { hasWarmers: false }) }];
+
+  expect(describeNoWarmersAllowance(tires, PRESSURE_UNITS.bar)).toBe(
+    '0.07 bar extra for no warmers. That is Outlap’s rule.',
+  );
+});
+
+describe('describeColdDay', () => {
+  it('has a note below 15 °C', () => {
+    expect(describeColdDay(buildConditions({ ambientC: 14.9 }))).toMatch(/^Hot targets stay the same/);
+  });
+
+  it('has none at 15 °C', () => {
+    expect(describeColdDay(buildConditions({ ambientC: 15 }))).toBeNull();
+  });
+
+  it('has none in the wet, which has no targets', () => {
+    expect(describeColdDay(buildConditions({ ambientC: 5, isWet: true }))).toBeNull();
+  });
+});
+
+describe('describeWarmerUse', () => {
+  const setting = { warmerC: 80, warmerMinutes: 50 };
+
+  it.each([
+    [{ ...setting, warmersRequired: true }, true, '176°F for 50 min (a test chart).'],
+    [setting, true, 'optional, 176°F for 50 min (a test chart).'],
+    [{}, true, 'optional (a test chart). No setting is known.'],
+    [setting, false, 'not needed (a test chart).'],
+  ])('describes %j with warmers %s', (compound, hasWarmers, expectedText) => {
+    expect(describeWarmerUse(buildCompound(compound), hasWarmers, TEMPERATURE_UNITS.fahrenheit)).toBe(
+      expectedText,
+    );
+  });
+});
