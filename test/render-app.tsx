@@ -4,20 +4,30 @@ import { renderRouter } from 'expo-router/testing-library';
 import { buildServices } from './build-services';
 import { getSeedEntries, type Seed } from './seed';
 
+import { TIRE_CATALOG } from '@/data/tires';
+import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { ServicesContext } from '@/hooks/use-services';
+import { TireCatalogContext } from '@/hooks/use-tire-catalog';
 import type { Services } from '@/services/services';
 
 interface RenderAppOptions extends Seed {
   services?: Partial<Services>;
+  /** Replaces the bundled tire compounds. */
+  compounds?: TireCompound[];
 }
 
 /** Starts the real routes at `url`, with fake timers, and returns the services that they use. */
 export async function renderApp(url: string, options: RenderAppOptions = {}): Promise<Services> {
   const services = buildServices(options.services);
   await services.storage.setEntries(getSeedEntries(options));
+  const tireCatalog = { ...TIRE_CATALOG, compounds: options.compounds ?? TIRE_CATALOG.compounds };
   await renderRouter('./src/app', {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>
+        <TireCatalogContext value={tireCatalog}>{children}</TireCatalogContext>
+      </ServicesContext>
+    ),
   });
   await advanceTime(0);
   return services;

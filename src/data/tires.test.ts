@@ -86,7 +86,10 @@ it('has unique ids', () => {
 
 it('holds exactly the sources that a compound or the guidance refers to', () => {
   const citers = [...compounds, ...allBases, ...TIRE_CHOICE_GUIDANCE, ...PRESSURE_CHECK_GUIDANCE];
-  const citedIds = citers.flatMap((citer) => [...citer.sourceIds, ...(citer.contextSourceIds ?? [])]);
+  const citedIds = citers.flatMap((citer) => [
+    ...citer.sourceIds,
+    ...(citer.contextSourceIds ?? []),
+  ]);
 
   expect(new Set(citedIds)).toEqual(new Set(sources.map(({ id }) => id)));
 });
@@ -139,7 +142,9 @@ it('gives each product line a display order of its own', () => {
 });
 
 it('starts with the editorial order', () => {
-  const sortedCompounds = compounds.toSorted((first, second) => first.displayOrder - second.displayOrder);
+  const sortedCompounds = compounds.toSorted(
+    (first, second) => first.displayOrder - second.displayOrder,
+  );
 
   expect([...new Set(sortedCompounds.map(({ productLine }) => productLine))].slice(0, 11)).toEqual([
     'Diablo Superbike',

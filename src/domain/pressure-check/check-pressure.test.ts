@@ -8,7 +8,12 @@ import { buildCompound, buildConditions, buildVendorTarget } from '@test/build-t
 const { psi, bar } = PRESSURE_UNITS;
 
 function buildTarget(compoundOverrides, vendorTarget) {
-  return calculatePressures(buildCompound(compoundOverrides), 'rear', buildConditions(), vendorTarget);
+  return calculatePressures(
+    buildCompound(compoundOverrides),
+    'rear',
+    buildConditions(),
+    vendorTarget,
+  );
 }
 
 /** Starts at 23 cold, with a minimum of 21, and aims for 26 hot in a range of 25 to 27. */
@@ -29,7 +34,11 @@ it.each([
   [31, 26, 'let_out', 2, 24],
   [29, null, 'let_out', 2, null],
 ])('answers %d hot from %s cold with %s %d', (hotPsi, coldPsi, action, amountPsi, nextColdPsi) => {
-  expect(checkPressure({ hotPsi, coldPsi }, TARGET)).toMatchObject({ action, amountPsi, nextColdPsi });
+  expect(checkPressure({ hotPsi, coldPsi }, TARGET)).toMatchObject({
+    action,
+    amountPsi,
+    nextColdPsi,
+  });
 });
 
 it('accepts the end of the range as it is shown in bar', () => {

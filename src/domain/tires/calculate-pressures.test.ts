@@ -140,7 +140,9 @@ describe('the minimum cold pressure', () => {
     [{ isColdPsiMinimum: true }, null, 23],
     [{ isColdPsiMinimum: true }, 22, 22],
   ])('of %j under a vendor’s cold %s is %s', (compound, coldPsi, expectedPsi) => {
-    expect(calculateRear(compound, {}, buildVendorTarget({ coldPsi })).minColdPsi).toBe(expectedPsi);
+    expect(calculateRear(compound, {}, buildVendorTarget({ coldPsi })).minColdPsi).toBe(
+      expectedPsi,
+    );
   });
 });
 

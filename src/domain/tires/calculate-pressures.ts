@@ -101,17 +101,29 @@ function createCatalogPressures(
   };
 }
 
-/** The maker's cold minimum still holds under a vendor's target, unless the target is below it. */
-function createVendorPressures(
+/** The maker's cold minimum still holds under a vendor's target, unless that target is lower. */
+function getVendorMinColdPsi(
   { hotPsi, coldPsi }: VendorTarget,
-  makerMinColdPsi: number | null,
+  makerMinColdPsi: number | undefined,
+): number | null {
+  if (makerMinColdPsi !== undefined) {
+    return Math.min(makerMinColdPsi, coldPsi ?? hotPsi - MAX_COLD_REDUCTION_PSI);
+  }
+  return coldPsi === null ? null : coldPsi - MAX_COLD_REDUCTION_PSI;
+}
+
+function createVendorPressures(
+  vendorTarget: VendorTarget,
+  makerMinColdPsi: number | undefined,
 ): VendorPressures {
-  const hotRange = getToleranceRange(hotPsi);
-  const keepsMakerMinimum =
-    makerMinColdPsi !== null && makerMinColdPsi <= (coldPsi ?? hotRange.min);
-  const reducedColdPsi = coldPsi === null ? null : coldPsi - MAX_COLD_REDUCTION_PSI;
-  const minColdPsi = keepsMakerMinimum ? makerMinColdPsi : reducedColdPsi;
-  return { kind: 'vendor', coldPsi, hotPsi, hotRange, isToleranceRange: true, minColdPsi };
+  return {
+    kind: 'vendor',
+    coldPsi: vendorTarget.coldPsi,
+    hotPsi: vendorTarget.hotPsi,
+    hotRange: getToleranceRange(vendorTarget.hotPsi),
+    isToleranceRange: true,
+    minColdPsi: getVendorMinColdPsi(vendorTarget, makerMinColdPsi),
+  };
 }
 
 /** Returns the pressures of `compound`, which is undefined for a tire outside the catalog. */
@@ -125,8 +137,8 @@ export function calculatePressures(
 
   const sizePressures = compound && findSizePressures(compound, axle, conditions);
   if (vendorTarget) {
-    const makerMinColdPsi = compound?.isColdPsiMinimum ? sizePressures?.coldPsi : null;
-    return createVendorPressures(vendorTarget, makerMinColdPsi ?? null);
+    const makerMinColdPsi = compound?.isColdPsiMinimum ? sizePressures?.coldPsi : undefined;
+    return createVendorPressures(vendorTarget, makerMinColdPsi);
   }
   if (!compound) return createMissingPressures('unlisted');
   if (!sizePressures) {

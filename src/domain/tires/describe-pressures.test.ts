@@ -56,7 +56,9 @@ it('labels the no-warmers allowance as the app’s rule, in the rider’s unit',
 
 describe('describeColdDay', () => {
   it('has a note below 15 °C', () => {
-    expect(describeColdDay(buildConditions({ ambientC: 14.9 }))).toMatch(/^Hot targets stay the same/);
+    expect(describeColdDay(buildConditions({ ambientC: 14.9 }))).toMatch(
+      /^Hot targets stay the same/,
+    );
   });
 
   it('has none at 15 °C', () => {
@@ -77,8 +79,8 @@ describe('describeWarmerUse', () => {
     [{}, true, 'optional (a test chart). No setting is known.'],
     [setting, false, 'not needed (a test chart).'],
   ])('describes %j with warmers %s', (compound, hasWarmers, expectedText) => {
-    expect(describeWarmerUse(buildCompound(compound), hasWarmers, TEMPERATURE_UNITS.fahrenheit)).toBe(
-      expectedText,
-    );
+    expect(
+      describeWarmerUse(buildCompound(compound), hasWarmers, TEMPERATURE_UNITS.fahrenheit),
+    ).toBe(expectedText);
   });
 });

@@ -96,7 +96,9 @@ it.each([
 });
 
 it('never asks for more pace on a wet track', () => {
-  expect(describeRear({ minPace: 'race' }, { isWet: true, pace: 'novice' })).not.toContain('race pace');
+  expect(describeRear({ minPace: 'race' }, { isWet: true, pace: 'novice' })).not.toContain(
+    'race pace',
+  );
 });
 
 describe('for a front and a rear', () => {

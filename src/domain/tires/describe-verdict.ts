@@ -50,9 +50,10 @@ function getSubject(tires: Tires, predicate: (compound: TireCompound) => boolean
 }
 
 /** Starts a sentence about a need, and names the axle when only one of two tires has it. */
-function startNeedSentence(affectedTires: Tires, tires: Tires): string {
+function startNeedSentence(affectedTires: Tires, tires: Tires, isSecondNeed = false): string {
   const [first] = affectedTires;
-  return first && affectedTires.length < tires.length ? `The ${first.axle} needs` : 'Needs';
+  if (first && affectedTires.length < tires.length) return `The ${first.axle} needs`;
+  return isSecondNeed ? 'It also needs' : 'Needs';
 }
 
 function describeWarmers(tires: Tires, conditions: VerdictConditions): string | null {
@@ -76,7 +77,8 @@ function describePace(tires: Tires, conditions: VerdictConditions): string | nul
     affectedTires.some(({ compound }) => compound.minPace === pace),
   );
   if (!minPace) return null;
-  return `${startNeedSentence(affectedTires, tires)} ${minPace} pace to stay hot, and cools off at ${conditions.pace} pace.`;
+  const isSecondNeed = tires.some(({ compound }) => lacksWarmers(compound, conditions));
+  return `${startNeedSentence(affectedTires, tires, isSecondNeed)} ${minPace} pace to stay hot, and cools off at ${conditions.pace} pace.`;
 }
 
 function formatWindow(tires: Tires, window: TrackWindow, unit: DisplayUnit): string {
@@ -129,7 +131,7 @@ function describeOutsideWindow(
     return `${position} ${name} may fade late in a session, and would grease off above ${greaseLimit}.`;
   }
   const needsWarmers = tires.some(({ compound }) => compound.warmersRequired);
-  const effect = needsWarmers ? 'will lose heat on track' : 'will be slow to warm up';
+  const effect = needsWarmers ? 'will cool on track and lose grip' : 'will be slow to warm up';
   const tearLimit = formatDegrees(window.minTrackC - FAILURE_MARGIN_C, unit);
   return `${position} ${name} ${effect}, and would tear below ${tearLimit}.`;
 }

@@ -3,9 +3,8 @@ import { PACES } from './pace';
 import type { RidingConditions } from './riding-conditions';
 import { fitsAxle, type TireCompound } from './tire-catalog';
 import { groupCompoundsBySet } from './tire-set';
-import { getVerdict } from './verdict';
+import { getVerdict, getWindowDistanceC } from './verdict';
 
-import { TRACK_RANGE_C } from '@/domain/records/measurements';
 import { type DisplayUnit, formatMeasurement } from '@/utils/units';
 
 interface NoRecommendation {
@@ -14,32 +13,45 @@ interface NoRecommendation {
   remedies: string[];
 }
 
-const TRACK_TEMPERATURES_C = Array.from(
-  { length: TRACK_RANGE_C.max - TRACK_RANGE_C.min + 1 },
-  (_, index) => TRACK_RANGE_C.min + index,
-);
-
-function hasRecommendedSet(sets: readonly TireCompound[][], conditions: RidingConditions): boolean {
+function hasSet(
+  sets: readonly TireCompound[][],
+  isSuitable: (compound: TireCompound) => boolean,
+): boolean {
   return sets.some((candidates) =>
     AXLES.every((axle) =>
-      candidates.some(
-        (compound) =>
-          fitsAxle(compound, axle) && getVerdict(compound, conditions) === 'recommended',
-      ),
+      candidates.some((compound) => fitsAxle(compound, axle) && isSuitable(compound)),
     ),
   );
 }
 
-/** Returns the whole-degree track temperature nearest to the current one that has a recommendation. */
+function hasRecommendedSet(
+  compounds: readonly TireCompound[],
+  conditions: RidingConditions,
+): boolean {
+  const sets = groupCompoundsBySet(compounds, conditions.tireType);
+  return hasSet(sets, (compound) => getVerdict(compound, conditions) === 'recommended');
+}
+
+/**
+ * Returns the nearest window limit at which a set is recommended and inside its window. A set is
+ * recommended a little outside it too, but waiting for the edge of tearing would be poor advice.
+ */
 function findNearestTrackC(
   compounds: readonly TireCompound[],
   conditions: RidingConditions,
 ): number | undefined {
   const sets = groupCompoundsBySet(compounds, conditions.tireType);
   const getDistanceC = (trackC: number): number => Math.abs(trackC - conditions.trackC);
-  const candidatesC = [...TRACK_TEMPERATURES_C];
-  candidatesC.sort((first, second) => getDistanceC(first) - getDistanceC(second));
-  return candidatesC.find((trackC) => hasRecommendedSet(sets, { ...conditions, trackC }));
+  const limitsC = [...new Set(compounds.flatMap((tire) => [tire.minTrackC, tire.maxTrackC]))];
+  limitsC.sort((first, second) => getDistanceC(first) - getDistanceC(second));
+  return limitsC.find((trackC) =>
+    hasSet(
+      sets,
+      (compound) =>
+        getWindowDistanceC(compound, trackC) === 0 &&
+        getVerdict(compound, { ...conditions, trackC }) === 'recommended',
+    ),
+  );
 }
 
 function describeTrackChange(targetC: number, trackC: number, unit: DisplayUnit): string {
@@ -54,10 +66,8 @@ function explainDryConditions(
   compounds: readonly TireCompound[],
   unit: DisplayUnit,
 ): NoRecommendation {
-  const isRemedy = (changes: Partial<RidingConditions>): boolean => {
-    const changed = { ...conditions, ...changes };
-    return hasRecommendedSet(groupCompoundsBySet(compounds, changed.tireType), changed);
-  };
+  const isRemedy = (changes: Partial<RidingConditions>): boolean =>
+    hasRecommendedSet(compounds, { ...conditions, ...changes });
   const { trackC, tireType, pace } = conditions;
   const otherType = tireType === 'slick' ? 'DOT tires' : 'slicks';
   const equipmentRemedies = [
@@ -94,8 +104,7 @@ export function explainNoRecommendation(
   if (!conditions.isWet) return explainDryConditions(conditions, compounds, temperatureUnit);
 
   const dryConditions = { ...conditions, isWet: false };
-  const sets = groupCompoundsBySet(compounds, conditions.tireType);
-  const dryRemedies = hasRecommendedSet(sets, dryConditions)
+  const dryRemedies = hasRecommendedSet(compounds, dryConditions)
     ? ['Waiting for the track to dry']
     : explainDryConditions(dryConditions, compounds, temperatureUnit).remedies.map(
         (remedy) => `${remedy}, once it’s dry`,

@@ -26,7 +26,10 @@ describe('sets', () => {
   it('makes a compound for both axles its own set', () => {
     const compounds = buildLine(front, { id: 'rear', position: 'rear' }, { id: 'both' });
 
-    expect(rankTireSets(buildConditions(), compounds).map(({ id }) => id)).toEqual(['line', 'both']);
+    expect(rankTireSets(buildConditions(), compounds).map(({ id }) => id)).toEqual([
+      'line',
+      'both',
+    ]);
   });
 
   it('leaves out a line that lacks an axle', () => {
@@ -53,7 +56,9 @@ describe('sets', () => {
     ['DOT', ['dot']],
     ['both', ['slick', 'dot']],
   ])('filters by tire type %s', (tireType, expectedIds) => {
-    expect(rankIds({ tireType }, { id: 'slick', type: 'slick' }, { id: 'dot' })).toEqual(expectedIds);
+    expect(rankIds({ tireType }, { id: 'slick', type: 'slick' }, { id: 'dot' })).toEqual(
+      expectedIds,
+    );
   });
 });
 
@@ -168,7 +173,9 @@ describe('with the bundled catalog', () => {
   });
 
   it('picks the softer Pirelli rear for a hot track, and never the SCX', () => {
-    const set = rankCatalog({ trackC: 58, pace: 'race' }).find(({ id }) => id === 'Diablo Superbike');
+    const set = rankCatalog({ trackC: 58, pace: 'race' }).find(
+      ({ id }) => id === 'Diablo Superbike',
+    );
 
     expect(set.rear.compoundId).toBe('pirelli-superbike-sc0-rear');
   });

@@ -31,7 +31,8 @@ export function selectComparedIds(
   const fittedIds = isComparable(fittedId) ? [fittedId] : [];
   const otherIds = leadingIds.filter((id) => isComparable(id));
   // The fitted tire keeps a column even when the requested compounds would fill all of them.
-  const keptIds = otherIds.slice(0, MAX_COMPARED_COUNT - fittedIds.length);
+  const keptIds = otherIds.slice(0, MAX_COMPARED_COUNT);
+  if (fittedIds.some((id) => !keptIds.includes(id))) keptIds.splice(MAX_COMPARED_COUNT - 1);
   const requiredIds = new Set([...keptIds, ...fittedIds]);
   const columnCount = Math.max(requiredIds.size, DEFAULT_COMPARED_COUNT);
   return [...new Set([...requiredIds, ...rankedIds])].slice(0, columnCount);

@@ -49,7 +49,11 @@ it('never makes a set that lacks warmers the top card, whatever its bonus', () =
     pace: 'race',
   });
 
-  expect(summary).toMatchObject({ topSet: null, equalSetNames: null, rows: [{ heading: 'With care' }] });
+  expect(summary).toMatchObject({
+    topSet: null,
+    equalSetNames: null,
+    rows: [{ heading: 'With care' }],
+  });
 });
 
 it.each([

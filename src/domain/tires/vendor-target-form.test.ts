@@ -41,13 +41,15 @@ it('replaces a tire’s target and keeps the others', () => {
 });
 
 it('removes a target whose fields are blank', () => {
-  expect(applyVendorTargetForm([buildVendorTarget()], TIRES, { front: BLANK, rear: BLANK })).toEqual(
-    [],
-  );
+  expect(
+    applyVendorTargetForm([buildVendorTarget()], TIRES, { front: BLANK, rear: BLANK }),
+  ).toEqual([]);
 });
 
 it('drops the oldest target past the limit of 40', () => {
-  const targets = Array.from({ length: 40 }, (_, index) => buildVendorTarget({ tireId: `${index}` }));
+  const targets = Array.from({ length: 40 }, (_, index) =>
+    buildVendorTarget({ tireId: `${index}` }),
+  );
   const form = { front: BLANK, rear: { hotPsi: 24, coldPsi: null } };
 
   const newTargets = applyVendorTargetForm(targets, TIRES, form);

@@ -1,0 +1,111 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildBike } from '@test/build-records';
+import { advanceTime, renderApp, restartApp } from '@test/render-app';
+
+const PIRELLI_BIKE = buildBike({
+  nickname: 'R6',
+  fittedTireFrontId: 'pirelli-superbike-sc1-front',
+  fittedTireRearId: 'pirelli-superbike-sc1-rear',
+});
+
+function renderCheck(bike = PIRELLI_BIKE, values = {}) {
+  return renderApp('/pressure-check', { records: { bike: bike ? [bike] : [] }, values });
+}
+
+const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+it('is one tap from the Tires tab', async () => {
+  await renderApp('/');
+
+  await pressButton('Check pressure');
+
+  expect(screen.getByRole('heading', { name: 'Pressure check' })).toBeOnTheScreen();
+});
+
+it('answers for each axle as the readings are typed', async () => {
+  await renderCheck();
+
+  await typeInto('Front hot', '34');
+  await typeInto('Rear hot', ' 29,0 ');
+  await typeInto('Rear cold', '25');
+
+  expect(screen.getByRole('heading', { name: 'Keep it there' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Let out 1 psi' })).toBeOnTheScreen();
+  expect(screen.getByText('Next time, start at 24 psi cold.')).toBeOnTheScreen();
+});
+
+it('reads and answers in bar', async () => {
+  await renderCheck(PIRELLI_BIKE, { preferences: { pressureUnit: 'bar' } });
+
+  await typeInto('Rear hot', '1,6');
+
+  expect(screen.getByRole('heading', { name: 'Add 0.14 bar' })).toBeOnTheScreen();
+});
+
+it('queries a bar reading typed as psi only once the field is left', async () => {
+  await renderCheck();
+
+  await fireEvent(screen.getByLabelText('Rear hot'), 'focus');
+  await typeInto('Rear hot', '2.1');
+  expect(screen.queryByText('Check that reading')).not.toBeOnTheScreen();
+
+  await fireEvent(screen.getByLabelText('Rear hot'), 'blur');
+  expect(screen.getByText('Check that reading')).toBeOnTheScreen();
+});
+
+it('cites the target and the guidance', async () => {
+  await renderCheck();
+  await typeInto('Rear hot', '26');
+
+  await pressButton('Sources for the rear pressure');
+
+  expect(screen.getByRole('link', { name: /Trackday Tuner/ })).toBeOnTheScreen();
+  expect(screen.getByRole('link', { name: /Apex Wizard/ })).toBeOnTheScreen();
+});
+
+it('gives no advice on a wet track', async () => {
+  await renderCheck(PIRELLI_BIKE, { 'advice-inputs': { isWet: true } });
+
+  await typeInto('Rear hot', '29');
+
+  expect(screen.getByText('Wet track is on')).toBeOnTheScreen();
+  expect(screen.queryByText(/Let out/)).not.toBeOnTheScreen();
+});
+
+it('works without a bike, and fills both axles from a tire made for both', async () => {
+  await renderCheck(null);
+
+  await pressButton('Front tire, not set');
+  await typeInto('Search or type a tire', 'power cup');
+  await fireEvent.press(screen.getByRole('radio', { name: /Michelin Power Cup 2/ }));
+
+  expect(screen.getByText('Aim for 23.7–25.7 psi')).toBeOnTheScreen();
+});
+
+it('saves a typed tire as fitted', async () => {
+  const services = await renderCheck();
+
+  await pressButton(/^Rear tire/);
+  await typeInto('Search or type a tire', ' Alpha  14 ');
+  await pressButton(/^Use “Alpha 14”/);
+  await pressButton('Save as fitted to your R6');
+  await restartApp('/pressure-check', services);
+
+  expect(screen.getByRole('button', { name: 'Rear tire, Alpha 14' })).toBeOnTheScreen();
+});
+
+it('checks an unlisted tire against a vendor’s target, which survives a restart', async () => {
+  const services = await renderCheck(buildBike({ fittedTireRearName: 'Alpha 14' }));
+
+  await pressButton('Enter your vendor’s target');
+  await typeInto('Rear hot target', '30');
+  await pressButton('Save target');
+  await advanceTime(0);
+  await restartApp('/pressure-check', services);
+  await typeInto('Rear hot', '28');
+
+  expect(screen.getByRole('heading', { name: 'Add 1 psi' })).toBeOnTheScreen();
+  expect(screen.getByText(/^Your vendor’s target. The ±1 psi/)).toBeOnTheScreen();
+});
