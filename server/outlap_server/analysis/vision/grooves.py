@@ -11,7 +11,7 @@ from skimage.measure import label, regionprops
 from skimage.morphology import closing, dilation, opening
 from skimage.segmentation import find_boundaries
 
-from outlap_server.analysis.vision.orientation import EPSILON, Orientation, measure_orientation
+from outlap_server.analysis.vision.orientation import EPSILON, measure_orientation
 from outlap_server.analysis.vision.surface import (
     FRAME_SIZE,
     FloatImage,
@@ -62,7 +62,8 @@ def measure_background_gradient(gradient: FloatImage) -> FloatImage:
     return background
 
 
-def find_molded_edges(image: FloatImage, orientation: Orientation) -> Mask:
+def find_molded_edges(image: FloatImage) -> Mask:
+    orientation = measure_orientation(image, EDGE_WINDOW_SIGMA)
     gradient = np.sqrt(orientation.energy)
     min_gradient = np.maximum(
         MIN_EDGE_GRADIENT, MIN_EDGE_TO_BACKGROUND_RATIO * measure_background_gradient(gradient)
@@ -89,15 +90,17 @@ def find_grooves(recesses: Mask, molded_edges: Mask) -> Mask:
     return np.isin(labels, groove_labels)
 
 
+def measure_contrast_share(surface: Surface, area: Mask) -> float:
+    """Returns the share of the gradient energy in `area`, ignoring dust and sensor noise."""
+    energy = measure_orientation(blur_image(surface.log_luminance, 2), EDGE_WINDOW_SIGMA).energy
+    return float(energy[area].sum() / (energy.sum() + EPSILON))
+
+
 def find_tread_layout(surface: Surface) -> TreadLayout:
     image = blur_image(surface.log_luminance, 1)
-    orientation = measure_orientation(image, EDGE_WINDOW_SIGMA)
     recesses = find_recesses(image)
-    molded_edges = find_molded_edges(image, orientation)
-    molded = molded_edges | find_grooves(recesses, molded_edges)
-    molded_energy = orientation.energy[molded].sum()
-    return TreadLayout(
-        rubber=~dilation(molded, create_square_footprint(MARGIN_SIZE)),
-        recesses=recesses,
-        molded_contrast_share=float(molded_energy / (orientation.energy.sum() + EPSILON)),
+    molded_edges = find_molded_edges(image)
+    molded = dilation(
+        molded_edges | find_grooves(recesses, molded_edges), create_square_footprint(MARGIN_SIZE)
     )
+    return TreadLayout(~molded, recesses, measure_contrast_share(surface, molded))

@@ -21,14 +21,15 @@ from outlap_server.analysis.vision.surface import (
     create_square_footprint,
 )
 
-MIN_ROUGH_GRADIENT = 0.02
+MIN_ROUGH_GRADIENT = 0.016
 MIN_BAND_DENSITY = 0.6
 MIN_BAND_LENGTH = 0.9 * FRAME_SIZE
 MIN_BAND_SOLIDITY = 0.8
 MIN_PIT_DIAMETER = 0.02 * FRAME_SIZE
 MAX_PIT_ECCENTRICITY = 0.8
 MIN_PIT_SOLIDITY = 0.85
-MIN_RIB_COHERENCE = 0.9
+MIN_RIB_COHERENCE = 0.95
+MIN_RIB_GRADIENT = 0.02
 
 
 @dataclass(frozen=True)
@@ -75,11 +76,16 @@ def create_texture_maps(surface: Surface, layout: TreadLayout) -> TextureMaps:
 
 
 def measure_roughness(surface: Surface, layout: TreadLayout) -> float:
-    """Returns the median contrast of scuffs and blotches, which are coarser than even ripples."""
+    """Returns the median contrast of scuffs and blotches, which are coarser than even ripples.
+
+    Contrast that runs in one direction is left out, because sheen streaks good rubber too.
+    """
     lit_rubber = layout.rubber & ~dilation(layout.recesses, create_square_footprint(5))
     area = lit_rubber if lit_rubber.any() else layout.rubber
     medium, coarse = (blur_within(surface.log_luminance, area, sigma) for sigma in (3, 6))
-    return float(np.median(np.abs(medium - coarse)[area]))
+    blotches = (medium - coarse) * area
+    coherence = measure_orientation(blotches, window_sigma=6).coherence
+    return float(np.median((np.abs(blotches) * np.sqrt(1 - coherence))[area]))
 
 
 def measure_texture(maps: TextureMaps, area: Mask) -> Texture:
@@ -123,7 +129,7 @@ def find_pits(recesses: Mask) -> Mask:
 
 def measure_rib_share(maps: TextureMaps) -> float:
     """Returns the share of the frame with ridges too strong and regular for wear to have made."""
-    is_rib = (maps.coherence > MIN_RIB_COHERENCE) & (maps.energy > MIN_ROUGH_GRADIENT**2)
+    is_rib = (maps.coherence > MIN_RIB_COHERENCE) & (maps.energy > MIN_RIB_GRADIENT**2)
     return float(is_rib.mean())
 
 

@@ -22,4 +22,5 @@ def measure_orientation(image: FloatImage, window_sigma: float) -> Orientation:
     energy = blur_image(row_gradient**2 + column_gradient**2, window_sigma)
     cosine_term = blur_image(column_gradient**2 - row_gradient**2, window_sigma)
     sine_term = blur_image(2 * row_gradient * column_gradient, window_sigma)
-    return Orientation(energy, np.hypot(cosine_term, sine_term) / (energy + EPSILON))
+    coherence = np.hypot(cosine_term, sine_term) / (energy + EPSILON)
+    return Orientation(energy, np.minimum(coherence, 1))

@@ -9,7 +9,9 @@ from outlap_server.analysis.vision.surface import FloatImage, Surface, blur_imag
 MIN_MEDIAN_LUMINANCE = 0.08
 CLIPPED_LUMINANCE = 0.95
 MAX_CLIPPED_SHARE = 0.1
-MIN_PEAK_GRADIENT = 0.01
+# Rounding to 8 bits leaves steps of one level in a photo that has no detail at all.
+QUANTIZATION_STEP = 1 / 255
+PEAK_PERCENTILE = 99.9
 MIN_SHARPNESS_RATIO = 1.5
 # Rubber is gray, but open shade tints it blue and a low sun tints it orange.
 MAX_RUBBER_SATURATION = 0.4
@@ -20,11 +22,11 @@ MIN_GROOVED_CONTRAST_SHARE = 0.3
 MIN_RIPPLE_ALIGNMENT = 0.5
 # A band narrower than this has smooth rubber beside it.
 MAX_BORDERED_BAND_WIDTH = 0.75
-MAX_SMOOTH_PEAK_GRADIENT = 0.05
+MAX_SMOOTH_MEDIAN_GRADIENT = 0.025
 
 
-def measure_peak_gradient(image: FloatImage) -> float:
-    return float(np.percentile(np.hypot(*np.gradient(image)), 99.9))
+def measure_gradient(image: FloatImage, percentile: float) -> float:
+    return float(np.percentile(np.hypot(*np.gradient(image)), percentile))
 
 
 def measure_saturation(surface: Surface) -> float:
@@ -34,9 +36,9 @@ def measure_saturation(surface: Surface) -> float:
 
 def is_blurred(surface: Surface) -> bool:
     """A sharp photo has fine detail, and its strongest edges weaken when it is blurred again."""
-    peak_gradient = measure_peak_gradient(surface.log_luminance)
-    reblurred_gradient = measure_peak_gradient(blur_image(surface.log_luminance, 2.5))
-    return peak_gradient < max(MIN_PEAK_GRADIENT, MIN_SHARPNESS_RATIO * reblurred_gradient)
+    detail_gradient = measure_gradient(surface.luminance, PEAK_PERCENTILE) - QUANTIZATION_STEP
+    reblurred_gradient = measure_gradient(blur_image(surface.luminance, 2.5), PEAK_PERCENTILE)
+    return detail_gradient < MIN_SHARPNESS_RATIO * reblurred_gradient
 
 
 def find_photo_problem(surface: Surface) -> PhotoProblem | None:
@@ -61,7 +63,7 @@ def is_smooth_black(surface: Surface) -> bool:
     return (
         bool(np.median(surface.luminance) < MAX_DARK_RUBBER_LUMINANCE)
         and measure_saturation(surface) < MAX_NEUTRAL_SATURATION
-        and measure_peak_gradient(surface.log_luminance) < MAX_SMOOTH_PEAK_GRADIENT
+        and measure_gradient(surface.log_luminance, percentile=50) < MAX_SMOOTH_MEDIAN_GRADIENT
     )
 
 
