@@ -2,6 +2,7 @@
 
 import asyncio
 import logging
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from typing import Annotated, get_args
 from uuid import UUID
@@ -13,7 +14,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
 from outlap_server.analysis.models import WearAnalysisRow
-from outlap_server.analysis.schemas import WearFinding
+from outlap_server.analysis.schemas import PhotoIds, WearFinding
 from outlap_server.analysis.service import find_pending_analysis, finish_analysis
 from outlap_server.analysis.vision.pipeline import analyze_photo
 from outlap_server.auth.access_tokens import UnauthorizedError
@@ -38,16 +39,21 @@ def analyze_zone(zone: Zone, content: bytes) -> WearFinding:
     )
 
 
+def analyze_zones(database: Database, user_id: UUID, photo_ids: PhotoIds) -> list[WearFinding]:
+    zones = get_args(Zone)
+    contents = [read_photo(database, user_id, getattr(photo_ids, zone)) for zone in zones]
+    # The image filters release the interpreter lock, so the zones run in parallel.
+    with ThreadPoolExecutor(len(zones)) as executor:
+        return list(executor.map(analyze_zone, zones, contents))
+
+
 def run_analysis(database: Database, user_id: UUID, analysis_id: str) -> None:
     """Holds no transaction while it computes. Two workers may both run it; one result is kept."""
     analysis = find_pending_analysis(database, user_id, analysis_id)
     if analysis is None:
         return
     try:
-        findings = [
-            analyze_zone(zone, read_photo(database, user_id, getattr(analysis.photo_ids, zone)))
-            for zone in get_args(Zone)
-        ]
+        findings = analyze_zones(database, user_id, analysis.photo_ids)
     except SQLAlchemyError:
         raise
     except Exception:
@@ -68,7 +74,7 @@ def list_pending_analyses(database: Database) -> list[tuple[UUID, str]]:
 
 
 class AnalysisRunner:
-    """Runs one analysis at a time in each worker, which leaves CPU and threads for requests."""
+    """Runs one analysis at a time in each worker, so a backlog cannot starve requests."""
 
     def __init__(self, database: Database) -> None:
         self.database = database

@@ -52,17 +52,17 @@ def pull_analyses(sync):
 
 @pytest.fixture
 def run_during_analysis(monkeypatch):
-    """Calls `action` once, while the first photo of the next analysis is being read."""
+    """Calls `action` once, just before the next analysis reads its photos."""
 
     def install(action):
-        analyze_photo = jobs.analyze_photo
+        analyze_zones = jobs.analyze_zones
 
-        def act_then_analyze(photo):
-            monkeypatch.setattr(jobs, "analyze_photo", analyze_photo)
+        def act_then_analyze(*arguments):
+            monkeypatch.setattr(jobs, "analyze_zones", analyze_zones)
             action()
-            return analyze_photo(photo)
+            return analyze_zones(*arguments)
 
-        monkeypatch.setattr(jobs, "analyze_photo", act_then_analyze)
+        monkeypatch.setattr(jobs, "analyze_zones", act_then_analyze)
 
     return install
 
