@@ -9,7 +9,7 @@ from outlap_server.sync.record_fields import Psi, Record, RecordId, RecordPart
 from outlap_server.sync.records import Axle
 
 PressureResult = Literal[
-    "keep", "add", "let_out", "low_start", "queried", "no_target", "no_hot_reading"
+    "keep", "add", "let_out", "at_minimum", "low_start", "queried", "no_target", "no_hot_reading"
 ]
 Verdict = Literal["recommended", "marginal", "not_recommended", "too_hot", "too_cold", "unknown"]
 PressureUnit = Literal["psi", "bar"]

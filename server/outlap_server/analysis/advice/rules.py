@@ -27,6 +27,7 @@ UNUSABLE_PRESSURE_SUGGESTIONS: dict[PressureResult, WearSuggestion] = {
     "no_hot_reading": suggestions.TAKE_HOT_READING,
     "no_target": suggestions.GET_TARGET,
     "queried": suggestions.CONFIRM_READING,
+    "at_minimum": suggestions.ASK_ABOUT_MINIMUM,
     "low_start": suggestions.RECHECK_LOW_START,
 }
 SETUP_SUGGESTIONS: dict[WearPattern | None, WearSuggestion] = {
@@ -35,6 +36,13 @@ SETUP_SUGGESTIONS: dict[WearPattern | None, WearSuggestion] = {
     "geometry_narrow_band": suggestions.ADD_FRONT_WEIGHT,
     "geometry_broad_band": suggestions.REMOVE_FRONT_WEIGHT,
 }
+SUSPENSION_SUGGESTIONS = (
+    *SETUP_SUGGESTIONS.values(),
+    suggestions.SOFTEN_COMPRESSION,
+    suggestions.CHECK_SAG,
+    suggestions.CHECK_REAR_BAND,
+    suggestions.CHECK_MIXED_SIGNS,
+)
 
 
 def select_suggestions(
@@ -56,40 +64,39 @@ def select_suggestions(
 def select_wear_suggestions(
     patterns: Patterns, tire: Axle, context: WearContext
 ) -> list[WearSuggestion]:
-    pressure_suggestion = UNUSABLE_PRESSURE_SUGGESTIONS.get(context.pressure_check.result)
-    signs = patterns & SETUP_SIGNS
-    postponement = [suggestions.POSTPONE_SUSPENSION] if signs else []
+    if not patterns & (TEMPERATURE_PATTERNS | SETUP_SIGNS):
+        return select_no_fault_suggestions(patterns, context)
+    suggestion = select_fault_suggestion(patterns, tire, context)
+    if patterns & SETUP_SIGNS and suggestion not in SUSPENSION_SUGGESTIONS:
+        return [suggestion, suggestions.POSTPONE_SUSPENSION]
+    return [suggestion]
 
-    if patterns & TEMPERATURE_PATTERNS:
-        return [
-            pressure_suggestion or select_temperature_suggestion(patterns, context),
-            *postponement,
-        ]
-    if signs and pressure_suggestion:
-        return [pressure_suggestion, *postponement]
-    if signs and is_off_target(context):
-        reason = "Get it on target before you read the suspension from the tire."
-        return [create_pressure_change(context, reason, [sources.SEND_IT_WEAR]), *postponement]
-    if signs:
-        return (
-            postponement
-            if lacks_required_warmers(context)
-            else [select_setup_suggestion(signs, tire)]
-        )
 
+def select_no_fault_suggestions(patterns: Patterns, context: WearContext) -> list[WearSuggestion]:
     if is_off_target(context):
         return [create_off_target_check(context)]
-    unchanged = [suggestions.KEEP_SETUP] if patterns == {"even_wear"} else []
-    return [*unchanged, pressure_suggestion] if pressure_suggestion else unchanged
+    selected = [suggestions.KEEP_SETUP] if patterns == {"even_wear"} else []
+    if pressure_suggestion := UNUSABLE_PRESSURE_SUGGESTIONS.get(context.pressure_check.result):
+        selected.append(pressure_suggestion)
+    return selected
 
 
-def select_temperature_suggestion(patterns: Patterns, context: WearContext) -> WearSuggestion:
+def select_fault_suggestion(patterns: Patterns, tire: Axle, context: WearContext) -> WearSuggestion:
+    if pressure_suggestion := UNUSABLE_PRESSURE_SUGGESTIONS.get(context.pressure_check.result):
+        return pressure_suggestion
     if conflict := describe_conflict(patterns, context):
         return suggestions.create_fingernail_test(conflict)
     if is_off_target(context):
         return select_pressure_change(patterns, context)
     if lacks_required_warmers(context):
         return suggestions.USE_REQUIRED_WARMERS
+    if patterns & TEMPERATURE_PATTERNS:
+        return select_temperature_suggestion(patterns, context)
+    return select_setup_suggestion(patterns & SETUP_SIGNS, tire)
+
+
+def select_temperature_suggestion(patterns: Patterns, context: WearContext) -> WearSuggestion:
+    """Looks for the cause of tearing or graining when the pressure is on target."""
     if context.verdict not in ("recommended", "unknown"):
         return suggestions.CHANGE_COMPOUND
     if "hot_tear" not in patterns and not context.has_warmers:
@@ -124,9 +131,12 @@ def select_pressure_change(patterns: Patterns, context: WearContext) -> WearSugg
     elif "hot_tear" in patterns:
         reason = "Too little pressure can overheat the whole tire."
         cited = [sources.UK_RACE_SUPPORT_WEAR, sources.RIDE_TUCKED_WEAR, sources.SEND_IT_WEAR]
-    else:
+    elif "graining" in patterns:
         reason = "With graining, get back on target first. The step size is our estimate."
         cited = [sources.PADDOCK_GP_GRAINING, sources.SEND_IT_WEAR]
+    else:
+        reason = "Get it on target before you read the suspension from the tire."
+        cited = [sources.SEND_IT_WEAR]
     return create_pressure_change(context, reason, cited)
 
 

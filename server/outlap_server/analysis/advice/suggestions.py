@@ -12,7 +12,7 @@ STOP_RIDING = WearSuggestion(
 )
 CHECK_UNREAD_ZONES = WearSuggestion(
     kind="check",
-    title="Check the rest by hand",
+    title="Check the tire by hand",
     detail="Not every photo could be read. Retake those, or compare the tire with the wear guide."
     " Show any cuts, cracks or cord to the tire vendor.",
     sources=[sources.UK_RACE_SUPPORT_WEAR],
@@ -45,6 +45,13 @@ CONFIRM_READING = WearSuggestion(
     detail="The pressure check questioned this reading. Check what you typed, then measure again"
     " with a gauge you trust before changing anything.",
     sources=[sources.BOSTON_MOTO_PRESSURE],
+)
+ASK_ABOUT_MINIMUM = WearSuggestion(
+    kind="check",
+    title="Ask the vendor about pressure",
+    detail="You came in above the target, but the cold pressure is already at its minimum. Let"
+    " nothing out. Show the tire vendor this tire and both readings.",
+    sources=[sources.SEND_IT_WEAR],
 )
 RECHECK_LOW_START = WearSuggestion(
     kind="check",
