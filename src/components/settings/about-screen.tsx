@@ -12,6 +12,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { TIRE_CATALOG } from '@/data/tires';
 import { useOpenWebPage } from '@/hooks/use-open-web-page';
 import { useServices } from '@/hooks/use-services';
@@ -33,6 +34,11 @@ export function AboutScreen(): ReactNode {
             title="Tire data"
             subtitle="Check with your tire vendor"
             versionDate={TIRE_CATALOG.versionDate}
+          />
+          <DataRow
+            title="Class rules"
+            subtitle="Verify with the organization's rulebook"
+            versionDate={RACE_CLASS_CATALOG.versionDate}
           />
         </Card>
         <SectionHeading title="Credits" />

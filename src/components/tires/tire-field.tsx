@@ -23,7 +23,7 @@ export function TireField({ axle, value, onChange }: Readonly<TireFieldProps>): 
     <>
       <ListRow
         label={label}
-        title={tireLabel ?? 'Choose a tire'}
+        title={tireLabel ?? 'Not set'}
         titleColor={tireLabel === null ? 'link' : 'text'}
         aria-label={`${label}, ${tireLabel ?? 'not set'}`}
         icon="forward"

@@ -25,7 +25,9 @@ export function describeLimitingMod({
   otherMods,
 }: LimitingMod): string[] {
   const isEveryClassShared = sharedClassCount === classes.length + outOfRangeClasses.length;
-  const sharedScope = isEveryClassShared ? '' : ` for ${sharedClassCount} of them`;
+  const sharedScope = isEveryClassShared
+    ? ''
+    : ` in ${formatCount(sharedClassCount, 'class', 'classes')}`;
   return [
     classes.length > 0 && formatClassPreview(classes),
     outOfRangeClasses.length > 0 &&

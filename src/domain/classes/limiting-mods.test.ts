@@ -57,7 +57,7 @@ it('says that removing one of two blocking mods is not enough', () => {
   const limitingMods = findInWashington('yamaha-yzf-r6', { mods: ['wheels', 'forced_induction'] });
 
   expect(limitingMods.map((limitingMod) => describeLimitingMod(limitingMod).at(-1))).toEqual([
-    'Removing only this isn’t enough for 2 of them. Also in the way: aftermarket wheels.',
+    'Removing only this isn’t enough in 2 classes. Also in the way: aftermarket wheels.',
     'Removing only this isn’t enough. Also in the way: forced induction.',
   ]);
 });

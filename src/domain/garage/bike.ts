@@ -26,7 +26,7 @@ export const COOLING_TYPES = ['liquid', 'air'] as const;
 
 export const MODEL_YEAR_RANGE: NumberRange = { min: 1900, max: 2100 };
 export const DISPLACEMENT_RANGE_CC: NumberRange = { min: 49, max: 2500 };
-export const CYLINDER_RANGE: NumberRange = { min: 1, max: 6 };
+const CYLINDER_RANGE: NumberRange = { min: 1, max: 6 };
 export const MAX_VENDOR_TARGET_COUNT = 40;
 
 const displacementSchema = z.int().min(DISPLACEMENT_RANGE_CC.min).max(DISPLACEMENT_RANGE_CC.max);
