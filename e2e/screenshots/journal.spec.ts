@@ -63,7 +63,7 @@ test('session detail', async ({ page }) => {
 test('session editor', async ({ page }) => {
   await openApp(page, `/session-editor?dayId=${day.id}`, { records });
   await captureScreen(page, 'journal/session-editor-new');
-  await page.getByRole('textbox', { name: 'Rear hot pressure' }).fill('27.5');
+  await page.getByRole('textbox', { name: 'Rear hot pressure' }).fill('29.5');
   await page.getByRole('textbox', { name: 'Lap time' }).fill('2:01.3 157904 1.59.2');
   await pressButton(page, 'Add');
   await page.getByRole('textbox', { name: 'Lap time' }).fill('12.5');
@@ -73,6 +73,22 @@ test('session editor', async ({ page }) => {
   await pressButton(page, 'Save session');
   await page.getByText('New personal best').waitFor();
   await captureScreen(page, 'journal/new-best');
+});
+
+test('tire result with history', async ({ page }) => {
+  const inputs = {
+    trackId: 'thunderhill-east',
+    measuredTrackC: 35,
+    hasWarmers: true,
+    pace: 'advanced',
+  };
+  await openApp(page, '/result', { records, values: { 'advice-inputs': inputs } });
+  await page
+    .getByText('Your best session')
+    .evaluate((band) => band.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'journal/last-time-here');
+  await pressButton(page, 'Use for today’s session');
+  await captureScreen(page, 'journal/day-editor-from-advice');
 });
 
 test('long names and nothing logged', async ({ page }) => {

@@ -89,7 +89,7 @@ export function useSessionForm({
       getSessionFields(initialValues, zonedDate),
       getSessionFields(values, zonedDate),
     );
-    const previousBest = findPersonalBest(tables, day);
+    const previousBest = laps && findPersonalBest(tables, day);
     return editor.commit(
       () => saveSession(journal, { session: initialSession, isNew: !session, changes, laps }),
       () => {

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getLocalTime } from '@/domain/tracks/local-time';
+import { buildWeatherResponse } from '@test/build-forecast';
 import {
   buildBike,
   buildCustomTrack,
@@ -7,6 +9,7 @@ import {
   buildSession,
   buildTrackDay,
 } from '@test/build-records';
+import { FakeConnection } from '@test/fake-server/fake-connection';
 import { createMemoryStorage } from '@test/memory-storage';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
 
@@ -190,6 +193,41 @@ describe('Track Day Editor', () => {
 
     expect(screen.getByRole('heading', { name: 'Chuckwalla' })).toBeOnTheScreen();
     expect(screen.getByText(/turns · Counterclockwise$/)).toBeOnTheScreen();
+  });
+
+  it('fills in the weather from the forecast', async () => {
+    const connection = new FakeConnection();
+    const { date } = getLocalTime(Date.now(), 'America/Los_Angeles');
+    connection.server.weather.forecast = buildWeatherResponse({
+      date,
+      current: { ambientC: 18, clear: false },
+    });
+    await renderApp('/day-editor', { records: { bike: [bike] }, services: connection.services });
+
+    await press(/Choose a track/);
+    await press(/Sonoma/, 'radio');
+
+    expect(screen.getByLabelText('Air temperature')).toHaveDisplayValue('18');
+    expect(screen.getByLabelText('Track temperature')).toHaveDisplayValue('23');
+  });
+
+  it('takes typed weather when a fetch needs a connection', async () => {
+    const connection = new FakeConnection();
+    connection.setOnline(false);
+    await renderApp('/day-editor', {
+      records: { bike: [bike] },
+      values: { 'advice-inputs': { trackId: 'sonoma' } },
+      services: connection.services,
+    });
+
+    await press('Fetch weather');
+
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+
+    await fireEvent.changeText(screen.getByLabelText('Air temperature'), '17');
+    await press('Save track day');
+
+    expect(screen.getByText('17°')).toBeOnTheScreen();
   });
 
   it('keeps the sessions’ clock times when the day moves', async () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { LapTimeText } from './lap-time-text';
 
@@ -74,7 +74,7 @@ export function LapEntryCard({ form }: Readonly<{ form: SessionForm }>): ReactNo
                 setLapText(text);
                 form.clearErrors('lapText');
               }}
-              onSubmitEditing={addLaps}
+              onSubmitEditing={lapText === '' ? () => Keyboard.dismiss() : addLaps}
             />
           </Column>
           <Button label="Add" onPress={addLaps} />

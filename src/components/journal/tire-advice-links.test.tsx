@@ -6,7 +6,7 @@ import { advanceTime, renderApp } from '@test/render-app';
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });
 const setup = { trackDayId: day.id, tireRearId: 'pirelli-superbike-sc1-rear', coldPsiRear: 24 };
-const bestSession = buildSession({ ...setup, hotPsiRear: 27.5, trackC: 41 });
+const bestSession = buildSession({ ...setup, hotPsiRear: 29.5, trackC: 41 });
 const laterSession = buildSession({ ...setup, number: 2, hotPsiRear: 25 });
 const records = {
   bike: [bike],
@@ -38,7 +38,7 @@ it('answers a logged hot pressure', async () => {
 it('answers a hot pressure as it is typed', async () => {
   await renderApp(`/session-editor?dayId=${day.id}`, { records });
 
-  await fireEvent.changeText(screen.getByLabelText('Rear hot pressure'), '27,5');
+  await fireEvent.changeText(screen.getByLabelText('Rear hot pressure'), '29,5');
 
   expect(screen.getByText(/^Rear: Let out/)).toBeOnTheScreen();
 });
@@ -47,7 +47,7 @@ it('shows the best session here beside the advice', async () => {
   await renderApp('/result', { records, values });
 
   expect(screen.getByRole('heading', { name: 'Last time here' })).toBeOnTheScreen();
-  expect(screen.getByText('27.5')).toBeOnTheScreen();
+  expect(screen.getByText('29.5')).toBeOnTheScreen();
   expect(screen.getByText('41° track · 22° air · Warmers')).toBeOnTheScreen();
 });
 

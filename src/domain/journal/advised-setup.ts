@@ -2,8 +2,8 @@ import type { z } from 'zod';
 
 import { sessionSchema } from './session';
 
-import type { TireSet } from '@/domain/tires/tire-set';
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
+import type { TireSet } from '@/domain/tires/tire-set';
 import { parseJson } from '@/utils/parse-json';
 
 const advisedSetupSchema = sessionSchema.pick({

@@ -7,6 +7,7 @@ import { AMBIENT_RANGE_C, TRACK_RANGE_C } from '@/domain/records/measurements';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/records/record-fields';
 import type { RecordInput } from '@/domain/records/record-kinds';
 import { DIRECTIONS } from '@/domain/tracks/custom-track';
+import { getSky, SKY_LABELS } from '@/domain/weather/sky';
 import type { TrackWeather } from '@/domain/weather/track-weather';
 import type { Units } from '@/utils/units';
 
@@ -62,7 +63,7 @@ export function convertTrackWeather(weather: TrackWeather, isTrackMeasured = fal
     trackC,
     estimateOffsetC: isTrackMeasured ? null : trackC - ambientC,
     isWet,
-    weatherSummary: '',
+    weatherSummary: SKY_LABELS[getSky(weather)],
   };
 }
 

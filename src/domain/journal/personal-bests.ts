@@ -58,8 +58,9 @@ export function findNewBest(
   scope: PersonalBestScope,
   previousBest: BestLap | undefined,
 ): NewBest | undefined {
+  if (!previousBest) return undefined;
   const best = findPersonalBest(tables, scope);
-  if (!best || !previousBest || best.timeMs >= previousBest.timeMs) return undefined;
+  if (!best || best.timeMs >= previousBest.timeMs) return undefined;
   return { ...best, previousTimeMs: previousBest.timeMs };
 }
 
