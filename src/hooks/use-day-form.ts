@@ -84,6 +84,10 @@ export function useDayForm({ day, isFromAdvice, onCreated }: DayFormOptions): Da
     track && forecastContext && getForecastWeather(forecastContext, getAdviceTime(date, now));
   const forecastWeather = trackWeather ? convertTrackWeather(trackWeather) : null;
 
+  function getTimeZone(id: string): string {
+    return getTrack(id)?.timeZone ?? locale.getTimeZone();
+  }
+
   function saveValues(values: DayFormValues): Promise<void> {
     const fields = getDayFields(values, forecastWeather ?? BLANK_WEATHER);
     if (!day) {
@@ -93,7 +97,6 @@ export function useDayForm({ day, isFromAdvice, onCreated }: DayFormOptions): Da
       );
     }
     const changes = pickChangedFields(getDayFields(initialValues, BLANK_WEATHER), fields);
-    const getTimeZone = (id: string): string => getTrack(id)?.timeZone ?? locale.getTimeZone();
     return editor.commit(() => updateTrackDay(journal, day, changes, getTimeZone));
   }
 

@@ -11,18 +11,14 @@ import {
 } from '@test/build-records';
 import { FakeConnection } from '@test/fake-server/fake-connection';
 import { createMemoryStorage } from '@test/memory-storage';
-import { advanceTime, renderApp, restartApp } from '@test/render-app';
+import { pressControl } from '@test/press-control';
+import { renderApp, restartApp } from '@test/render-app';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });
 const session = buildSession({ trackDayId: day.id, startTime: '2026-05-10T00:20:00.000Z' });
 const lapList = buildLapList(session.id, [112_300, 110_100, 48_000]);
 const records = { bike: [bike], trackDay: [day], session: [session], lapList: [lapList] };
-
-async function press(name, role = 'button') {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
 
 describe('Journal list', () => {
   it('shows no records on a fresh install', async () => {
@@ -82,7 +78,7 @@ describe('Personal Bests', () => {
     expect(screen.getByText('YZF-R6')).toBeOnTheScreen();
     expect(screen.getByText('1:50.100')).toBeOnTheScreen();
 
-    await press('Session 2 · May 9, 2026');
+    await pressControl('Session 2 · May 9, 2026');
 
     expect(screen.getByRole('heading', { name: 'Session 2' })).toBeOnTheScreen();
   });
@@ -94,8 +90,8 @@ describe('Session Detail', () => {
   it('makes the next fastest lap the best when the best is struck', async () => {
     const services = await renderApp(url, { records });
 
-    await press('Lap 3, 0:48.000, Best lap');
-    await press('Strike lap');
+    await pressControl('Lap 3, 0:48.000, Best lap');
+    await pressControl('Strike lap');
     await restartApp(url, services);
 
     expect(screen.getByRole('button', { name: 'Lap 2, 1:50.100, Best lap' })).toBeOnTheScreen();
@@ -118,10 +114,10 @@ describe('Session Detail', () => {
 
   it('deletes the session after a confirmation', async () => {
     await renderApp(`/journal/days/${day.id}`, { records });
-    await press(/Session 1/);
+    await pressControl(/Session 1/);
 
-    await press('Delete session');
-    await press('Delete');
+    await pressControl('Delete session');
+    await pressControl('Delete');
 
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   });
@@ -155,8 +151,8 @@ describe('Track Day Detail', () => {
   it('deletes the day after a confirmation', async () => {
     await renderApp(url, { records });
 
-    await press('Delete track day');
-    await press('Delete');
+    await pressControl('Delete track day');
+    await pressControl('Delete');
 
     expect(screen.getByText('No track days yet')).toBeOnTheScreen();
   });
@@ -166,8 +162,8 @@ describe('Track Day Editor', () => {
   it('shows the length, turns and direction of Sonoma', async () => {
     await renderApp('/day-editor', { records: { bike: [bike] } });
 
-    await press(/Choose a track/);
-    await press(/Sonoma/, 'radio');
+    await pressControl(/Choose a track/);
+    await pressControl(/Sonoma/, 'radio');
 
     expect(screen.getByText('2.22 mi · 12 turns · Clockwise')).toBeOnTheScreen();
   });
@@ -175,7 +171,7 @@ describe('Track Day Editor', () => {
   it('names what is missing', async () => {
     await renderApp('/day-editor');
 
-    await press('Save track day');
+    await pressControl('Save track day');
 
     expect(screen.getByText('A track day needs a track.')).toBeOnTheScreen();
     expect(screen.getByText('A track day needs a bike.')).toBeOnTheScreen();
@@ -186,10 +182,10 @@ describe('Track Day Editor', () => {
       records: { bike: [bike] },
       values: { 'advice-inputs': { trackId: 'chuckwalla' } },
     });
-    await press('Add a track day');
+    await pressControl('Add a track day');
 
-    await press('Counterclockwise', 'radio');
-    await press('Save track day');
+    await pressControl('Counterclockwise', 'radio');
+    await pressControl('Save track day');
 
     expect(screen.getByRole('heading', { name: 'Chuckwalla' })).toBeOnTheScreen();
     expect(screen.getByText(/turns · Counterclockwise$/)).toBeOnTheScreen();
@@ -204,8 +200,8 @@ describe('Track Day Editor', () => {
     });
     await renderApp('/day-editor', { records: { bike: [bike] }, services: connection.services });
 
-    await press(/Choose a track/);
-    await press(/Sonoma/, 'radio');
+    await pressControl(/Choose a track/);
+    await pressControl(/Sonoma/, 'radio');
 
     expect(screen.getByLabelText('Air temperature')).toHaveDisplayValue('18');
     expect(screen.getByLabelText('Track temperature')).toHaveDisplayValue('23');
@@ -220,27 +216,27 @@ describe('Track Day Editor', () => {
       services: connection.services,
     });
 
-    await press('Fetch weather');
+    await pressControl('Fetch weather');
 
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 
     await fireEvent.changeText(screen.getByLabelText('Air temperature'), '17');
-    await press('Save track day');
+    await pressControl('Save track day');
 
     expect(screen.getByText('17°')).toBeOnTheScreen();
   });
 
   it('keeps the sessions’ clock times when the day moves', async () => {
     await renderApp(`/journal/days/${day.id}`, { records });
-    await press('Edit');
+    await pressControl('Edit');
 
-    await press(/May 9, 2026/);
-    await press('Next month');
-    await press('Saturday, June 6, 2026', 'radio');
-    await press(/Thunderhill East/);
-    await press(/High Plains/, 'radio');
-    await press('Save track day');
-    await press(/Session 1/);
+    await pressControl(/May 9, 2026/);
+    await pressControl('Next month');
+    await pressControl('Saturday, June 6, 2026', 'radio');
+    await pressControl(/Thunderhill East/);
+    await pressControl(/High Plains/, 'radio');
+    await pressControl('Save track day');
+    await pressControl(/Session 1/);
 
     expect(screen.getByText(/Sat, Jun 6 · 5:20 PM/)).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DayCard } from './day-card';
-import { PersonalBestsTeaser } from './personal-bests-teaser';
+import { LatestBestCard } from './latest-best-card';
 
 import { PitBoardDrawing } from '@/components/drawings/pit-board-drawing';
 import { Button } from '@/components/ui/button';
@@ -56,7 +56,7 @@ function DayList(): ReactNode {
   const personalBests = calculatePersonalBests(tables);
   const bestDayIds = new Set(personalBests.map(({ day }) => day.id));
   const rows = sortDays(tables.trackDay.getAll())
-    .reverse()
+    .toReversed()
     .map((day, index, days) => {
       const newerDay = days[index - 1];
       return {
@@ -70,7 +70,7 @@ function DayList(): ReactNode {
     <ListContent
       data={rows}
       keyExtractor={({ day }) => day.id}
-      ListHeaderComponent={<PersonalBestsTeaser personalBests={personalBests} />}
+      ListHeaderComponent={<LatestBestCard personalBests={personalBests} />}
       renderItem={({ item: { hasYearHeading, ...cardProps } }) => (
         <Column gap="sm">
           {hasYearHeading && <SectionHeading title={getYear(cardProps.day)} />}

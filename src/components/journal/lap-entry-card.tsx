@@ -87,7 +87,7 @@ export function LapEntryCard({ form }: Readonly<{ form: SessionForm }>): ReactNo
           </Text>
         )}
       </CardSection>
-      {lapRows.reverse()}
+      {lapRows.toReversed()}
     </Card>
   );
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
-import { advanceTime, renderApp } from '@test/render-app';
+import { pressControl } from '@test/press-control';
+import { renderApp } from '@test/render-app';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id });
@@ -20,11 +21,6 @@ const records = {
   lapList: [buildLapList(session.id, [112_300])],
 };
 
-async function press(name, role = 'button') {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
-
 function typeText(label, text) {
   return fireEvent.changeText(screen.getByLabelText(label), text);
 }
@@ -32,7 +28,7 @@ function typeText(label, text) {
 /** Opens an editor over a detail screen, and returns a spy on the storage writes that follow. */
 async function openEditor(url, buttonName) {
   const { storage } = await renderApp(url, { records });
-  await press(buttonName);
+  await pressControl(buttonName);
   return jest.spyOn(storage, 'setEntries');
 }
 
@@ -40,7 +36,7 @@ const openNewSession = () => openEditor(`/journal/days/${day.id}`, 'Add session'
 const openSavedSession = () => openEditor(`/journal/sessions/${session.id}`, 'Edit');
 
 function getWrittenRecords(writeSpy) {
-  return writeSpy.mock.calls.flat(2).map(([, value]) => JSON.parse(value));
+  return writeSpy.mock.calls.flatMap(([entries]) => entries).map(([, value]) => JSON.parse(value));
 }
 
 it('starts from the previous session, without its hot pressure', async () => {
@@ -56,8 +52,8 @@ it('starts from the previous session, without its hot pressure', async () => {
 it('drops the carried pressure when the tire changes', async () => {
   await openNewSession();
 
-  await press(/^Rear tire/);
-  await press(/Superbike SC2/, 'radio');
+  await pressControl(/^Rear tire/);
+  await pressControl(/Superbike SC2/, 'radio');
 
   expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('');
 });
@@ -74,8 +70,8 @@ it('stores the unit with a suspension value', async () => {
   const writeSpy = await openNewSession();
 
   await typeText('Rear rebound', '1,25');
-  await press('Rear rebound in clicks. Switch to turns');
-  await press('Save session');
+  await pressControl('Rear rebound in clicks. Switch to turns');
+  await pressControl('Save session');
 
   expect(getWrittenRecords(writeSpy)[0].record.suspension.rReb).toEqual({
     value: 1.25,
@@ -87,9 +83,9 @@ it('saves added laps and the lap still in the field', async () => {
   const writeSpy = await openNewSession();
 
   await typeText('Lap time', '1:55.3 1.54.2');
-  await press('Add');
+  await pressControl('Add');
   await typeText('Lap time', '153100');
-  await press('Save session');
+  await pressControl('Save session');
 
   expect(getWrittenRecords(writeSpy)[0].record.laps.map(({ timeMs }) => timeMs)).toEqual([
     115_300, 114_200, 113_100,
@@ -102,7 +98,7 @@ it.each(['Add', 'Save session'])(
     await openNewSession();
 
     await typeText('Lap time', '12.5');
-    await press(buttonName);
+    await pressControl(buttonName);
 
     expect(screen.getByText(/A lap takes from 30 seconds to 10 minutes/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Lap time')).toHaveDisplayValue('12.5');
@@ -113,7 +109,7 @@ it('celebrates a new personal best', async () => {
   await openNewSession();
 
   await typeText('Lap time', '1:50.1');
-  await press('Save session');
+  await pressControl('Save session');
 
   expect(screen.getByRole('heading', { name: 'New personal best' })).toBeOnTheScreen();
   expect(screen.getByText('2.2 s faster than your 1:52.300')).toBeOnTheScreen();
@@ -123,7 +119,7 @@ it('writes only the note when only the note changed', async () => {
   const writeSpy = await openSavedSession();
 
   await typeText('Notes', 'Good drive');
-  await press('Save session');
+  await pressControl('Save session');
 
   expect(getWrittenRecords(writeSpy).map(({ record }) => record)).toEqual([
     { ...session, notes: 'Good drive', updatedAt: expect.any(String) },
@@ -133,8 +129,8 @@ it('writes only the note when only the note changed', async () => {
 it('writes only the lap list when only a lap changed', async () => {
   const writeSpy = await openSavedSession();
 
-  await press('Strike lap 1');
-  await press('Save session');
+  await pressControl('Strike lap 1');
+  await pressControl('Save session');
 
   expect(getWrittenRecords(writeSpy).map(({ kind }) => kind)).toEqual(['lapList']);
 });
@@ -143,7 +139,7 @@ it('stores a typed start time in the track’s time zone', async () => {
   const writeSpy = await openSavedSession();
 
   await typeText('Start time', '1720');
-  await press('Save session');
+  await pressControl('Save session');
 
   expect(getWrittenRecords(writeSpy)[0].record.startTime).toBe('2026-05-10T00:20:00.000Z');
 });
@@ -153,12 +149,12 @@ it('shows a failed write and keeps the form for another try', async () => {
   writeSpy.mockRejectedValueOnce(new Error('Disk is full.'));
   await typeText('Lap time', '1:55.3');
 
-  await press('Save session');
+  await pressControl('Save session');
 
   expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
   expect(screen.getByLabelText('Lap time')).toHaveDisplayValue('1:55.3');
 
-  await press('Save session');
+  await pressControl('Save session');
 
   expect(screen.getByRole('button', { name: /Session 2.*1 lap.*1:55\.300/ })).toBeOnTheScreen();
 });
@@ -167,7 +163,7 @@ it('asks before a typed lap is discarded', async () => {
   await openNewSession();
   await typeText('Lap time', '1:55.3');
 
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

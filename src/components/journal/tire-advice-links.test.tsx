@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
-import { advanceTime, renderApp } from '@test/render-app';
+import { pressControl } from '@test/press-control';
+import { renderApp } from '@test/render-app';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });
@@ -23,11 +24,6 @@ const values = {
     pace: 'advanced',
   },
 };
-
-async function press(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
 
 it('answers a logged hot pressure', async () => {
   await renderApp(`/journal/sessions/${bestSession.id}`, { records });
@@ -54,11 +50,11 @@ it('shows the best session here beside the advice', async () => {
 it('starts today’s day and session from the advice', async () => {
   await renderApp('/result', { records, values });
 
-  await press('Use for today’s session');
+  await pressControl('Use for today’s session');
 
   expect(screen.getByLabelText('Track temperature')).toHaveDisplayValue('37');
 
-  await press('Save and add session');
+  await pressControl('Save and add session');
 
   expect(screen.getByRole('heading', { name: 'Session 1' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('23');
@@ -66,11 +62,11 @@ it('starts today’s day and session from the advice', async () => {
 
 it('adds the advised session to today’s day when there is one', async () => {
   await renderApp('/result', { records, values });
-  await press('Use for today’s session');
-  await press('Save and add session');
-  await press('Save session');
+  await pressControl('Use for today’s session');
+  await pressControl('Save and add session');
+  await pressControl('Save session');
 
-  await press('Use for today’s session');
+  await pressControl('Use for today’s session');
 
   expect(screen.getByRole('heading', { name: 'Session 2' })).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ export function calculatePersonalBests(
   days = tables.trackDay.getAll(),
 ): PersonalBest[] {
   const dayBestsByScope = new Map<string, BestLap[]>();
-  for (const day of sortDays(days).reverse()) {
+  for (const day of sortDays(days).toReversed()) {
     const dayBest = findDayBest(tables, day);
     if (!dayBest) continue;
     const scopeKey = getScopeKey(day);

@@ -14,7 +14,7 @@ import { useDayContext } from '@/hooks/use-day-context';
 import { formatCount } from '@/utils/format-count';
 
 /** Shows the best at the most recently ridden track, and opens Personal Bests. */
-export function PersonalBestsTeaser({
+export function LatestBestCard({
   personalBests,
 }: Readonly<{ personalBests: readonly PersonalBest[] }>): ReactNode {
   const router = useRouter();
