@@ -81,6 +81,7 @@ describe('Personal Bests', () => {
     await pressControl('Session 2 · May 9, 2026');
 
     expect(screen.getByRole('heading', { name: 'Session 2' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Back to Bests' })).toBeOnTheScreen();
   });
 });
 

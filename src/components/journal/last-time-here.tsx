@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getSessionHref } from './journal-links';
+import { getDayHref, getSessionHref } from './journal-links';
 import { LoggedTires } from './logged-tires';
 
 import { Card } from '@/components/ui/card';
@@ -25,6 +25,13 @@ export function LastTimeHere(): ReactNode {
   const best = bike && track && findBestAtTrack(tables, track.id, bike.id);
   if (!best) return null;
   const { day, session } = best;
+
+  // The day goes on the Journal tab's stack first, so that Back leads to it.
+  function openSession(): void {
+    router.navigate(getDayHref(day.id), { withAnchor: true });
+    router.push(getSessionHref(session.id));
+  }
+
   return (
     <>
       <SectionHeading
@@ -41,7 +48,7 @@ export function LastTimeHere(): ReactNode {
           titleColor="link"
           subtitle={describeSessionConditions(day, session, temperature)}
           icon="forward"
-          onPress={() => router.push(getSessionHref(session.id), { withAnchor: true })}
+          onPress={openSession}
         />
       </Card>
     </>

@@ -47,6 +47,15 @@ it('shows the best session here beside the advice', async () => {
   expect(screen.getByText('41° track · 22° air · Warmers')).toBeOnTheScreen();
 });
 
+it('opens the best session above its day', async () => {
+  await renderApp('/result', { records, values });
+
+  await pressControl(/Session 1 · May 9, 2026/);
+  await pressControl('Back to May 9');
+
+  expect(screen.getByRole('heading', { name: 'Sat, May 9' })).toBeOnTheScreen();
+});
+
 it('starts today’s day and session from the advice', async () => {
   await renderApp('/result', { records, values });
 
