@@ -70,7 +70,9 @@ export function LapTable({
       {selectedLapId === undefined && (
         <CardSection>
           <Text variant="caption" color="textMuted">
-            Tap a lap to strike or restore it.
+            {laps.some((lap) => lap.traceStartMs !== null)
+              ? 'Tap a lap to see its trace or strike it.'
+              : 'Tap a lap to strike or restore it.'}
           </Text>
         </CardSection>
       )}

@@ -18,12 +18,17 @@ import { getSessionLaps } from '@/domain/journal/best-lap';
 import { toggleLap } from '@/domain/journal/lap-edits';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDeletableRecord } from '@/hooks/use-deletable-record';
+import { usePreviousRouteName } from '@/hooks/use-previous-route-name';
 import { useRecordTables } from '@/hooks/use-records';
 import { useStores } from '@/hooks/use-stores';
 import { useWrite } from '@/hooks/use-write';
 
+/** The routes other than its day that a session can open above. */
+const BACK_LABELS: Partial<Record<string, string>> = { index: 'Journal', bests: 'Bests' };
+
 export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): ReactNode {
   const router = useRouter();
+  const backLabel = BACK_LABELS[usePreviousRouteName() ?? ''];
   const { journal } = useStores();
   const write = useWrite();
   const tables = useRecordTables();
@@ -37,16 +42,19 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
     router.push({ pathname: '/session-editor', params: { dayId: day.id, sessionId } });
   const saveToggledLap = (lapId: string): void =>
     void write(journal.update('lapList', sessionId, { laps: toggleLap(laps, lapId) }));
+  // A trace takes the top, so that it stays in view beside the lap that is selected.
+  const hasTrace = session.traceOutline !== null;
+  const summary = <SessionSummaryCard day={day} session={session} onAddLaps={editSession} />;
 
   return (
     <DetailScreen
       title={`Session ${session.number}`}
-      backLabel={formatCalendarDate(day.date, 'MMM d')}
+      backLabel={backLabel ?? formatCalendarDate(day.date, 'MMM d')}
       backHref={getDayHref(day.id)}
       action={{ label: 'Edit', onPress: editSession }}
     >
       <ScrollContent>
-        <SessionSummaryCard day={day} session={session} onAddLaps={editSession} />
+        {!hasTrace && summary}
         <SessionTraceCard session={session} laps={laps} selectedLapId={selectedLapId} />
         {laps.length > 0 && (
           <LapTable
@@ -56,6 +64,7 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
             onToggleLap={saveToggledLap}
           />
         )}
+        {hasTrace && summary}
         <SessionTraceAction day={day} session={session} selectedLapId={selectedLapId} />
         <SettingChangesCard day={day} session={session} note={session.changes} />
         <SessionSetup day={day} session={session} />
