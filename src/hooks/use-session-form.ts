@@ -12,6 +12,7 @@ import { useUnits } from './use-units';
 
 import type { AdvisedSetup } from '@/domain/journal/advised-setup';
 import { getSessionLaps } from '@/domain/journal/best-lap';
+import { findPreviousSession } from '@/domain/journal/journal-order';
 import { appendTypedLaps } from '@/domain/journal/lap-edits';
 import { parseLapEntry } from '@/domain/journal/lap-entry';
 import { buildNewSession } from '@/domain/journal/new-session';
@@ -54,7 +55,7 @@ export function useSessionForm({
   advisedSetup,
 }: SessionFormOptions): SessionFormState {
   const { createId } = useServices();
-  const { journal, adviceInputs } = useStores();
+  const { journal, adviceInputs, nextSessionNotes } = useStores();
   const tables = useRecordTables();
   const goBack = useGoBack();
   const { timeZone } = useDayContext(day);
@@ -64,10 +65,11 @@ export function useSessionForm({
     if (session) return session;
     const startTime = getNextStartTime(zonedDate, tables.session.getChildren(day.id), Date.now());
     const ridingStyle = adviceInputs.state.getState();
-    return {
-      ...buildNewSession(tables, { id: createId(), day, startTime, ridingStyle }),
-      ...advisedSetup,
-    };
+    const newSession = buildNewSession(tables, { id: createId(), day, startTime, ridingStyle });
+    const notes = nextSessionNotes.getInitialNotes(
+      findPreviousSession(tables, day, newSession)?.id,
+    );
+    return { ...newSession, notes, ...advisedSetup };
   });
   const [initialValues] = useState(() =>
     getSessionFormValues(initialSession, getSessionLaps(tables, initialSession.id), timeZone),

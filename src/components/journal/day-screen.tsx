@@ -11,6 +11,7 @@ import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Button } from '@/components/ui/button';
 import { DetailScreen, ScreenFooter } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { AddWearPhotosButton } from '@/components/wear/add-wear-photos-button';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDeletableRecord } from '@/hooks/use-deletable-record';
 
@@ -32,6 +33,7 @@ export function DayScreen({ dayId }: Readonly<{ dayId: string }>): ReactNode {
         <DaySummaryCard day={day} />
         <DaySessions day={day} />
         <ImportButton dayId={dayId} />
+        <AddWearPhotosButton dayId={dayId} />
         <NotesCard notes={day.notes} />
         <DeleteButton
           subject="track day"

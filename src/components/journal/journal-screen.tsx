@@ -15,6 +15,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { TabScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { WearGuideRow } from '@/components/wear/wear-guide-row';
 import { sortDays } from '@/domain/journal/journal-order';
 import { calculatePersonalBests } from '@/domain/journal/personal-bests';
 import type { TrackDay } from '@/domain/journal/track-day';
@@ -71,6 +72,11 @@ function DayList(): ReactNode {
       data={rows}
       keyExtractor={({ day }) => day.id}
       ListHeaderComponent={<LatestBestCard personalBests={personalBests} />}
+      ListFooterComponent={
+        <Card>
+          <WearGuideRow />
+        </Card>
+      }
       renderItem={({ item: { hasYearHeading, ...cardProps } }) => (
         <Column gap="sm">
           {hasYearHeading && <SectionHeading title={getYear(cardProps.day)} />}
@@ -97,6 +103,9 @@ function EmptyJournal({ onAddDay }: Readonly<{ onAddDay: () => void }>): ReactNo
           subtitle="Tires, pressures and clicks for every session"
         />
         <ListRow title="Watch your times fall" subtitle="A personal best for each track and bike" />
+      </Card>
+      <Card>
+        <WearGuideRow />
       </Card>
     </ScrollContent>
   );

@@ -14,6 +14,7 @@ import { SessionTraceAction } from '@/components/traces/session-trace-action';
 import { SessionTraceCard } from '@/components/traces/session-trace-card';
 import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { SessionWear } from '@/components/wear/session-wear';
 import { getSessionLaps } from '@/domain/journal/best-lap';
 import { toggleLap } from '@/domain/journal/lap-edits';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
@@ -68,6 +69,7 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
         <SessionTraceAction day={day} session={session} selectedLapId={selectedLapId} />
         <SettingChangesCard day={day} session={session} note={session.changes} />
         <SessionSetup day={day} session={session} />
+        <SessionWear day={day} session={session} />
         <NotesCard notes={session.notes} />
         <DeleteButton
           subject="session"

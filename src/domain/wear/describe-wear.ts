@@ -1,13 +1,13 @@
 import { getZoneCondition, type TireWear, type WearStatus, type ZoneWear } from './tire-wear';
 import type { WearFinding, WearPattern } from './wear-analysis';
 import { PATTERN_GUIDES } from './wear-guide';
-import { ZONES } from './wear-photo';
+import { mapZones, type Zone, ZONES } from './wear-photo';
 
 import { formatList } from '@/utils/format-list';
 
-export type WearSeverity = 'success' | 'warning' | 'danger' | 'neutral';
+type WearSeverity = 'success' | 'warning' | 'danger' | 'neutral';
 
-export interface ZoneDescription {
+interface ZoneDescription {
   /** The words that lead up to `title`. */
   qualifier: string;
   title: string;
@@ -51,8 +51,12 @@ export function describeZone(zone: ZoneWear): ZoneDescription {
   if (!zone.photoFinding) return { ...unread, title: 'Saved', action: null };
   const { problem } = zone.photoFinding;
   return problem
-    ? { ...unread, qualifier: 'Can’t read it', title: PROBLEM_TITLES[problem], action: 'retake' }
+    ? { ...unread, qualifier: 'Unreadable', title: PROBLEM_TITLES[problem], action: 'retake' }
     : { ...unread, qualifier: 'Unclear', title: 'Can’t tell', action: 'identify' };
+}
+
+export function getZoneSeverities({ zones }: TireWear): Record<Zone, WearSeverity> {
+  return mapZones((zone) => describeZone(zones[zone]).severity);
 }
 
 export function countPhotos({ zones }: TireWear): number {

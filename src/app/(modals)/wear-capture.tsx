@@ -1,0 +1,1 @@
+export { WearCaptureScreen as default } from '@/components/wear/wear-capture-screen';

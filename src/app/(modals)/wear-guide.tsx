@@ -1,0 +1,1 @@
+export { WearGuideScreen as default } from '@/components/wear/wear-guide-screen';

@@ -1,0 +1,1 @@
+export { WearAnalysisScreen as default } from '@/components/wear/wear-analysis-screen';

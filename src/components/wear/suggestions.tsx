@@ -1,0 +1,100 @@
+import { useRouter } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { NextSessionButton } from './next-session-button';
+import { WearSourcesCard } from './wear-sources-card';
+
+import { BasisRow } from '@/components/tires/sources-footer';
+import { Button } from '@/components/ui/button';
+import { Card, CardSection } from '@/components/ui/card';
+import { Sheet } from '@/components/ui/modal-screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import type { Tone } from '@/constants/theme';
+import { AXLE_FIELDS } from '@/domain/journal/session-changes';
+import type { TireWear } from '@/domain/wear/tire-wear';
+import type { WearSuggestion } from '@/domain/wear/wear-analysis';
+import type { WearSubject } from '@/hooks/use-tire-wear';
+import { formatCount } from '@/utils/format-count';
+
+const BANDS: Record<WearSuggestion['kind'], { tone: Tone; label: string }> = {
+  stop: { tone: 'danger', label: 'Don’t ride on it' },
+  change: { tone: 'warning', label: 'One change at a time' },
+  check: { tone: 'warning', label: 'Check before you change' },
+  keep: { tone: 'neutral', label: 'Leave it for now' },
+};
+
+interface SuggestionsProps {
+  subject: WearSubject;
+  wear: TireWear;
+}
+
+export function Suggestions({ subject, wear }: Readonly<SuggestionsProps>): ReactNode {
+  const router = useRouter();
+  const { day, session, tire } = subject;
+  const [first, ...others] = wear.suggestions;
+  if (!first) return null;
+  const lacksHotPressure = session[AXLE_FIELDS[tire].hotPsi] === null;
+  return (
+    <>
+      <SectionHeading title={first.kind === 'stop' ? 'Before you ride' : 'Try next session'} />
+      <SuggestionCard suggestion={first} isLeading />
+      <NextSessionButton session={session} tire={tire} suggestion={first} />
+      {lacksHotPressure && first.kind !== 'stop' && (
+        <Button
+          label="Log hot pressure"
+          variant="secondary"
+          icon="gauge"
+          onPress={() =>
+            router.push({
+              pathname: '/session-editor',
+              params: { dayId: day.id, sessionId: session.id },
+            })
+          }
+        />
+      )}
+      {others.map((suggestion) => (
+        <SuggestionCard key={suggestion.title} suggestion={suggestion} />
+      ))}
+    </>
+  );
+}
+
+function SuggestionCard({
+  suggestion: { kind, title, detail, sources },
+  isLeading = false,
+}: Readonly<{ suggestion: WearSuggestion; isLeading?: boolean }>): ReactNode {
+  const [isSourcesOpen, setIsSourcesOpen] = useState(false);
+  const sourcesLabel = formatCount(sources.length, 'source');
+  return (
+    <>
+      <Card band={isLeading ? BANDS[kind] : undefined}>
+        <CardSection>
+          <Text role="heading" variant={isLeading ? 'headline' : 'subheading'}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        </CardSection>
+        <BasisRow text="Trackday guidance">
+          <TextButton
+            label={sourcesLabel}
+            accessibilityLabel={`${sourcesLabel} for ${title}`}
+            onPress={() => setIsSourcesOpen(true)}
+          />
+        </BasisRow>
+      </Card>
+      {isSourcesOpen && (
+        <Sheet title="Sources" closeLabel="Close" onClose={() => setIsSourcesOpen(false)}>
+          <ScrollContent>
+            <SectionHeading title={title} />
+            <WearSourcesCard sources={sources} />
+          </ScrollContent>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/list-row';
+
+/** A Card row that opens the wear guide. */
+export function WearGuideRow(): ReactNode {
+  const router = useRouter();
+  return (
+    <ListRow
+      title="Tire wear guide"
+      subtitle="Tell cold tear from hot tear, by eye and by hand"
+      icon="forward"
+      onPress={() => router.push('/wear-guide')}
+    />
+  );
+}

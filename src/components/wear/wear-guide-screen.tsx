@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { WearGuide } from './wear-guide';
+
+import { ModalScreen } from '@/components/ui/modal-screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
+import { useGoBack } from '@/hooks/use-go-back';
+
+export function WearGuideScreen(): ReactNode {
+  const goBack = useGoBack();
+  return (
+    <ModalScreen title="Tire wear guide" leadingAction={{ label: 'Close', onPress: goBack }}>
+      <ScrollContent>
+        <Text variant="caption" color="textMuted">
+          Check hot pressure first, then warmers, then compound, and suspension last. Ask your tire
+          vendor before riding on a torn or blistered tire.
+        </Text>
+        <WearGuide />
+      </ScrollContent>
+    </ModalScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import { getWearContext } from './wear-context';
+
+import { TIRE_CATALOG } from '@/data/tires';
+import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
+
+/** This rear slick needs warmers, suits a track of 15 to 50 °C and runs 25 to 28 psi hot. */
+function getRearContext(sessionFields, dayFields = {}) {
+  return getWearContext({
+    session: buildSession({ tireRearId: 'pirelli-superbike-sc1-rear', ...sessionFields }),
+    axle: 'rear',
+    day: buildTrackDay(dayFields),
+    bike: buildBike(),
+    compounds: TIRE_CATALOG.compounds,
+    pressureUnit: 'psi',
+  });
+}
+
+it('combines the pressure check, the verdict and the warmers', () => {
+  expect(getRearContext({ hotPsiRear: 29, hotPsiFront: 34 })).toEqual({
+    pressureCheck: { result: 'let_out', hotPsi: 29, targetPsi: { min: 25, max: 28 } },
+    verdict: 'recommended',
+    hasWarmers: true,
+    warmersRequired: true,
+    pressureUnit: 'psi',
+  });
+});
+
+it.each([
+  ['no_hot_reading', { hotPsiRear: null }],
+  ['keep', { hotPsiRear: 26 }],
+  ['add', { hotPsiRear: 24 }],
+  ['queried', { hotPsiRear: 40 }],
+  ['low_start', { hotPsiRear: 27, coldPsiRear: 18 }],
+  ['no_target', { hotPsiRear: 26, tireRearId: null, tireRearName: 'Take-off slick' }],
+])('reports the pressure result %s', (expectedResult, sessionFields) => {
+  expect(getRearContext(sessionFields).pressureCheck.result).toBe(expectedResult);
+});
+
+it('prefers the session’s track temperature to the day’s', () => {
+  expect(getRearContext({ trackC: 5 }, { trackC: 37 }).verdict).toBe('too_cold');
+});
+
+it('gives no verdict without a track temperature', () => {
+  expect(getRearContext({}, { trackC: null }).verdict).toBe('unknown');
+});
