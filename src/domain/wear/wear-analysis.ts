@@ -31,6 +31,7 @@ const wearContextSchema = z.object({
       'add',
       'let_out',
       'low_start',
+      'at_minimum',
       'queried',
       'no_target',
       'no_hot_reading',

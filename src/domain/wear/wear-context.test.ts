@@ -31,6 +31,7 @@ it.each([
   ['add', { hotPsiRear: 24 }],
   ['queried', { hotPsiRear: 40 }],
   ['low_start', { hotPsiRear: 27, coldPsiRear: 18 }],
+  ['at_minimum', { hotPsiRear: 27, coldPsiRear: 22, tireRearId: 'michelin-power-slick-2' }],
   ['no_target', { hotPsiRear: 26, tireRearId: null, tireRearName: 'Take-off slick' }],
 ])('reports the pressure result %s', (expectedResult, sessionFields) => {
   expect(getRearContext(sessionFields).pressureCheck.result).toBe(expectedResult);

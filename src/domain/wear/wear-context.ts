@@ -25,7 +25,7 @@ function getPressureResult(check: PressureCheck): WearPressureCheck['result'] {
   if (check.action === 'query') return 'queried';
   if (check.action !== 'keep') return check.action;
   if (check.isRiseHigh) return 'low_start';
-  return check.position === 'above' ? 'queried' : 'keep';
+  return check.position === 'above' ? 'at_minimum' : 'keep';
 }
 
 function getPressureCheck(session: Session, axle: Axle, target: TirePressures): WearPressureCheck {
