@@ -116,7 +116,7 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
   /** Table cells that are narrower than a word of `caption`. */
-  dense: { fontFamily: FONTS.heading, fontSize: 14, lineHeight: 16 },
+  dense: { fontFamily: FONTS.heading, fontSize: 13, lineHeight: 16 },
   /** Tab labels and chart axes, where the space is fixed. */
   tick: { fontFamily: FONTS.bodyBold, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PressureAnswer } from './pressure-answer';
 import { ReadingFields } from './reading-fields';
 import { usePressureCheckForm } from './use-pressure-check-form';
 
+import { GaugeDrawing } from '@/components/drawings/gauge-drawing';
 import { TireField } from '@/components/tires/tire-field';
 import { VendorTargetLink } from '@/components/tires/vendor-target-link';
 import { Banner } from '@/components/ui/banner';
 import { Card, CardSection } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/layout';
 import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { type Bike, getBikeShortName } from '@/domain/garage/bike';
 import { type Axle, AXLES } from '@/domain/tires/axle';
@@ -51,10 +53,7 @@ export function PressureCheckScreen(): ReactNode {
           />
         )}
         <Card>
-          <CardSection gap="md">
-            <Text variant="caption" color="textMuted">
-              Read the hot pressures as soon as you come in.
-            </Text>
+          <CardSection>
             <Row align="flex-start" gap="md">
               {axles.map(({ axle, pressures }) => (
                 <ReadingFields
@@ -86,12 +85,19 @@ export function PressureCheckScreen(): ReactNode {
             />
           ))}
           {axlesWithTire.length > 0 && !isWet && (
-            <CardSection style={{ paddingVertical: 0, gap: 0 }}>
+            <CardSection style={styles.links}>
               <VendorTargetLink bike={bike} tires={axlesWithTire} />
               {bike && <SaveFittedTiresLink bike={bike} tires={form.tires} />}
             </CardSection>
           )}
         </Card>
+        {axles.every(({ readings }) => readings === null) && (
+          <EmptyState
+            drawing={<GaugeDrawing />}
+            title="Just came in?"
+            message="Type what the gauge says, after at least two laps. You’ll see whether to keep it, add air or let some out, and where to start next time."
+          />
+        )}
       </ScrollContent>
     </DetailScreen>
   );
@@ -120,3 +126,7 @@ function SaveFittedTiresLink({ bike, tires }: Readonly<SaveFittedTiresLinkProps>
     />
   );
 }
+
+const styles = StyleSheet.create({
+  links: { paddingVertical: 0, gap: 0 },
+});

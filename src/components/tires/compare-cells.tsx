@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ComponentProps, ComponentType, ReactNode } from 'react';
+import { type ComponentType, createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DurabilityMeter } from './durability-meter';
@@ -8,7 +8,14 @@ import { WindowBar } from './window-bar';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADII, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
+import {
+  type ColorName,
+  RADII,
+  SPACING,
+  type TextVariant,
+  type Tone,
+  TONE_COLORS,
+} from '@/constants/theme';
 import type { CompoundAdvice } from '@/domain/tires/advise-compound';
 import { getBasisLabel } from '@/domain/tires/citations';
 import { describeTargetScope } from '@/domain/tires/describe-pressures';
@@ -22,20 +29,36 @@ import { formatRange, formatValue } from '@/utils/units';
 
 interface CellProps {
   advice: CompoundAdvice;
-  isWide: boolean;
   trackC: number;
 }
 
-function CellText(textProps: Readonly<ComponentProps<typeof Text>>): ReactNode {
-  return <Text variant="dense" color="textMuted" style={styles.text} {...textProps} />;
+/** Is true when the table's columns have room for the larger type. */
+export const WideColumnsContext = createContext(false);
+
+interface CellTextProps {
+  wideVariant?: TextVariant;
+  narrowVariant?: TextVariant;
+  color?: ColorName;
+  children: ReactNode;
 }
 
-function CellValue({
-  isWide,
+function CellText({
+  wideVariant = 'caption',
+  narrowVariant = 'dense',
+  color = 'textMuted',
   children,
-}: Readonly<{ isWide: boolean; children: string }>): ReactNode {
+}: Readonly<CellTextProps>): ReactNode {
+  const variant = use(WideColumnsContext) ? wideVariant : narrowVariant;
   return (
-    <CellText variant={isWide ? 'subheading' : 'dense'} color="text">
+    <Text variant={variant} color={color} style={styles.text}>
+      {children}
+    </Text>
+  );
+}
+
+function CellValue({ children }: Readonly<{ children: string }>): ReactNode {
+  return (
+    <CellText wideVariant="subheading" color="text">
       {children}
     </CellText>
   );
@@ -46,21 +69,22 @@ function CellTag({ tone, label }: Readonly<{ tone: Tone; label: string }>): Reac
   const { fill, text } = TONE_COLORS[tone];
   return (
     <View style={[styles.tag, { backgroundColor: useColors()[fill] }]}>
-      <CellText color={text}>{label}</CellText>
+      <CellText wideVariant="captionBold" color={text}>
+        {label}
+      </CellText>
     </View>
   );
 }
 
 export function NameCell({
   advice: { compound },
-  isWide,
   isFitted,
 }: Readonly<Omit<CellProps, 'trackC'> & { isFitted: boolean }>): ReactNode {
   return (
     <>
       {isFitted && <CellTag tone="warning" label="On your bike" />}
       <CellText>{compound.maker}</CellText>
-      <CellValue isWide={isWide}>{compound.shortName}</CellValue>
+      <CellValue>{compound.shortName}</CellValue>
     </>
   );
 }
@@ -71,7 +95,7 @@ function VerdictCell({ advice: { verdict } }: Readonly<CellProps>): ReactNode {
   return <CellTag tone={VERDICT_TONES[verdict]} label={label} />;
 }
 
-function WindowCell({ advice, isWide, trackC }: Readonly<CellProps>): ReactNode {
+function WindowCell({ advice, trackC }: Readonly<CellProps>): ReactNode {
   const { compound, verdict } = advice;
   const range = formatRange(compound.minTrackC, compound.maxTrackC, useUnits().temperature, 0);
   return (
@@ -79,41 +103,38 @@ function WindowCell({ advice, isWide, trackC }: Readonly<CellProps>): ReactNode 
       <View style={styles.bar}>
         <WindowBar window={compound} trackC={trackC} verdict={verdict} />
       </View>
-      <CellValue isWide={isWide}>{range}</CellValue>
+      <CellValue>{range}</CellValue>
       <CellText>{getBasisLabel(compound.basis.window)}</CellText>
     </>
   );
 }
 
-function WarmersCell({ advice: { compound }, isWide }: Readonly<CellProps>): ReactNode {
+function WarmersCell({ advice: { compound } }: Readonly<CellProps>): ReactNode {
   const setting = formatWarmerSetting(compound, useUnits().temperature);
   return (
     <>
-      <CellValue isWide={isWide}>{compound.warmersRequired ? 'Required' : 'Optional'}</CellValue>
+      <CellValue>{compound.warmersRequired ? 'Required' : 'Optional'}</CellValue>
       {setting !== null && <CellText color="text">{setting}</CellText>}
       <CellText>{getBasisLabel(compound.basis.warmers)}</CellText>
     </>
   );
 }
 
-function PressureFigure({
-  psi,
-  isWide,
-}: Readonly<{ psi: number | null; isWide: boolean }>): ReactNode {
+function PressureFigure({ psi }: Readonly<{ psi: number | null }>): ReactNode {
   const { pressure } = useUnits();
-  if (psi === null) return <CellValue isWide={isWide}>Ask vendor</CellValue>;
+  if (psi === null) return <CellValue>Ask vendor</CellValue>;
   return (
-    <CellText variant={isWide ? 'headline' : 'heading'} color="text" isTabular>
+    <CellText wideVariant="headline" narrowVariant="heading" color="text">
       {formatValue(psi, pressure)}
       <CellText> {pressure.symbol}</CellText>
     </CellText>
   );
 }
 
-function HotPressureCell({ advice: { pressures }, isWide }: Readonly<CellProps>): ReactNode {
+function HotPressureCell({ advice: { pressures } }: Readonly<CellProps>): ReactNode {
   return (
     <>
-      <PressureFigure psi={pressures.hotPsi} isWide={isWide} />
+      <PressureFigure psi={pressures.hotPsi} />
       {pressures.kind === 'catalog' && (
         <CellText>{getBasisLabel(pressures.basis.hotPressure)}</CellText>
       )}
@@ -122,10 +143,10 @@ function HotPressureCell({ advice: { pressures }, isWide }: Readonly<CellProps>)
   );
 }
 
-function ColdPressureCell({ advice: { pressures }, isWide }: Readonly<CellProps>): ReactNode {
+function ColdPressureCell({ advice: { pressures } }: Readonly<CellProps>): ReactNode {
   return (
     <>
-      <PressureFigure psi={pressures.coldPsi} isWide={isWide} />
+      <PressureFigure psi={pressures.coldPsi} />
       {pressures.kind === 'catalog' && (
         <CellText>{getBasisLabel(pressures.basis.coldPressure)}</CellText>
       )}
@@ -144,7 +165,7 @@ function DurabilityCell({ advice: { compound } }: Readonly<CellProps>): ReactNod
   );
 }
 
-function SourcesCell({ advice: { compound }, isWide }: Readonly<CellProps>): ReactNode {
+function SourcesCell({ advice: { compound } }: Readonly<CellProps>): ReactNode {
   const router = useRouter();
   const label = formatCount(compound.sourceIds.length, 'source');
   return (
@@ -153,7 +174,7 @@ function SourcesCell({ advice: { compound }, isWide }: Readonly<CellProps>): Rea
       onPress={() => router.push({ pathname: '/sources', params: { ids: compound.id } })}
       style={styles.link}
     >
-      <CellText variant={isWide ? 'captionBold' : 'dense'} color="link">
+      <CellText wideVariant="captionBold" color="link">
         {label}
       </CellText>
     </Touchable>

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ComparePickerSheet } from './compare-picker-sheet';
 import { CompareTable } from './compare-table';
@@ -11,11 +12,12 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/theme';
 import { adviseCompound } from '@/domain/tires/advise-compound';
 import { type Axle, AXLE_LABELS, AXLES } from '@/domain/tires/axle';
 import { describeNoWarmersAllowance } from '@/domain/tires/describe-pressures';
 import { rankTireSets } from '@/domain/tires/rank-tire-sets';
-import { selectComparedIds } from '@/domain/tires/select-comparison';
+import { MAX_COMPARED_COUNT, selectComparedIds } from '@/domain/tires/select-comparison';
 import { findCompound, getCompoundName } from '@/domain/tires/tire-catalog';
 import { getFittedTire } from '@/domain/tires/tire-selection';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
@@ -37,9 +39,7 @@ export function CompareScreen(): ReactNode {
   const columns = comparedIds
     .flatMap((id) => findCompound(compounds, id) ?? [])
     .map((compound) => adviseCompound(compound, axle, conditions, options));
-  const allowance = columns
-    .map((column) => describeNoWarmersAllowance([column], options.units.pressure))
-    .find((text) => text !== null);
+  const allowance = describeNoWarmersAllowance(columns, options.units.pressure);
 
   return (
     <DetailScreen
@@ -48,7 +48,7 @@ export function CompareScreen(): ReactNode {
       backHref="/result"
       action={{ label: 'Edit', onPress: () => setIsPickerOpen(true) }}
     >
-      <ScrollContent>
+      <ScrollContent contentStyle={columns.length === MAX_COMPARED_COUNT && styles.narrowMargins}>
         <SegmentedControl
           label="Axle"
           isLabelHidden
@@ -58,7 +58,7 @@ export function CompareScreen(): ReactNode {
         />
         <CompareTable columns={columns} trackC={conditions.trackC} fittedId={fittedId} />
         <Text variant="caption" color="textMuted">
-          {allowance && `Cold includes ${allowance} `}
+          {allowance !== null && `Cold includes ${allowance} `}
           Durability runs from about one race to several trackdays, and isn’t measured across
           makers.
         </Text>
@@ -68,7 +68,9 @@ export function CompareScreen(): ReactNode {
             <ListRow
               key={compound.id}
               title={getCompoundName(compound)}
-              subtitle={[reason, missingPressureNote, compound.note].filter(Boolean).join(' ')}
+              subtitle={[reason, missingPressureNote, compound.isExcludedFromSets && compound.note]
+                .filter(Boolean)
+                .join(' ')}
             />
           ))}
         </Card>
@@ -87,3 +89,7 @@ export function CompareScreen(): ReactNode {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  narrowMargins: { paddingHorizontal: SPACING.sm },
+});

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { COMPARE_ROWS, NameCell } from './compare-cells';
+import { COMPARE_ROWS, NameCell, WideColumnsContext } from './compare-cells';
 
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/layout';
@@ -13,7 +13,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useLayoutWidth } from '@/hooks/use-layout-width';
 
 /** A column this many times its minimum width has room for the larger type. */
-const WIDE_COLUMN_RATIO = 1.55;
+const WIDE_COLUMN_RATIO = 1.56;
 const NARROW_CELL_PADDING = 1;
 
 interface CompareTableProps {
@@ -52,35 +52,33 @@ export function CompareTable({
           {VERDICT_LABELS.recommended}
         </Text>
         <ScrollView horizontal bounces={false}>
-          <View>
-            {fittedIndex !== -1 && <View style={[styles.highlight, highlightStyle]} />}
-            <View style={[styles.row, styles.header]}>
-              {columns.map((advice) => (
-                <View key={advice.compoundId} accessible style={cellStyle}>
-                  <NameCell
-                    advice={advice}
-                    isWide={isWide}
-                    isFitted={advice.compoundId === fittedId}
-                  />
-                </View>
+          <WideColumnsContext value={isWide}>
+            <View>
+              {fittedIndex !== -1 && <View style={[styles.highlight, highlightStyle]} />}
+              <View style={[styles.row, styles.header]}>
+                {columns.map((advice) => (
+                  <View key={advice.compoundId} accessible style={cellStyle}>
+                    <NameCell advice={advice} isFitted={advice.compoundId === fittedId} />
+                  </View>
+                ))}
+              </View>
+              {COMPARE_ROWS.map(({ label, Cell }) => (
+                <Fragment key={label}>
+                  <Divider />
+                  <Text role="heading" variant="label" style={styles.rowLabel}>
+                    {label}
+                  </Text>
+                  <View style={styles.row}>
+                    {columns.map((advice) => (
+                      <View key={advice.compoundId} style={cellStyle}>
+                        <Cell advice={advice} trackC={trackC} />
+                      </View>
+                    ))}
+                  </View>
+                </Fragment>
               ))}
             </View>
-            {COMPARE_ROWS.map(({ label, Cell }) => (
-              <Fragment key={label}>
-                <Divider />
-                <Text role="heading" variant="label" style={styles.rowLabel}>
-                  {label}
-                </Text>
-                <View style={styles.row}>
-                  {columns.map((advice) => (
-                    <View key={advice.compoundId} style={cellStyle}>
-                      <Cell advice={advice} isWide={isWide} trackC={trackC} />
-                    </View>
-                  ))}
-                </View>
-              </Fragment>
-            ))}
-          </View>
+          </WideColumnsContext>
         </ScrollView>
       </View>
     </Card>
@@ -94,5 +92,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingBottom: SPACING.md },
   rowLabel: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   cell: { alignItems: 'center', gap: 2, paddingHorizontal: NARROW_CELL_PADDING },
-  wideCell: { paddingHorizontal: SPACING.sm },
+  wideCell: { paddingHorizontal: SPACING.xs },
 });

@@ -8,12 +8,15 @@ import { VendorTargetLink } from './vendor-target-link';
 import { VERDICT_TONES, VerdictChip } from './verdict-chip';
 
 import { Card, CardSection } from '@/components/ui/card';
-import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { getBikeShortName } from '@/domain/garage/bike';
-import { adviseFittedTires, type FittedTire } from '@/domain/tires/advise-fitted-tires';
+import {
+  adviseFittedTires,
+  type FittedAdvice,
+  type FittedTire,
+} from '@/domain/tires/advise-fitted-tires';
 import { AXLE_LABELS } from '@/domain/tires/axle';
 import { VERDICT_LABELS } from '@/domain/tires/verdict';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
@@ -41,10 +44,10 @@ export function FittedTiresCard(): ReactNode {
   const { tires, rating } = advice;
   const band = {
     tone: rating ? VERDICT_TONES[rating.verdict] : ('neutral' as const),
-    label: rating ? VERDICT_LABELS[rating.verdict] : 'Not rated',
+    label: getBandLabel(advice),
     detail: `On your ${getBikeShortName(bike)}`,
   };
-  const needsVendor = !conditions.isWet && tires.some((tire) => tire.pressures.kind !== 'catalog');
+  const needsVendor = tires.some((tire) => tire.pressures.kind !== 'catalog');
   return (
     <Card band={band}>
       <CardSection>
@@ -54,28 +57,41 @@ export function FittedTiresCard(): ReactNode {
         </Text>
       </CardSection>
       {!conditions.isWet && <PressurePanes tires={tires} />}
-      <SetupNotes tires={tires} hasWarmers={conditions.hasWarmers}>
-        {needsVendor && <VendorTargetLink bike={bike} tires={tires} />}
-      </SetupNotes>
+      {!conditions.isWet && (
+        <SetupNotes tires={tires} hasWarmers={conditions.hasWarmers}>
+          {needsVendor && <VendorTargetLink bike={bike} tires={tires} />}
+        </SetupNotes>
+      )}
       {rating && <SourcesFooter name="your tires" tires={tires} />}
     </Card>
   );
 }
 
+/** Names the axle when only one tire is rated, so that the band does not speak for the other. */
+function getBandLabel({ tires, rating }: FittedAdvice): string {
+  if (!rating) return 'Not rated';
+  const [first, second] = tires.filter(({ verdict }) => verdict !== null);
+  const label = VERDICT_LABELS[rating.verdict];
+  return first && !second ? `${AXLE_LABELS[first.axle]}: ${label}` : label;
+}
+
 /** Names a matching pair once. Each tire gets a chip only when the band cannot speak for both. */
 function TireNames({ tires }: Readonly<{ tires: readonly FittedTire[] }>): ReactNode {
   const [front, rear] = tires;
-  const hasMixedVerdicts = rear !== undefined && front?.verdict !== rear.verdict;
+  const hasMixedVerdicts = new Set(tires.flatMap(({ verdict }) => verdict ?? [])).size > 1;
   if (rear && front?.label === rear.label && !hasMixedVerdicts) {
     return <Text variant="heading">{rear.label}</Text>;
   }
-  return tires.map(({ axle, label, verdict }) => (
-    <Row key={axle} isWrapping justify="space-between" gap="xs">
-      <Text variant="subheading">
-        {AXLE_LABELS[axle]}: {label}
-      </Text>
-      {hasMixedVerdicts &&
-        (verdict ? <VerdictChip verdict={verdict} /> : <Chip tone="neutral" label="Not rated" />)}
-    </Row>
-  ));
+  return (
+    <>
+      {tires.map(({ axle, label, verdict }) => (
+        <Row key={axle} isWrapping justify="space-between" gap="xs">
+          <Text variant="subheading">
+            {AXLE_LABELS[axle]}: {label}
+          </Text>
+          {hasMixedVerdicts && verdict && <VerdictChip verdict={verdict} />}
+        </Row>
+      ))}
+    </>
+  );
 }

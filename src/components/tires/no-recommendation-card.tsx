@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { Card, CardSection } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { explainNoRecommendation } from '@/domain/tires/explain-no-recommendation';
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
@@ -26,18 +24,14 @@ export function NoRecommendationCard({
           Nothing is recommended
         </Text>
         <Text color="textMuted">{cause}</Text>
-        {conditions.isWet && (
-          <Text variant="bodyBold">There are no wet pressures here. Ask your tire vendor.</Text>
-        )}
       </CardSection>
       {remedies.length > 0 && (
         <CardSection>
           <Text variant="label">What would change that</Text>
           {remedies.map((remedy) => (
-            <Row key={remedy}>
-              <Icon name="check" size={16} />
-              <Text variant="bodyBold">{remedy}</Text>
-            </Row>
+            <Text key={remedy} variant="subheading">
+              {remedy}
+            </Text>
           ))}
         </CardSection>
       )}

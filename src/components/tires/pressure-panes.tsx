@@ -7,7 +7,7 @@ import { Metric } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { AXLE_LABELS } from '@/domain/tires/axle';
-import type { TirePressures } from '@/domain/tires/calculate-pressures';
+import type { PressureTarget, TirePressures } from '@/domain/tires/calculate-pressures';
 import { type AxlePressures, describeTargetScope } from '@/domain/tires/describe-pressures';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { useUnits } from '@/hooks/use-units';
@@ -42,7 +42,7 @@ export function PressurePanes({ tires }: Readonly<{ tires: readonly PaneTire[] }
 
 function PaneFigures({ pressures }: Readonly<{ pressures: TirePressures }>): ReactNode {
   const { pressure } = useUnits();
-  if (pressures.kind === 'missing') return <Text variant="heading">Ask your vendor</Text>;
+  if (pressures.kind === 'missing') return <Text variant="heading">No figure</Text>;
   return (
     <>
       <Metric
@@ -50,13 +50,23 @@ function PaneFigures({ pressures }: Readonly<{ pressures: TirePressures }>): Rea
         value={formatValue(pressures.hotPsi, pressure)}
         unit={`${pressure.symbol} hot`}
       />
-      {pressures.coldPsi !== null && (
+      <TargetDetails target={pressures} />
+    </>
+  );
+}
+
+/** The cold pressure, and the size or vendor that the target is from. */
+export function TargetDetails({ target }: Readonly<{ target: PressureTarget }>): ReactNode {
+  const { pressure } = useUnits();
+  return (
+    <>
+      {target.coldPsi !== null && (
         <Text color="textMuted">
-          <Text variant="bodyBold">{formatValue(pressures.coldPsi, pressure)}</Text> cold
+          <Text variant="bodyBold">{formatValue(target.coldPsi, pressure)}</Text> cold
         </Text>
       )}
       <Text variant="caption" color="textMuted">
-        {describeTargetScope(pressures)}
+        {describeTargetScope(target)}
       </Text>
     </>
   );

@@ -17,10 +17,12 @@ import { DetailScreen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { ThroughTheDay } from '@/components/weather/through-the-day';
-import { describeColdDay } from '@/domain/tires/describe-pressures';
+import { getBikeShortName } from '@/domain/garage/bike';
+import { describeColdDay, describeNoWarmersAllowance } from '@/domain/tires/describe-pressures';
 import { rankTireSets } from '@/domain/tires/rank-tire-sets';
 import { describeConditions, summarizeRanking } from '@/domain/tires/summarize-ranking';
 import { TIRE_TYPE_LABELS } from '@/domain/tires/tire-catalog';
+import { hasFittedTire } from '@/domain/tires/tire-selection';
 import { isSetFitted, type TireSet } from '@/domain/tires/tire-set';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
 
@@ -30,29 +32,37 @@ export function ResultScreen(): ReactNode {
   const sets = rankTireSets(conditions, compounds, options);
   const { topSet, equalSetNames, rows } = summarizeRanking(sets, conditions);
   const isTopSetFitted = bike !== undefined && topSet !== null && isSetFitted(topSet, bike);
+  const hasOtherTires = bike !== undefined && !isTopSetFitted && hasFittedTire(bike);
   const coldDayNote = describeColdDay(conditions);
+  const allTires = sets.flatMap(({ front, rear }) => [front, rear]);
+  const allowance = describeNoWarmersAllowance(allTires, options.units.pressure);
   const openSet = ({ id }: TireSet): void => router.push({ pathname: '/tire-set', params: { id } });
 
   const header = (
     <>
       {topSet ? (
-        <TireSetCard set={topSet} conditions={conditions} bike={bike}>
+        <TireSetCard
+          set={topSet}
+          conditions={conditions}
+          bike={bike}
+          onOpen={() => openSet(topSet)}
+        >
+          {bike && hasOtherTires && (
+            <ListRow
+              titleVariant="captionBold"
+              title={`Your ${getBikeShortName(bike)} has other tires. Their advice is below.`}
+            />
+          )}
           {equalSetNames !== null && (
             <ListRow titleVariant="caption" label="Suit equally well" title={equalSetNames} />
           )}
-          <ListRow
-            titleVariant="bodyBold"
-            title={`More on the ${topSet.front.compound.productLine}`}
-            icon="forward"
-            onPress={() => openSet(topSet)}
-          />
         </TireSetCard>
       ) : (
         <NoRecommendationCard conditions={conditions} />
       )}
       {topSet && <SessionFromAdviceButton set={topSet} />}
-      {coldDayNote !== null && <Banner tone="info" title="Cold day" message={coldDayNote} />}
       {!isTopSetFitted && <FittedTiresCard />}
+      {coldDayNote !== null && <Banner tone="info" title="Cold day" message={coldDayNote} />}
       <ThroughTheDay topSet={topSet} sets={sets} />
       <LastTimeHere />
     </>
@@ -92,6 +102,7 @@ export function ResultScreen(): ReactNode {
               onPress={() => router.push('/sources')}
             />
             <Text variant="caption" color="textMuted">
+              {allowance !== null && `Cold includes ${allowance} `}
               These are starting points for the track. The maker’s current sheet and your tire
               vendor come first. Go back to road pressures before you ride home.
             </Text>

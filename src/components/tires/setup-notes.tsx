@@ -27,13 +27,13 @@ export function SetupNotes({ tires, hasWarmers, children }: Readonly<SetupNotesP
   const missingText = joinAxleTexts(tires, (tire) =>
     describeMissingPressures(tire.pressures, pressure),
   );
-  const warmerText = joinAxleTexts(tires, ({ compound }) =>
-    compound ? describeWarmerUse(compound, hasWarmers, temperature) : null,
+  const warmerText = joinAxleTexts(tires, ({ compound, pressures }) =>
+    compound ? describeWarmerUse({ compound, pressures }, hasWarmers, temperature) : null,
   );
   const hotText = joinAxleTexts(catalogTires, (tire) => describeHotReference(tire.pressures));
   return (
     <CardSection>
-      {missingText !== null && <Text variant="captionBold">{missingText}</Text>}
+      {missingText !== null && <Text variant="caption">{missingText}</Text>}
       <Note subject="Warmers:" text={warmerText} />
       <Note subject="Hot means" text={hotText} />
       <Note subject="Cold includes" text={describeNoWarmersAllowance(tires, pressure)} />

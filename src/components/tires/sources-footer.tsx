@@ -10,10 +10,11 @@ import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { countSources } from '@/domain/tires/citations';
 import { describePressureBasis, joinAxleTexts } from '@/domain/tires/describe-pressures';
+import { capitalizeText } from '@/utils/capitalize-text';
 import { formatCount } from '@/utils/format-count';
 
 interface BasisRowProps {
-  text: string | null;
+  text: string;
   /** The link to the sources. */
   children: ReactNode;
 }
@@ -41,8 +42,9 @@ export function SourcesFooter({ name, tires }: Readonly<SourcesFooterProps>): Re
   const compounds = [...new Set(tires.flatMap(({ compound }) => compound ?? []))];
   const label = formatCount(countSources(compounds), 'source');
   const ids = compounds.map(({ id }) => id).join(',');
+  const basis = joinAxleTexts(tires, ({ pressures }) => describePressureBasis(pressures));
   return (
-    <BasisRow text={joinAxleTexts(tires, ({ pressures }) => describePressureBasis(pressures))}>
+    <BasisRow text={capitalizeText(basis ?? 'about this tire')}>
       <TextButton
         label={label}
         accessibilityLabel={`${label} for ${name}`}

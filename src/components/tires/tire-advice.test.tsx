@@ -21,6 +21,8 @@ function renderAdvice(url, { inputs, bike, compounds, preferences = {} } = {}) {
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
+const pressCheckbox = (name) => fireEvent.press(screen.getByRole('checkbox', { name }));
+
 describe('Tire Result', () => {
   it('marks a race slick with a 40 °C minimum as tearing on a 20 °C track, and says why', async () => {
     const slick = buildCompound({
@@ -57,7 +59,7 @@ describe('Tire Result', () => {
     expect(screen.getByRole('heading', { name: 'Diablo Superbike' })).toBeOnTheScreen();
     expect(screen.getByText(/^Warmers: 80°C for 50 min/)).toBeOnTheScreen();
     expect(screen.getByText('Hot means straight off the track.')).toBeOnTheScreen();
-    expect(screen.getByText(/^Pirelli Superbike SC3, Bridgestone V02/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Superbike SC3, V02, Power Slick 2/)).toBeOnTheScreen();
   });
 
   it('rates the fitted tires although the filter excludes them', async () => {
@@ -71,11 +73,32 @@ describe('Tire Result', () => {
     expect(screen.getByText(/^The track is too cold: 12°C is 8° below/)).toBeOnTheScreen();
   });
 
+  it('says on the top card that the bike has other tires', async () => {
+    await renderAdvice('/result', { bike: DUNLOP_BIKE });
+
+    expect(screen.getByText(/^Your R6 has other tires/)).toBeOnTheScreen();
+  });
+
+  it('marks the top card instead of repeating it when its tires are fitted', async () => {
+    const bike = buildBike({
+      nickname: 'R6',
+      fittedTireFrontId: 'test-tire',
+      fittedTireRearId: 'test-tire',
+    });
+
+    await renderAdvice('/result', { bike, compounds: [buildCompound()] });
+
+    expect(screen.getByText('On your R6')).toBeOnTheScreen();
+    expect(screen.getAllByText('Recommended')).toHaveLength(1);
+  });
+
   it('shows the cold-day note and labels the extra psi as the app’s rule', async () => {
     await renderAdvice('/result', { inputs: { ambientC: 10, hasWarmers: false } });
 
     expect(screen.getByText(/^Hot targets stay the same/)).toBeOnTheScreen();
-    expect(screen.getByText(/1 psi extra for no warmers. That is Outlap’s rule/)).toBeOnTheScreen();
+    expect(
+      screen.getByText('Cold includes 1 psi extra for no warmers. That is Outlap’s rule.'),
+    ).toBeOnTheScreen();
   });
 
   it('shows no pressure on a wet track', async () => {
@@ -118,7 +141,7 @@ describe('a set', () => {
   it('lists every compound of its line, including the one that is never picked', async () => {
     await renderAdvice('/result');
 
-    await pressButton('More on the Diablo Superbike');
+    await pressButton('Details of Diablo Superbike');
 
     expect(screen.getAllByText(/^Superbike SC[0-3X]$/)).toHaveLength(7);
     expect(screen.getByText(/advises against the SCX/)).toBeOnTheScreen();
@@ -154,8 +177,6 @@ describe('Sources', () => {
 });
 
 describe('Compare', () => {
-  const pressCheckbox = (name) => fireEvent.press(screen.getByRole('checkbox', { name }));
-
   it('marks the fitted tire beside the best ones', async () => {
     await renderAdvice('/compare', { bike: DUNLOP_BIKE });
 
@@ -200,7 +221,7 @@ describe('Compare', () => {
 
     await pressButton('Edit');
     await pressCheckbox('Superbike SC1');
-    await pressCheckbox('Superbike SC3');
+    await pressCheckbox('V02 Medium');
 
     expect(screen.getByText('Choose at least 2 tires.')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PressurePanes } from './pressure-panes';
 import { SetupNotes } from './setup-notes';
@@ -11,6 +12,8 @@ import { Card, CardSection } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { SPACING } from '@/constants/theme';
 import { type Bike, getBikeShortName } from '@/domain/garage/bike';
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import { TIRE_TYPE_LABELS } from '@/domain/tires/tire-catalog';
@@ -22,6 +25,8 @@ interface TireSetCardProps {
   /** The conditions that `set` was ranked for. */
   conditions: RidingConditions;
   bike: Bike | undefined;
+  /** Opens the set's product line. */
+  onOpen?: () => void;
   /** A further section, shown last. */
   children?: ReactNode;
 }
@@ -31,6 +36,7 @@ export function TireSetCard({
   set,
   conditions,
   bike,
+  onOpen,
   children,
 }: Readonly<TireSetCardProps>): ReactNode {
   const tires = [set.front, set.rear].map((advice) => ({
@@ -52,9 +58,18 @@ export function TireSetCard({
             <Chip tone="warning" label={`On your ${getBikeShortName(bike)}`} />
           )}
         </Row>
-        <Text role="heading" variant="headline">
-          {set.name}
-        </Text>
+        <Row isWrapping justify="space-between" style={styles.titleRow}>
+          <Text role="heading" variant="headline">
+            {set.name}
+          </Text>
+          {onOpen && (
+            <TextButton
+              label="Details"
+              accessibilityLabel={`Details of ${set.name}`}
+              onPress={onOpen}
+            />
+          )}
+        </Row>
         <Text variant="caption" color="textMuted">
           {set.reason}
         </Text>
@@ -69,3 +84,7 @@ export function TireSetCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  titleRow: { rowGap: 0, marginVertical: -SPACING.xs },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getPaneLabel } from './pressure-panes';
+import { getPaneLabel, TargetDetails } from './pressure-panes';
 import { SourcesFooter } from './sources-footer';
 import { VerdictChip } from './verdict-chip';
 import { WindowBar } from './window-bar';
@@ -9,11 +9,12 @@ import { WindowBar } from './window-bar';
 import { Card, CardSection } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
+import { Metric } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import type { CompoundAdvice } from '@/domain/tires/advise-compound';
-import { describeTargetScope, joinAxleTexts } from '@/domain/tires/describe-pressures';
+import { joinAxleTexts } from '@/domain/tires/describe-pressures';
 import type { TrackWindow } from '@/domain/tires/tire-catalog';
 import type { Verdict } from '@/domain/tires/verdict';
 import { useUnits } from '@/hooks/use-units';
@@ -68,7 +69,7 @@ export function TireSummaryCard({
       {dryTires.some(({ hotPsi }) => hotPsi !== null) && (
         <Row align="flex-start">
           {dryTires.map((tire) => (
-            <PressureSummary key={tire.axle} tire={tire} />
+            <PressureSummary key={tire.axle} tire={tire} hasLabel={tires.length > 1} />
           ))}
         </Row>
       )}
@@ -83,24 +84,23 @@ export function TireSummaryCard({
   );
 }
 
-function PressureSummary({ tire }: Readonly<{ tire: CompoundAdvice }>): ReactNode {
+interface PressureSummaryProps {
+  tire: CompoundAdvice;
+  hasLabel: boolean;
+}
+
+function PressureSummary({ tire, hasLabel }: Readonly<PressureSummaryProps>): ReactNode {
   const { pressure } = useUnits();
   const { pressures } = tire;
   return (
     <Column isFlexible>
-      <Text variant="label">{getPaneLabel(tire)}</Text>
+      {hasLabel && <Text variant="label">{getPaneLabel(tire)}</Text>}
       {pressures.kind === 'missing' ? (
-        <Text variant="subheading">Ask your vendor</Text>
+        <Text variant="subheading">No figure</Text>
       ) : (
         <>
-          <Text variant="subheading">
-            {formatValue(pressures.hotPsi, pressure)} {pressure.symbol} hot
-            {pressures.coldPsi !== null &&
-              ` · ${formatValue(pressures.coldPsi, pressure)}\u00A0cold`}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {describeTargetScope(pressures)}
-          </Text>
+          <Metric value={formatValue(pressures.hotPsi, pressure)} unit={`${pressure.symbol} hot`} />
+          <TargetDetails target={pressures} />
         </>
       )}
     </Column>

@@ -7,8 +7,7 @@ import { calculatePressures } from '@/domain/tires/calculate-pressures';
 import { getCompoundAxles } from '@/domain/tires/tire-catalog';
 import { formatValue, PRESSURE_UNITS, roundToDecimals } from '@/utils/units';
 
-const SEED = 1;
-const RUN_COUNT = 100;
+const RUN_OPTIONS = { seed: 1, numRuns: 100 };
 const TOLERANCE_PSI = 0.1;
 
 function listTargets(compound, axle) {
@@ -29,9 +28,9 @@ const TARGETS = TIRE_CATALOG.compounds
 const buildTenths = (min, max) =>
   fc.integer({ min: min * 10, max: max * 10 }).map((tenths) => tenths / 10);
 
-/** Asserts `isSatisfied` on every target, for readings near enough to it to get advice. */
-function assertProperty(isSatisfied) {
-  const property = fc.property(buildTenths(-5, 5), buildTenths(0, 11), (offsetPsi, risePsi) =>
+/** Builds the property that `isSatisfied` holds on every target, for readings near enough to it to get advice. */
+function buildProperty(isSatisfied) {
+  return fc.property(buildTenths(-5, 5), buildTenths(0, 11), (offsetPsi, risePsi) =>
     TARGETS.every((target) => {
       const hotPsi = target.hotPsi + offsetPsi;
       const readings = { hotPsi, coldPsi: hotPsi - risePsi };
@@ -39,7 +38,6 @@ function assertProperty(isSatisfied) {
       return check.action === 'query' || isSatisfied(check, readings, target);
     }),
   );
-  fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
 }
 
 function getChangePsi({ action, amountPsi }) {
@@ -71,41 +69,51 @@ it.each(['psi', 'bar'])('never warns a rider who follows the pressures shown in 
 });
 
 it('moves only toward the range, by at most 2 psi, and never past it', () => {
-  assertProperty((check, { hotPsi }, { hotRange }) => {
+  const property = buildProperty((check, { hotPsi }, { hotRange }) => {
     const newHotPsi = hotPsi + getChangePsi(check);
     const isTowardRange =
       newHotPsi >= Math.min(hotPsi, hotRange.min) && newHotPsi <= Math.max(hotPsi, hotRange.max);
     return check.amountPsi <= 2 && isTowardRange;
   });
+
+  fc.assert(property, RUN_OPTIONS);
 });
 
 it('never lets air out after a rise above 8 psi', () => {
-  assertProperty(
+  const property = buildProperty(
     ({ action }, { hotPsi, coldPsi }) =>
       roundToDecimals(hotPsi - coldPsi, 1) <= 8 || action !== 'let_out',
   );
+
+  fc.assert(property, RUN_OPTIONS);
 });
 
 it('never gives a next start below the minimum', () => {
-  assertProperty(
+  const property = buildProperty(
     ({ nextColdPsi }, _, { minColdPsi }) => nextColdPsi === null || nextColdPsi >= minColdPsi,
   );
+
+  fc.assert(property, RUN_OPTIONS);
 });
 
 it('moves the next start the same way as the air', () => {
-  assertProperty((check, { coldPsi }) => {
+  const property = buildProperty((check, { coldPsi }) => {
     if (check.nextColdPsi === null) return check.isRiseHigh;
     const startChangePsi = check.nextColdPsi - coldPsi;
     return check.action === 'let_out'
       ? Math.abs(startChangePsi + check.amountPsi) < TOLERANCE_PSI
       : startChangePsi > check.amountPsi - TOLERANCE_PSI;
   });
+
+  fc.assert(property, RUN_OPTIONS);
 });
 
 it('never reverses or queries its own advice at the next check', () => {
-  assertProperty((check, { hotPsi, coldPsi }, target) => {
+  const property = buildProperty((check, { hotPsi, coldPsi }, target) => {
     const changePsi = getChangePsi(check);
     const nextReadings = { hotPsi: hotPsi + changePsi, coldPsi: coldPsi + changePsi };
     return [check.action, 'keep'].includes(checkPressure(nextReadings, target).action);
   });
+
+  fc.assert(property, RUN_OPTIONS);
 });

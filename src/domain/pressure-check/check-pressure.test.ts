@@ -71,7 +71,7 @@ describe('the minimum cold pressure', () => {
 
 describe('without a cold reading', () => {
   it.each([
-    [26, 'Next time, start from the same cold pressure.'],
+    [26, 'Next time, use the same cold pressure.'],
     [24, 'Next time, start 1 psi higher, and at 21 psi cold or more.'],
     [
       28,
@@ -148,8 +148,8 @@ it('says when one step does not reach the range', () => {
 });
 
 it.each([
-  [TARGET, 'Target: a test chart. For 600–1000 cc sizes. The ±1 psi is Outlap’s tolerance.'],
-  [buildTarget({ hotPsiRearRange: [25, 28] }), 'Target: a test chart. For 600–1000 cc sizes.'],
+  [TARGET, 'Target: a test chart. For 600–1000 cc. The ±1 psi is Outlap’s tolerance.'],
+  [buildTarget({ hotPsiRearRange: [25, 28] }), 'Target: a test chart. For 600–1000 cc.'],
   [buildTarget({}, buildVendorTarget()), 'Your vendor’s target. The ±1 psi is Outlap’s tolerance.'],
 ])('labels the origin of target %#', (target, expectedText) => {
   expect(describeTargetOrigin(target, psi)).toBe(expectedText);

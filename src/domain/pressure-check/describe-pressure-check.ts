@@ -85,7 +85,7 @@ function describeRelativeStart(
   { minColdPsi }: PressureTarget,
   format: PsiFormatter,
 ): string {
-  if (action === 'keep') return 'Next time, start from the same cold pressure.';
+  if (action === 'keep') return 'Next time, use the same cold pressure.';
   const start = `Next time, start ${format(amountPsi)} ${action === 'add' ? 'higher' : 'lower'}`;
   if (minColdPsi === null) return `${start}.`;
   return action === 'add'

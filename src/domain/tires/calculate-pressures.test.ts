@@ -73,7 +73,7 @@ describe('sizes', () => {
   });
 
   it('names the bike class when the source names no size', () => {
-    expect(describeTargetScope(calculateRear({}))).toBe('For 600–1000 cc sizes');
+    expect(describeTargetScope(calculateRear({}))).toBe('For 600–1000 cc');
   });
 });
 

@@ -16,6 +16,12 @@ function calculateRear(compoundOverrides, conditionOverrides) {
   return calculatePressures(buildCompound(compoundOverrides), 'rear', conditions);
 }
 
+function describeWarmers(compoundOverrides, conditionOverrides) {
+  const compound = buildCompound(compoundOverrides);
+  const tire = { compound, pressures: calculateRear(compoundOverrides, conditionOverrides) };
+  return describeWarmerUse(tire, conditionOverrides.hasWarmers, TEMPERATURE_UNITS.fahrenheit);
+}
+
 it.each([
   ['same', 'same', 'same'],
   ['one', 'two', 'Front: one\nRear: two'],
@@ -31,13 +37,13 @@ it.each([
 });
 
 it('names a shared basis once', () => {
-  expect(describePressureBasis(calculateRear({}))).toBe('From a test chart');
+  expect(describePressureBasis(calculateRear({}))).toBe('from a test chart');
 });
 
 it('names the cold and hot bases when they differ', () => {
   const basis = { ...buildCompound().basis, hotPressure: buildBasis({ summary: 'a rider' }) };
 
-  expect(describePressureBasis(calculateRear({ basis }))).toBe('Cold: a test chart. Hot: a rider');
+  expect(describePressureBasis(calculateRear({ basis }))).toBe('hot: a rider; cold: a test chart');
 });
 
 it('says when hot means off the warmers', () => {
@@ -74,13 +80,20 @@ describe('describeWarmerUse', () => {
   const setting = { warmerC: 80, warmerMinutes: 50 };
 
   it.each([
-    [{ ...setting, warmersRequired: true }, true, '176°F for 50 min (a test chart).'],
-    [setting, true, 'optional, 176°F for 50 min (a test chart).'],
-    [{}, true, 'optional (a test chart). No setting is known.'],
-    [setting, false, 'not needed (a test chart).'],
+    [{ ...setting, warmersRequired: true }, true, '176°F for 50 min.'],
+    [setting, true, 'optional, 176°F for 50 min.'],
+    [{}, true, 'optional. No setting is known.'],
+    [setting, false, 'not needed.'],
   ])('describes %j with warmers %s', (compound, hasWarmers, expectedText) => {
-    expect(
-      describeWarmerUse(buildCompound(compound), hasWarmers, TEMPERATURE_UNITS.fahrenheit),
-    ).toBe(expectedText);
+    expect(describeWarmers(compound, { hasWarmers })).toBe(expectedText);
+  });
+
+  it.each([
+    [{ summary: 'a rider' }, 'not needed (a rider).'],
+    [{ estimatedFields: ['warmerC'] }, 'not needed (a test chart, partly estimated).'],
+  ])('names the basis %j, which the pressures do not share', (overrides, expectedText) => {
+    const basis = { ...buildCompound().basis, warmers: buildBasis(overrides) };
+
+    expect(describeWarmers({ basis }, { hasWarmers: false })).toBe(expectedText);
   });
 });

@@ -30,7 +30,7 @@ const MISSING_PRESSURE_TEXTS: Record<MissingPressures['cause'], string> = {
 export const HOT_REFERENCE_TEXTS: Record<TireCompound['hotPressureReference'], string> = {
   off_track: 'straight off the track.',
   off_warmers: 'off the warmers. Off the track it can read a little higher.',
-  unspecified: 'off the track, as is usual. The source doesn’t say.',
+  unspecified: 'off the track, as a rule. This source doesn’t say.',
 };
 
 /** Returns one text when the axles agree, and otherwise each axle's text after its name. */
@@ -63,7 +63,7 @@ export function describeHotReference(pressures: TirePressures): string | null {
 }
 
 function describeSize({ sizes, mismatchedWidth }: CatalogPressures): string {
-  if (sizes.length === 0) return 'For 600–1000 cc sizes';
+  if (sizes.length === 0) return 'For 600–1000 cc';
   const text = `For ${sizes.join(' to ')}`;
   return mismatchedWidth === null ? text : `${text}, not your ${mismatchedWidth}`;
 }
@@ -73,12 +73,12 @@ export function describeTargetScope(target: PressureTarget): string {
   return target.kind === 'vendor' ? 'Your vendor’s target' : describeSize(target);
 }
 
-/** Returns where a catalog tire's figures come from, in a few words. */
+/** Returns where a catalog tire's figures come from, as a phrase of a few words. */
 export function describePressureBasis(pressures: TirePressures): string | null {
   if (pressures.kind !== 'catalog') return null;
   const { hotPressure, coldPressure } = pressures.basis;
-  if (hotPressure.summary === coldPressure.summary) return `From ${hotPressure.summary}`;
-  return `Cold: ${coldPressure.summary}. Hot: ${hotPressure.summary}`;
+  if (hotPressure.summary === coldPressure.summary) return `from ${hotPressure.summary}`;
+  return `hot: ${hotPressure.summary}; cold: ${coldPressure.summary}`;
 }
 
 /** Completes the sentence "Cold includes …", or returns null when nothing was added. */
@@ -86,12 +86,14 @@ export function describeNoWarmersAllowance(
   tires: readonly AxlePressures[],
   unit: DisplayUnit,
 ): string | null {
-  const allowance = formatMeasurement(NO_WARMERS_ALLOWANCE_PSI, unit);
-  return joinAxleTexts(tires, ({ pressures }) =>
-    pressures.kind === 'catalog' && pressures.hasNoWarmersAllowance
-      ? `${allowance} extra for no warmers. That is Outlap’s rule.`
-      : null,
+  const hasAllowance = tires.some(
+    ({ pressures }) => pressures.kind === 'catalog' && pressures.hasNoWarmersAllowance,
   );
+  if (!hasAllowance) return null;
+  const allowance = formatMeasurement(NO_WARMERS_ALLOWANCE_PSI, unit);
+  const hasVendorTarget = tires.some(({ pressures }) => pressures.kind === 'vendor');
+  const exception = hasVendorTarget ? ', except in your vendor’s target' : '';
+  return `${allowance} extra for no warmers${exception}. That is Outlap’s rule.`;
 }
 
 /** Returns the note for a cold, dry day, or null on any other. */

@@ -1,3 +1,4 @@
+import type { TirePressures } from './calculate-pressures';
 import type { TireCompound } from './tire-catalog';
 
 import { type DisplayUnit, formatMeasurement } from '@/utils/units';
@@ -11,18 +12,30 @@ export function formatWarmerSetting(
   return `${formatMeasurement(warmerC, unit, 0)} for ${warmerMinutes} min`;
 }
 
-/** Says whether the compound needs warmers and how to set them, with the basis. */
+interface WarmedTire {
+  compound: TireCompound;
+  pressures: TirePressures;
+}
+
+/** Returns the basis in parentheses, or nothing when the card already names it for the pressures. */
+function formatBasis({ compound, pressures }: WarmedTire): string {
+  const { summary, estimatedFields } = compound.basis.warmers;
+  if (estimatedFields.length > 0) return ` (${summary}, partly estimated)`;
+  const isShared = pressures.kind === 'catalog' && pressures.basis.hotPressure.summary === summary;
+  return isShared ? '' : ` (${summary})`;
+}
+
+/** Says whether the tire needs warmers, and how to set them. */
 export function describeWarmerUse(
-  compound: TireCompound,
+  tire: WarmedTire,
   hasWarmers: boolean,
   unit: DisplayUnit,
 ): string {
-  const setting = formatWarmerSetting(compound, unit);
-  const { summary, estimatedFields } = compound.basis.warmers;
-  const basis = estimatedFields.length > 0 ? `${summary}, partly estimated` : summary;
-  if (compound.warmersRequired) return `${setting ?? 'required'} (${basis}).`;
-  if (!hasWarmers) return `not needed (${basis}).`;
+  const setting = formatWarmerSetting(tire.compound, unit);
+  const basis = formatBasis(tire);
+  if (tire.compound.warmersRequired) return `${setting ?? 'required'}${basis}.`;
+  if (!hasWarmers) return `not needed${basis}.`;
   return setting === null
-    ? `optional (${basis}). No setting is known.`
-    : `optional, ${setting} (${basis}).`;
+    ? `optional${basis}. No setting is known.`
+    : `optional, ${setting}${basis}.`;
 }

@@ -111,7 +111,7 @@ export function explainNoRecommendation(
       );
   return {
     cause:
-      'The track is wet. Spray or standing water calls for rain tires, which Outlap doesn’t list. Road tires cope only at a reduced pace.',
+      'Spray or standing water calls for rain tires, and road tires cope only at a reduced pace. Outlap has no rain tires or wet pressures, so ask your tire vendor.',
     remedies: dryRemedies,
   };
 }

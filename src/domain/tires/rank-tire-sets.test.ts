@@ -12,6 +12,8 @@ function buildLine(...compoundOverrides) {
   return compoundOverrides.map((overrides) => buildCompound({ productLine: 'line', ...overrides }));
 }
 
+const rankCatalog = (overrides) => rankTireSets(buildConditions(overrides), tireData.compounds);
+
 describe('sets', () => {
   const front = { id: 'front', position: 'front' };
 
@@ -156,8 +158,6 @@ describe('order', () => {
 });
 
 describe('with the bundled catalog', () => {
-  const rankCatalog = (overrides) => rankTireSets(buildConditions(overrides), tireData.compounds);
-
   it('picks Diablo Superbike slicks for an advanced rider on a mild day', () => {
     expect(rankCatalog({ trackC: 37 })[0]).toMatchObject({
       verdict: 'recommended',

@@ -26,7 +26,13 @@ export function selectComparedIds(
     const compound = findCompound(compounds, compoundId);
     return compound !== undefined && fitsAxle(compound, axle);
   };
-  const rankedIds = rankedSets.map((set) => set[axle].compoundId);
+  const rankedTires = rankedSets.map((set) => set[axle].compound);
+  // One compound of each line, so that the default columns show a choice between products.
+  const rankedIds = rankedTires
+    .filter(
+      (tire) => tire === rankedTires.find(({ productLine }) => productLine === tire.productLine),
+    )
+    .map(({ id }) => id);
   const leadingIds = requestedIds.length > 0 ? requestedIds : rankedIds.slice(0, 1);
   const fittedIds = isComparable(fittedId) ? [fittedId] : [];
   const otherIds = leadingIds.filter((id) => isComparable(id));

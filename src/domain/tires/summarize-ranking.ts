@@ -22,7 +22,7 @@ interface RankingSummary {
 }
 
 function listSetNames(sets: readonly TireSet[]): string | null {
-  const names = sets.slice(0, MAX_NAMED_SET_COUNT).map(({ maker, name }) => `${maker} ${name}`);
+  const names = sets.slice(0, MAX_NAMED_SET_COUNT).map(({ name }) => name);
   const remainingCount = sets.length - names.length;
   if (remainingCount > 0) return `${names.join(', ')} and ${remainingCount} more below`;
   return names.join(', ') || null;

@@ -1,4 +1,4 @@
-import type { Axle } from './axle';
+import { type Axle, AXLES } from './axle';
 import { findCompound, getCompoundName, type TireCompound } from './tire-catalog';
 
 import type { Bike } from '@/domain/garage/bike';
@@ -37,4 +37,8 @@ export function getFittedTire(bike: Bike, axle: Axle): TireSelection {
   return axle === 'front'
     ? { compoundId: bike.fittedTireFrontId, name: bike.fittedTireFrontName }
     : { compoundId: bike.fittedTireRearId, name: bike.fittedTireRearName };
+}
+
+export function hasFittedTire(bike: Bike): boolean {
+  return AXLES.some((axle) => isTireSelected(getFittedTire(bike, axle)));
 }
