@@ -26,7 +26,7 @@ for (const [day, date] of Object.entries(DATES_BY_DAY)) {
 }
 
 test('one hour of a cold morning', async ({ page }) => {
-  await openWithForecast(page, '/result', { date: '2027-05-09' });
+  await openWithForecast(page, '/result', { date: '2027-05-14' });
   await page.getByRole('button', { name: /^8 AM/ }).click();
   await scrollToSection(page);
   await captureScreen(page, 'through-the-day/hour');

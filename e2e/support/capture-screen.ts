@@ -64,6 +64,8 @@ async function expectAccessible(page: Page): Promise<void> {
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
     // These rules concern the preview's HTML page and its keyboard, which a phone does not have.
     .disableRules(['document-title', 'scrollable-region-focusable'])
+    // react-native-web takes the dialog role from a modal that another one covers.
+    .exclude('[aria-modal]:not([role])')
     .setLegacyMode()
     .analyze();
   const summaries = violations.map(

@@ -16,6 +16,7 @@ interface Tracks {
 export function useTracks(): Tracks {
   const table = useRecords('customTrack');
   const customTracks = table.getAll().map(convertCustomTrack);
+  customTracks.sort((first, second) => first.name.localeCompare(second.name));
 
   function getTrack(trackId: string | null): Track | undefined {
     if (trackId === null) return undefined;
@@ -25,7 +26,7 @@ export function useTracks(): Tracks {
 
   return {
     presets: PRESET_TRACKS,
-    customTracks: customTracks.sort((first, second) => first.name.localeCompare(second.name)),
+    customTracks,
     getTrack,
   };
 }

@@ -13,6 +13,7 @@ import { getSky, SKY_LABELS } from '@/domain/weather/sky';
 import type { RidingSelection } from '@/hooks/use-riding-conditions';
 
 const CHEVRON_PATH = 'M5 9l7 7 7-7';
+const MAX_LARGE_TITLE_LENGTH = 20;
 /** How far the scene's empty top, and the day button's target, overlap each other. */
 const SCENE_OVERLAP = 48;
 /** Covers what an iOS scroll view reveals above its content when it bounces. */
@@ -42,6 +43,7 @@ export function SceneHeader({
   const color = isDark ? DRAWING_COLORS.paper : DRAWING_COLORS.ink;
   const day =
     date === now.date ? formatCalendarDate(date, "'Today', MMM d") : formatCalendarDate(date);
+  const title = track?.name ?? 'Choose a track';
   const subtitle = sky === 'unknown' ? day : `${day} · ${SKY_LABELS[sky].toLowerCase()}`;
   return (
     <View style={{ backgroundColor: skyColor }}>
@@ -52,10 +54,14 @@ export function SceneHeader({
           onPress={onChooseTrack}
           style={styles.button}
         >
-          <Text role="heading" variant="title" style={{ color }}>
-            {track?.name ?? 'Choose a track'}
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}
+            style={{ color }}
+          >
+            {title}
           </Text>
-          <LineGlyph path={CHEVRON_PATH} size={22} color={color} />
+          <Chevron size={22} color={color} />
         </Touchable>
         <Touchable
           aria-label={`${subtitle}, change day`}
@@ -65,10 +71,18 @@ export function SceneHeader({
           <Text variant="bodyBold" style={{ color }}>
             {subtitle}
           </Text>
-          <LineGlyph path={CHEVRON_PATH} size={16} color={color} />
+          <Chevron size={16} color={color} />
         </Touchable>
       </View>
       <TrackScene sky={sky} bikeColor={bike?.color ?? 'red'} />
+    </View>
+  );
+}
+
+function Chevron({ size, color }: Readonly<{ size: number; color: string }>): ReactNode {
+  return (
+    <View aria-hidden>
+      <LineGlyph path={CHEVRON_PATH} size={size} color={color} />
     </View>
   );
 }

@@ -1,23 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBike, buildCustomTrack } from '@test/build-records';
-import { advanceTime, renderApp, restartApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
+import { pressControl, typeText } from '@test/user-actions';
 
 const FAHRENHEIT = { values: { preferences: { temperatureUnit: 'fahrenheit' } } };
 
 const getAirInput = () => screen.getByLabelText('Air temperature');
 const getTrackInput = () => screen.getByLabelText('Track temperature');
 
-async function pressControl(name, role = 'button') {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
-
 describe('temperatures', () => {
   it.each(['72', ' 72 '])('reads "%s" as 72 °F', async (text) => {
     await renderApp('/', FAHRENHEIT);
 
-    await fireEvent.changeText(getAirInput(), text);
+    await typeText('Air temperature', text);
 
     expect(getTrackInput()).toHaveDisplayValue('81');
   });
@@ -25,7 +21,7 @@ describe('temperatures', () => {
   it('reads a decimal comma', async () => {
     await renderApp('/');
 
-    await fireEvent.changeText(getAirInput(), '22,5');
+    await typeText('Air temperature', '22,5');
 
     expect(getTrackInput()).toHaveDisplayValue('27.5');
   });
@@ -41,10 +37,10 @@ describe('temperatures', () => {
   it.each([
     ['Air temperature', '123', 'Enter a number from 14 to 122°F.'],
     ['Track temperature', '-5', 'Enter a number from 14 to 158°F.'],
-  ])("refuses a %s of %s in the rider's unit", async (label, text, expected) => {
+  ])("refuses an out-of-range %s (%s) in the rider's unit", async (label, text, expected) => {
     await renderApp('/', FAHRENHEIT);
 
-    await fireEvent.changeText(screen.getByLabelText(label), text);
+    await typeText(label, text);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
@@ -52,7 +48,7 @@ describe('temperatures', () => {
   it('shows no error for the first digit of a temperature', async () => {
     await renderApp('/', FAHRENHEIT);
 
-    await fireEvent.changeText(getAirInput(), '7');
+    await typeText('Air temperature', '7');
 
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -60,7 +56,7 @@ describe('temperatures', () => {
   it('gives no advice for an unreadable temperature', async () => {
     await renderApp('/');
 
-    await fireEvent.changeText(getAirInput(), 'warm');
+    await typeText('Air temperature', 'warm');
     await pressControl('Pick my tires');
 
     expect(screen.getByText('Enter a number from -10 to 50°C.')).toBeOnTheScreen();
@@ -69,7 +65,7 @@ describe('temperatures', () => {
   it('returns to the estimate when the track reading is cleared', async () => {
     await renderApp('/', { values: { 'advice-inputs': { measuredTrackC: 40 } } });
 
-    await fireEvent.changeText(getTrackInput(), '');
+    await typeText('Track temperature', '');
     await fireEvent(getTrackInput(), 'blur');
 
     expect(getTrackInput()).toHaveDisplayValue('25');
@@ -79,7 +75,7 @@ describe('temperatures', () => {
 it('remembers the inputs after a restart', async () => {
   const services = await renderApp('/');
 
-  await fireEvent.changeText(getTrackInput(), '41');
+  await typeText('Track temperature', '41');
   await pressControl('Race', 'radio');
   await pressControl('Wet track', 'switch');
   await restartApp('/', services);
@@ -91,14 +87,14 @@ it('remembers the inputs after a restart', async () => {
 
 it('selects a bike that is added after another was chosen', async () => {
   await renderApp('/', { records: { bike: [buildBike()] } });
-  await pressControl('Change');
-  await pressControl('YZF-R6', 'radio');
+  await pressControl(/Change/);
+  await pressControl(/YZF-R6/, 'radio');
 
-  await pressControl('Change');
+  await pressControl(/Change/);
   await pressControl('Add a bike');
-  await fireEvent.changeText(screen.getByLabelText('Year'), '2019');
-  await fireEvent.changeText(screen.getByLabelText('Make'), 'Suzuki');
-  await fireEvent.changeText(screen.getByLabelText('Model'), 'SV650');
+  await typeText('Year', '2019');
+  await typeText('Make', 'Suzuki');
+  await typeText('Model', 'SV650');
   await pressControl('Save bike');
 
   expect(screen.getByRole('button', { name: /2019 Suzuki SV650/ })).toBeOnTheScreen();
@@ -109,7 +105,7 @@ describe('Track Picker', () => {
     await renderApp('/');
 
     await pressControl('Choose a track');
-    await fireEvent.changeText(screen.getByLabelText('Search tracks'), 'laguna');
+    await typeText('Search tracks', 'laguna');
     await pressControl(/2.24 mi · 11 turns · Counterclockwise/, 'radio');
 
     expect(screen.getByRole('heading', { name: 'Laguna Seca' })).toBeOnTheScreen();
@@ -120,9 +116,9 @@ describe('Track Picker', () => {
     await pressControl('Choose a track');
 
     await pressControl('Add a custom track');
-    await fireEvent.changeText(screen.getByLabelText('Name'), ' Barber ');
-    await pressControl('Time zone');
-    await pressControl('Central (Chicago)', 'radio');
+    await typeText('Name', ' Barber ');
+    await pressControl(/Time zone/);
+    await pressControl(/Chicago/, 'radio');
     await pressControl('Use my location');
     await pressControl('Save track');
     await pressControl('Barber, change track');
@@ -137,7 +133,7 @@ describe('Track Picker', () => {
     await pressControl('Choose a track');
     await pressControl('Add a custom track');
 
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Barber');
+    await typeText('Name', 'Barber');
     await fireEvent.press(screen.getAllByRole('button', { name: 'Cancel' }).at(-1));
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
@@ -149,7 +145,7 @@ describe('Track Picker', () => {
     await pressControl('Add a custom track');
     jest.spyOn(storage, 'setEntries').mockRejectedValue(new Error('Disk is full.'));
 
-    await fireEvent.changeText(screen.getByLabelText('Name'), 'Barber');
+    await typeText('Name', 'Barber');
     await pressControl('Save track');
 
     expect(screen.getAllByText('Couldn’t save')[0]).toBeOnTheScreen();
@@ -169,6 +165,6 @@ describe('Track Picker', () => {
     await pressControl('Delete');
 
     expect(screen.queryByText('Airfield Circuit')).toBeNull();
-    expect(screen.getByRole('radio', { name: 'No track' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /No track/ })).toBeChecked();
   });
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { WeatherFailureBanner } from '@/components/weather/weather-failure-banner';
@@ -30,8 +30,8 @@ interface WeatherSectionProps {
 }
 
 function describeAirSource(selection: RidingSelection, nowMs: number): string | null {
-  const { forecastContext, forecastWeather, weather, date, now } = selection;
-  if (!forecastContext) return null;
+  const { forecastContext, forecastWeather, weather, track, date, now } = selection;
+  if (!forecastContext) return track ? 'No forecast for this track yet' : null;
   if (!forecastWeather) return 'The last forecast has run out';
   if (!weather.isAmbientFromForecast) return 'Air is your own reading';
   const age = describeForecastAge(forecastContext.forecast, nowMs);
@@ -55,7 +55,6 @@ export function WeatherSection({
     weather.isAmbientFromForecast && forecastWeather && getClampedNote(forecastWeather, unit),
     !weather.isTrackMeasured && getColdMorningNote(weather),
   ].filter((note) => typeof note === 'string');
-  const hasFailureBanner = failure !== null && failure !== 'locationDenied';
 
   function fillFromForecast(): void {
     fields.air.discardDraft();
@@ -72,15 +71,17 @@ export function WeatherSection({
           onPress={fillFromForecast}
         />
       </SourceRow>
-      <ReadingRow selection={selection} onChange={fields.track.discardDraft} />
-      {(notes.length > 0 || hasFailureBanner) && (
-        <Column gap="sm" style={styles.notes}>
-          {hasFailureBanner && <WeatherFailureBanner failure={failure} />}
-          {notes.map((note) => (
-            <WeatherNote key={note} text={note} />
-          ))}
-        </Column>
+      {failure !== null && failure !== 'locationDenied' && (
+        <View style={styles.note}>
+          <WeatherFailureBanner failure={failure} />
+        </View>
       )}
+      <ReadingRow selection={selection} onChange={fields.track.discardDraft} />
+      {notes.map((note) => (
+        <View key={note} style={styles.note}>
+          <WeatherNote text={note} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -141,5 +142,5 @@ const styles = StyleSheet.create({
   section: { paddingHorizontal: SPACING.lg },
   row: { rowGap: 0 },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: SPACING.xs },
-  notes: { paddingBottom: SPACING.md, paddingTop: SPACING.xs },
+  note: { paddingBottom: SPACING.md, paddingTop: SPACING.xs },
 });

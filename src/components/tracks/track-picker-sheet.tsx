@@ -1,114 +1,42 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
-import { TrackCredits } from './track-credits';
-import { TrackEditorSheet } from './track-editor-sheet';
-import { TrackRow } from './track-row';
+import { TrackEditor, type TrackEditorHandle, type TrackEditorTarget } from './track-editor';
+import { type TrackChoiceProps, TrackList } from './track-list';
 
-import { SignpostDrawing } from '@/components/drawings/signpost-drawing';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { CheckRow } from '@/components/ui/check-row';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
-import { ListContent } from '@/components/ui/list-content';
-import { Sheet } from '@/components/ui/modal-screen';
-import { ScreenFooter } from '@/components/ui/screen';
-import { TextField } from '@/components/ui/text-field';
-import { searchTracks } from '@/domain/tracks/search-tracks';
+import { SheetFrame } from '@/components/ui/modal-screen';
 import type { Track } from '@/domain/tracks/track';
-import { useTrackOutlines } from '@/hooks/use-track-outlines';
-import { useTracks } from '@/hooks/use-tracks';
 
-interface TrackPickerSheetProps {
-  selectedTrackId: string | null;
-  onSelect: (track: Track) => void;
-  /** Adds the choice of no track, for the weather at the phone's location. */
-  onSelectNone?: () => void;
-  onClose: () => void;
-}
-
-export function TrackPickerSheet({
-  selectedTrackId,
-  onSelect,
-  onSelectNone,
-  onClose,
-}: Readonly<TrackPickerSheetProps>): ReactNode {
-  const { presets, customTracks } = useTracks();
-  const outlines = useTrackOutlines();
-  const [query, setQuery] = useState('');
-  const [editor, setEditor] = useState<{ track?: Track } | null>(null);
-  const tracks = searchTracks([...customTracks, ...presets], query);
+/** The list and the editor share one sheet, so that saving a new track has only one to close. */
+export function TrackPickerSheet(props: Readonly<TrackChoiceProps>): ReactNode {
+  const { onSelect, onClose } = props;
+  const [editorTarget, setEditorTarget] = useState<TrackEditorTarget | null>(null);
+  const editorRef = useRef<TrackEditorHandle>(null);
 
   function finishEditing(savedTrack: Track): void {
-    setEditor(null);
-    if (!editor?.track) onSelect(savedTrack);
+    if (editorTarget?.track) setEditorTarget(null);
+    else onSelect(savedTrack);
   }
 
   return (
-    <Sheet title="Choose a track" onClose={onClose}>
-      <ListContent
-        data={tracks}
-        keyExtractor={(track) => track.id}
-        renderItem={({ item: track }) => (
-          <TrackRow
-            track={track}
-            outline={outlines.get(track.id)}
-            isSelected={track.id === selectedTrackId}
-            onSelect={() => onSelect(track)}
-            onEdit={track.isPreset ? undefined : () => setEditor({ track })}
-          />
-        )}
-        ListHeaderComponent={
-          <>
-            <TextField
-              label="Search tracks"
-              isLabelHidden
-              icon="search"
-              placeholder="Search by name or state"
-              autoCorrect={false}
-              returnKeyType="search"
-              value={query}
-              onChangeText={setQuery}
-            />
-            {onSelectNone && query === '' && (
-              <Card>
-                <CheckRow
-                  role="radio"
-                  title="No track"
-                  subtitle="Use the weather where I am"
-                  leading={<Icon name="location" />}
-                  isChecked={selectedTrackId === null}
-                  onPress={onSelectNone}
-                />
-              </Card>
-            )}
-          </>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            drawing={<SignpostDrawing />}
-            title="No track by that name"
-            message="Check the spelling, or add it as a track of your own."
-          />
-        }
-        ListFooterComponent={tracks.length > 0 ? <TrackCredits /> : null}
-      />
-      <ScreenFooter>
-        <Button
-          label="Add a custom track"
-          variant="secondary"
-          icon="add"
-          onPress={() => setEditor({})}
-        />
-      </ScreenFooter>
-      {editor && (
-        <TrackEditorSheet
-          track={editor.track}
-          suggestedName={tracks.length === 0 ? query.trim() : ''}
+    <SheetFrame
+      title="Tracks"
+      canSwipeAway={editorTarget === null}
+      onRequestClose={() => (editorRef.current ? editorRef.current.cancel() : onClose())}
+    >
+      {editorTarget ? (
+        <TrackEditor
+          ref={editorRef}
+          {...editorTarget}
           onSave={finishEditing}
-          onClose={() => setEditor(null)}
+          onClose={() => setEditorTarget(null)}
+        />
+      ) : (
+        <TrackList
+          {...props}
+          onAdd={(suggestedName) => setEditorTarget({ suggestedName })}
+          onEdit={(track) => setEditorTarget({ track })}
         />
       )}
-    </Sheet>
+    </SheetFrame>
   );
 }

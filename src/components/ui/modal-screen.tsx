@@ -30,6 +30,36 @@ export function ModalScreen({ children, ...headerProps }: Readonly<ModalScreenPr
   );
 }
 
+interface SheetFrameProps {
+  title: string;
+  onRequestClose: () => void;
+  /** iOS has already removed a swiped sheet when it asks to close, so a form must turn this off. */
+  canSwipeAway?: boolean;
+  /** A ModalScreen. */
+  children: ReactNode;
+}
+
+export function SheetFrame({
+  title,
+  onRequestClose,
+  canSwipeAway = true,
+  children,
+}: Readonly<SheetFrameProps>): ReactNode {
+  return (
+    <Modal
+      animationType="slide"
+      presentationStyle="pageSheet"
+      allowSwipeDismissal={canSwipeAway}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
 interface SheetProps {
   title: string;
   onClose: () => void;
@@ -47,15 +77,7 @@ export function Sheet({
   children,
 }: Readonly<SheetProps>): ReactNode {
   return (
-    <Modal
-      animationType="slide"
-      presentationStyle="pageSheet"
-      allowSwipeDismissal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetFrame title={title} onRequestClose={onClose}>
       <ModalScreen
         title={title}
         leadingAction={{ label: closeLabel, onPress: onClose }}
@@ -63,7 +85,7 @@ export function Sheet({
       >
         {children}
       </ModalScreen>
-    </Modal>
+    </SheetFrame>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { DayChart } from './day-chart';
 import { ForecastCredit } from './forecast-credit';
 import { HourAdvice } from './hour-advice';
+import { WeatherNote } from './weather-note';
 
 import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
@@ -13,7 +14,7 @@ import { SPACING } from '@/constants/theme';
 import type { TireSet } from '@/domain/tires/tire-set';
 import { describeDay, getHourConditions } from '@/domain/weather/day-advice';
 import { describeCoverage, getSetPairName } from '@/domain/weather/describe-day-set';
-import { describeForecastAge } from '@/domain/weather/describe-weather';
+import { describeForecastAge, getColdMorningNote } from '@/domain/weather/describe-weather';
 import { findDaySet, getSetVerdict } from '@/domain/weather/find-day-set';
 import type { Forecast } from '@/domain/weather/forecast';
 import type { RidingHour } from '@/domain/weather/riding-hours';
@@ -44,6 +45,7 @@ export function DayAdvice({ topSet, sets, hours, forecast }: Readonly<DayAdviceP
     verdict: getSetVerdict(chartedSet, getHourConditions(conditions, hour)),
   }));
   const hour = hours.find((candidate) => candidate.hour === selectedHour);
+  const coldMorningNote = hours[0] && getColdMorningNote(hours[0]);
 
   return (
     <Column gap="md">
@@ -61,7 +63,8 @@ export function DayAdvice({ topSet, sets, hours, forecast }: Readonly<DayAdviceP
               setSelectedHour(touchedHour === selectedHour ? null : touchedHour)
             }
           />
-          <CardSection style={styles.legend}>
+          <CardSection gap="sm" style={styles.legend}>
+            {!hour && coldMorningNote && <WeatherNote text={coldMorningNote} />}
             <Text variant="caption" color="textMuted">
               Estimated track temperature, with the set’s window in green. Tap an hour for its
               advice.
@@ -82,7 +85,7 @@ export function DayAdvice({ topSet, sets, hours, forecast }: Readonly<DayAdviceP
         />
         {canSwitchSet && (
           <ListRow
-            title={`Chart the ${isDaySetCharted ? 'top pick' : 'set above'} instead`}
+            title={isDaySetCharted ? 'Chart the top pick again' : 'Show this set on the chart'}
             titleVariant="bodyBold"
             titleColor="link"
             onPress={() => setIsDaySetCharted(!isDaySetCharted)}

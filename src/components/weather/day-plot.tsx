@@ -19,10 +19,12 @@ import { formatDegrees } from '@/utils/units';
 
 export const PLOT_HEIGHT = 164;
 
-const CURVE_TOP = 26;
+const CURVE_TOP = 28;
 const CURVE_BOTTOM = 130;
 const AXIS_Y = 156;
 const LABEL_INTERVAL_HOURS = 3;
+/** Moves the last value clear of the curve, which drops to it when the sun leaves the track. */
+const LAST_LABEL_OFFSET = 7;
 const RAINDROP_PATH = 'M0-10Q7-1 7 2A7 7 0 0 1-7 2Q-7-1 0-10Z';
 
 export interface ChartPoint extends RidingHour {
@@ -71,10 +73,9 @@ export function DayPlot({
       />
       {selectedHour !== null && (
         <Path
-          d={`M${getX(selectedHour)} 0V${CURVE_BOTTOM + 12}`}
-          stroke={colors.text}
-          strokeWidth={1.5}
-          strokeDasharray="3 4"
+          d={`M${getX(selectedHour - 0.5)} 0H${getX(selectedHour + 0.5)}V${CURVE_BOTTOM + 12}H${getX(selectedHour - 0.5)}Z`}
+          fill={colors.text}
+          fillOpacity={0.12}
         />
       )}
       <Path d={createCurve(points) ?? ''} fill="none" stroke={colors.text} strokeWidth={3} />
@@ -103,7 +104,11 @@ export function DayPlot({
       {labeledPoints.map(({ hour, trackC }) => (
         <G key={hour}>
           <PlotLabel x={getX(hour)} y={AXIS_Y} text={formatHour(hour)} />
-          <PlotLabel x={getX(hour)} y={getY(trackC) - 14} text={formatDegrees(trackC, unit)} />
+          <PlotLabel
+            x={getX(hour) + (hour === LAST_RIDING_HOUR ? LAST_LABEL_OFFSET : 0)}
+            y={getY(trackC) - 16}
+            text={formatDegrees(trackC, unit)}
+          />
         </G>
       ))}
     </Svg>

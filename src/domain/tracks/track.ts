@@ -32,13 +32,14 @@ export const DIRECTION_LABELS: Record<Direction, string> = {
   ccw: 'Counterclockwise',
 };
 
-const CODE_LENGTH = 3;
+/** Counts code points, so that it never splits a surrogate pair. */
+const CODE_PATTERN = /^.{1,3}/u;
 
 /** Returns the initials of a name of several words, or the first letters of a single word. */
 function createTrackCode(name: string): string {
   const words = name.trim().split(/\s+/);
-  const characters = words.length > 1 ? words.map(([initial]) => initial) : Array.from(name);
-  return characters.slice(0, CODE_LENGTH).join('').toUpperCase();
+  const code = words.length > 1 ? words.map(([initial]) => initial).join('') : name.trim();
+  return CODE_PATTERN.exec(code.toUpperCase())?.[0] ?? '';
 }
 
 export function convertCustomTrack(customTrack: Omit<CustomTrack, 'updatedAt'>): Track {

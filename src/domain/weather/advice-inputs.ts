@@ -15,7 +15,7 @@ export const adviceInputsSchema = z.object({
   trackId: z.string().nullable(),
   /** A coming day. Null and a past date both mean today. */
   date: z.iso.date().nullable(),
-  /** The last typed or fetched weather, which applies whenever no forecast does. */
+  /** The remembered weather, which applies whenever no forecast does. */
   ambientC: ambientCSchema,
   isClear: z.boolean(),
   isWet: z.boolean(),

@@ -51,13 +51,15 @@ export function isForDeviceLocation(forecast: Forecast): boolean {
   return forecast.locationKey === DEVICE_LOCATION_KEY;
 }
 
+function isInHour(hourStart: string, instantMs: number): boolean {
+  return Math.floor((instantMs - Date.parse(hourStart)) / MS_PER_HOUR) === 0;
+}
+
 /**
  * Returns the weather of the hour that contains `instantMs`, or null outside the forecast. In the
  * hour of the fetch the current weather is used, since it is the more recent.
  */
 export function findWeather(forecast: Forecast, instantMs: number): Weather | null {
-  const isInHour = (time: string, timeMs: number): boolean =>
-    Math.floor((timeMs - Date.parse(time)) / MS_PER_HOUR) === 0;
   const hour = forecast.hourly.find(({ time }) => isInHour(time, instantMs));
   if (!hour) return null;
   const { ambientC, clear, rain } = isInHour(hour.time, forecast.fetchedAtMs) ? forecast : hour;

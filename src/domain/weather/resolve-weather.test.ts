@@ -55,8 +55,8 @@ describe('resolveWeather', () => {
     });
   });
 
-  it('dries the track once fetched rain has left the forecast', () => {
-    expect(resolveAtNoon({ isWet: true, wetScope: null }, FORECAST).isWet).toBe(false);
+  it('is wet in forecast rain', () => {
+    expect(resolveAtNoon({}, { ...FORECAST, isWet: true }).isWet).toBe(true);
   });
 
   it('lets the rider overrule forecast rain', () => {
@@ -67,13 +67,13 @@ describe('resolveWeather', () => {
 });
 
 describe('getFetchedInputs', () => {
-  it('replaces the air and the wet switch, and never the track reading', () => {
+  it('hands the air and the wet switch back to the forecast, and never the track reading', () => {
     const inputs = buildInputs({ ambientScope: SCOPE, wetScope: SCOPE, measuredTrackC: 45 });
 
     expect(getFetchedInputs(inputs, SCOPE, { ...FORECAST, isWet: true })).toEqual({
       ambientC: 10,
       isClear: true,
-      isWet: true,
+      isWet: false,
       ambientScope: null,
       wetScope: null,
     });

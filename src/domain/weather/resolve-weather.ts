@@ -48,17 +48,18 @@ export function resolveWeather(
 /**
  * Returns the changes that a fetch makes. It keeps a measured track temperature, and a wet track
  * that the rider reported for `scope`, since a track can be wet with no rain in the forecast.
+ * Forecast rain is not copied, so that it ends with the forecast and stays with its track.
  */
 export function getFetchedInputs(
   inputs: AdviceInputs,
   scope: EntryScope,
-  { ambientC, isClear, isWet }: ForecastWeather,
+  { ambientC, isClear }: ForecastWeather,
 ): Partial<AdviceInputs> {
   const isReportedWet = inputs.isWet && isSameScope(inputs.wetScope, scope);
   return {
     ambientC,
     isClear,
     ambientScope: null,
-    ...(!isReportedWet && { isWet, wetScope: null }),
+    ...(!isReportedWet && { isWet: false, wetScope: null }),
   };
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { Modal } from 'react-native';
 
 import { TrackLayoutFields } from './track-layout-fields';
 import { TrackLocationFields } from './track-location-fields';
@@ -21,21 +20,30 @@ import { useSheetEditor } from '@/hooks/use-sheet-editor';
 import { useStores } from '@/hooks/use-stores';
 import { useUnits } from '@/hooks/use-units';
 
-interface TrackEditorSheetProps {
+export interface TrackEditorTarget {
   /** The custom track to edit. Without it a new one is created. */
-  track: Track | undefined;
-  suggestedName: string;
+  track?: Track;
+  suggestedName?: string;
+}
+
+export interface TrackEditorHandle {
+  /** Closes the editor, and asks first when it has changes. */
+  cancel: () => void;
+}
+
+interface TrackEditorProps extends TrackEditorTarget {
+  ref: Ref<TrackEditorHandle>;
   onSave: (track: Track) => void;
   onClose: () => void;
 }
 
-/** It is a sheet and not a route, because it opens over the Track Picker, which is a sheet. */
-export function TrackEditorSheet({
+export function TrackEditor({
+  ref,
   track,
-  suggestedName,
+  suggestedName = '',
   onSave,
   onClose,
-}: Readonly<TrackEditorSheetProps>): ReactNode {
+}: Readonly<TrackEditorProps>): ReactNode {
   const { createId, locale } = useServices();
   const { journal } = useStores();
   const { control, handleSubmit } = useForm({
@@ -47,6 +55,7 @@ export function TrackEditorSheet({
   const { isDirty } = useFormState({ control });
   const editor = useSheetEditor(isDirty, onClose);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  useImperativeHandle(ref, () => ({ cancel: editor.cancel }));
 
   const saveTrack = handleSubmit((values) => {
     const input = { ...getTrackFields(values), id: track?.id ?? createId() };
@@ -61,19 +70,10 @@ export function TrackEditorSheet({
     void editor.commit(() => journal.remove('customTrack', trackId));
   }
 
-  const title = track ? 'Edit track' : 'New track';
   return (
-    <Modal
-      animationType="slide"
-      presentationStyle="pageSheet"
-      allowSwipeDismissal={!isDirty}
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={editor.cancel}
-    >
+    <>
       <EditorScreen
-        title={title}
+        title={track ? 'Edit track' : 'New track'}
         editor={editor}
         saveLabel="Save track"
         onSave={() => void saveTrack()}
@@ -98,6 +98,6 @@ export function TrackEditorSheet({
           onCancel={() => setIsConfirmingDeletion(false)}
         />
       )}
-    </Modal>
+    </>
   );
 }
