@@ -13,6 +13,7 @@ import {
   describeReadingOrigin,
   getClampedNote,
   getColdMorningNote,
+  getDryingNote,
 } from '@/domain/weather/describe-weather';
 import { useNow } from '@/hooks/use-now';
 import type { RidingSelection } from '@/hooks/use-riding-conditions';
@@ -53,6 +54,7 @@ export function WeatherSection({
     : describeEstimate(weather, unit);
   const notes = [
     weather.isAmbientFromForecast && forecastWeather && getClampedNote(forecastWeather, unit),
+    !weather.isWet && forecastWeather && getDryingNote(forecastWeather),
     !weather.isTrackMeasured && getColdMorningNote(weather),
   ].filter((note) => typeof note === 'string');
 

@@ -42,7 +42,7 @@ export function TimeZoneSheet({
             label="Search time zones"
             isLabelHidden
             icon="search"
-            placeholder="Search by city or country"
+            placeholder="City or country"
             autoCorrect={false}
             returnKeyType="search"
             value={query}

@@ -63,7 +63,7 @@ export function TrackList({
               label="Search tracks"
               isLabelHidden
               icon="search"
-              placeholder="Search by name or state"
+              placeholder="Name or state"
               autoCorrect={false}
               returnKeyType="search"
               value={query}

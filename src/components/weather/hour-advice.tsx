@@ -16,6 +16,7 @@ import {
   describeHourWeather,
   getClampedNote,
   getColdMorningNote,
+  getDryingNote,
 } from '@/domain/weather/describe-weather';
 import {
   FIRST_RIDING_HOUR,
@@ -44,7 +45,7 @@ export function HourAdvice({
     compounds,
     options,
   );
-  const notes = [getClampedNote(hour, unit), getColdMorningNote(hour)].filter(
+  const notes = [getClampedNote(hour, unit), getDryingNote(hour), getColdMorningNote(hour)].filter(
     (note) => note !== null,
   );
   const time = formatHour(hour.hour);

@@ -141,6 +141,13 @@ describe('the stored forecast', () => {
     expect(getTrackInput()).toHaveDisplayValue('37');
   });
 
+  it('warns of a damp track after the rain has ended', async () => {
+    await renderAt('10:30', { stored: { getHour: (hour) => ({ rain: hour < 10 }) } });
+
+    expect(getWetSwitch()).not.toBeChecked();
+    expect(screen.getByText(/may still be damp/)).toBeOnTheScreen();
+  });
+
   it("gives a coming day's weather at noon", async () => {
     await renderAt('21:00', {
       stored: { getHour: (hour, dayOffset) => ({ ambientC: hour + dayOffset }) },

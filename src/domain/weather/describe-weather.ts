@@ -51,6 +51,12 @@ export function getColdMorningNote({ ambientC, minuteOfDay }: TrackWeather): str
     : null;
 }
 
+export function getDryingNote({ isDrying }: ForecastWeather): string | null {
+  return isDrying
+    ? 'The forecast has rain in the two hours before, so the track may still be damp.'
+    : null;
+}
+
 export function getClampedNote(weather: ForecastWeather, unit: DisplayUnit): string | null {
   if (!weather.isClamped) return null;
   const comparison = weather.ambientC < 0 ? 'colder' : 'hotter';

@@ -41,6 +41,22 @@ describe('getForecastWeather', () => {
     expect(getForecastWeather(buildForecastContext(), { date, minuteOfDay: 720 })).toBeNull();
   });
 
+  it.each([
+    [599, false],
+    [600, true],
+    [719, true],
+    [720, false],
+  ])(
+    'decides whether the track is drying at minute %d, after rain until 10:00',
+    (minuteOfDay, expected) => {
+      const context = buildForecastContext({ getHour: (hour) => ({ rain: hour < 10 }) });
+
+      expect(getForecastWeather(context, { date: '2027-05-09', minuteOfDay }).isDrying).toBe(
+        expected,
+      );
+    },
+  );
+
   it("rounds to a whole degree of the rider's unit", () => {
     const context = {
       forecast: buildForecast({ current: { ambientC: 24.3 } }),

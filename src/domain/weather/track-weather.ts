@@ -2,8 +2,10 @@ import { estimateTrackC } from './estimate-track-temperature';
 import { findWeather, type Forecast } from './forecast';
 
 import { AMBIENT_RANGE_C } from '@/domain/records/measurements';
-import { getInstantMs, type LocalTime, NOON_MINUTE } from '@/domain/tracks/local-time';
+import { getInstantMs, type LocalTime, MS_PER_HOUR, NOON_MINUTE } from '@/domain/tracks/local-time';
 import type { DisplayUnit } from '@/utils/units';
+
+const DRYING_OFFSETS_MS = [MS_PER_HOUR, 2 * MS_PER_HOUR];
 
 /** The weather at the track at one time. */
 export interface TrackWeather {
@@ -17,6 +19,8 @@ export interface TrackWeather {
 export interface ForecastWeather extends TrackWeather {
   /** Is true when the forecast is outside `AMBIENT_RANGE_C`, and `ambientC` is the nearest limit. */
   isClamped: boolean;
+  /** Is true when it is dry, but rain fell in one of the two hours before. */
+  isDrying: boolean;
 }
 
 /** A forecast, with the time zone and the unit in which the rider reads it. */
@@ -39,7 +43,8 @@ export function getForecastWeather(
   { forecast, timeZone, temperatureUnit }: ForecastContext,
   time: LocalTime,
 ): ForecastWeather | null {
-  const weather = findWeather(forecast, getInstantMs(time, timeZone));
+  const instantMs = getInstantMs(time, timeZone);
+  const weather = findWeather(forecast, instantMs);
   if (!weather) return null;
   const roundedC = temperatureUnit.toStored(
     Math.round(temperatureUnit.toDisplay(weather.ambientC)),
@@ -52,5 +57,8 @@ export function getForecastWeather(
     isClear: weather.clear,
     isWet: weather.rain,
     isClamped: ambientC !== roundedC,
+    isDrying:
+      !weather.rain &&
+      DRYING_OFFSETS_MS.some((offsetMs) => findWeather(forecast, instantMs - offsetMs)?.rain),
   };
 }
