@@ -36,6 +36,14 @@ it('answers for each axle as the readings are typed', async () => {
   expect(screen.getByText('Next time, start at 24 psi cold.')).toBeOnTheScreen();
 });
 
+it('repeats the answer under the hot field, where the keyboard cannot cover it', async () => {
+  await renderCheck();
+
+  await typeInto('Rear hot', '24');
+
+  expect(screen.getAllByText('Add 1 psi', { includeHiddenElements: true })).toHaveLength(2);
+});
+
 it('reads and answers in bar', async () => {
   await renderCheck(PIRELLI_BIKE, { preferences: { pressureUnit: 'bar' } });
 

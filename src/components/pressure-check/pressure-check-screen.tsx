@@ -55,12 +55,13 @@ export function PressureCheckScreen(): ReactNode {
         <Card>
           <CardSection>
             <Row align="flex-start" gap="md">
-              {axles.map(({ axle, pressures }) => (
+              {axles.map(({ axle, pressures, readings: completeReadings }) => (
                 <ReadingFields
                   key={axle}
                   axle={axle}
                   pressures={pressures}
                   readings={form.readings[axle]}
+                  completeReadings={completeReadings}
                   onChange={(readings) => form.setReadings(axle, readings)}
                   onFocus={(field) => form.setFocusedField({ axle, field })}
                   onBlur={() => form.setFocusedField(null)}

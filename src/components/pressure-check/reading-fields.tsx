@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/number-field';
-import { formatHotRange } from '@/domain/pressure-check/describe-pressure-check';
+import { Text } from '@/components/ui/text';
+import { TEXT_STYLES } from '@/constants/theme';
+import { checkPressure, type PressureReadings } from '@/domain/pressure-check/check-pressure';
+import {
+  describePressureCheck,
+  formatHotRange,
+} from '@/domain/pressure-check/describe-pressure-check';
 import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
 import type { TirePressures } from '@/domain/tires/calculate-pressures';
 import { useUnits } from '@/hooks/use-units';
@@ -16,6 +23,8 @@ interface ReadingFieldsProps {
   axle: Axle;
   pressures: TirePressures;
   readings: TypedReadings;
+  /** The readings to answer, or null until the hot one is complete. */
+  completeReadings: PressureReadings | null;
   onChange: (readings: TypedReadings) => void;
   onFocus: (field: keyof TypedReadings) => void;
   onBlur: () => void;
@@ -26,6 +35,7 @@ export function ReadingFields({
   axle,
   pressures,
   readings,
+  completeReadings,
   onChange,
   onFocus,
   onBlur,
@@ -33,23 +43,21 @@ export function ReadingFields({
   const { pressure } = useUnits();
   return (
     <Column isFlexible gap="md">
-      <NumberField
-        label={`${AXLE_LABELS[axle]} hot`}
-        variant="headline"
-        unit={pressure}
-        hint={
-          pressures.kind === 'missing'
-            ? 'No target'
-            : `Aim for ${formatHotRange(pressures, pressure)}`
-        }
-        value={readings.hotPsi}
-        onChange={(hotPsi) => onChange({ ...readings, hotPsi })}
-        onFocus={() => onFocus('hotPsi')}
-        onBlur={onBlur}
-      />
+      <Column gap="xs">
+        <NumberField
+          label={`${AXLE_LABELS[axle]} hot`}
+          variant="headline"
+          unit={pressure}
+          value={readings.hotPsi}
+          onChange={(hotPsi) => onChange({ ...readings, hotPsi })}
+          onFocus={() => onFocus('hotPsi')}
+          onBlur={onBlur}
+        />
+        <FieldStatus pressures={pressures} readings={completeReadings} />
+      </Column>
       <NumberField
         label={`${AXLE_LABELS[axle]} cold`}
-        placeholder="If known"
+        hint="If known"
         unit={pressure}
         value={readings.coldPsi}
         onChange={(coldPsi) => onChange({ ...readings, coldPsi })}
@@ -59,3 +67,34 @@ export function ReadingFields({
     </Column>
   );
 }
+
+interface FieldStatusProps {
+  pressures: TirePressures;
+  readings: PressureReadings | null;
+}
+
+/** The target, and then the answer's headline, which stays visible above the keyboard. */
+function FieldStatus({ pressures, readings }: Readonly<FieldStatusProps>): ReactNode {
+  const { pressure } = useUnits();
+  if (pressures.kind === 'missing' || readings === null) {
+    return (
+      <Text variant="caption" color="textMuted" style={styles.hint}>
+        {pressures.kind === 'missing'
+          ? 'No target'
+          : `Aim for ${formatHotRange(pressures, pressure)}`}
+      </Text>
+    );
+  }
+  const check = checkPressure(readings, pressures);
+  // Screen readers get the same headline from the answer card's live region.
+  return (
+    <Text aria-hidden variant="subheading" color={check.action === 'query' ? 'textDanger' : 'text'}>
+      {describePressureCheck(check, readings, pressures, pressure).headline}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Matches the headline's height, so that the two columns stay level.
+  hint: { minHeight: TEXT_STYLES.subheading.lineHeight },
+});

@@ -1,10 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { PressurePanes } from './pressure-panes';
-import { SetupNotes } from './setup-notes';
+import { PressureSections } from './pressure-sections';
 import { SourcesFooter } from './sources-footer';
-import { VendorTargetLink } from './vendor-target-link';
 import { VERDICT_TONES, VerdictChip } from './verdict-chip';
 
 import { Card, CardSection } from '@/components/ui/card';
@@ -47,7 +45,6 @@ export function FittedTiresCard(): ReactNode {
     label: getBandLabel(advice),
     detail: `On your ${getBikeShortName(bike)}`,
   };
-  const needsVendor = tires.some((tire) => tire.pressures.kind !== 'catalog');
   return (
     <Card band={band}>
       <CardSection>
@@ -56,11 +53,8 @@ export function FittedTiresCard(): ReactNode {
           {rating?.reason ?? 'Outlap can rate only the tires in its catalog.'}
         </Text>
       </CardSection>
-      {!conditions.isWet && <PressurePanes tires={tires} />}
       {!conditions.isWet && (
-        <SetupNotes tires={tires} hasWarmers={conditions.hasWarmers}>
-          {needsVendor && <VendorTargetLink bike={bike} tires={tires} />}
-        </SetupNotes>
+        <PressureSections tires={tires} bike={bike} hasWarmers={conditions.hasWarmers} />
       )}
       {rating && <SourcesFooter name="your tires" tires={tires} />}
     </Card>

@@ -7,7 +7,7 @@ import { Metric } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { AXLE_LABELS } from '@/domain/tires/axle';
-import type { PressureTarget, TirePressures } from '@/domain/tires/calculate-pressures';
+import type { PressureTarget } from '@/domain/tires/calculate-pressures';
 import { type AxlePressures, describeTargetScope } from '@/domain/tires/describe-pressures';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { useUnits } from '@/hooks/use-units';
@@ -23,8 +23,10 @@ export function getPaneLabel({ axle, compound }: PaneTire): string {
   return compoundLabel ? `${AXLE_LABELS[axle]} · ${compoundLabel}` : AXLE_LABELS[axle];
 }
 
+type KnownTire = PaneTire & { pressures: PressureTarget };
+
 /** The front and rear pressures side by side, as the largest figures of a card. */
-export function PressurePanes({ tires }: Readonly<{ tires: readonly PaneTire[] }>): ReactNode {
+export function PressurePanes({ tires }: Readonly<{ tires: readonly KnownTire[] }>): ReactNode {
   return (
     <Row align="stretch" style={styles.panes}>
       {tires.map((tire, index) => (
@@ -40,9 +42,8 @@ export function PressurePanes({ tires }: Readonly<{ tires: readonly PaneTire[] }
   );
 }
 
-function PaneFigures({ pressures }: Readonly<{ pressures: TirePressures }>): ReactNode {
+function PaneFigures({ pressures }: Readonly<{ pressures: PressureTarget }>): ReactNode {
   const { pressure } = useUnits();
-  if (pressures.kind === 'missing') return <Text variant="heading">No figure</Text>;
   return (
     <>
       <Metric

@@ -6,7 +6,6 @@ import { CardSection } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import {
   describeHotReference,
-  describeMissingPressures,
   describeNoWarmersAllowance,
   joinAxleTexts,
 } from '@/domain/tires/describe-pressures';
@@ -20,20 +19,16 @@ interface SetupNotesProps {
   children?: ReactNode;
 }
 
-/** How to read and set the pressures above it: warmers, the meaning of hot, and what is missing. */
+/** How to read and set the pressures above it: the warmers, and what hot and cold mean. */
 export function SetupNotes({ tires, hasWarmers, children }: Readonly<SetupNotesProps>): ReactNode {
   const { pressure, temperature } = useUnits();
   const catalogTires = tires.filter(({ pressures }) => pressures.kind === 'catalog');
-  const missingText = joinAxleTexts(tires, (tire) =>
-    describeMissingPressures(tire.pressures, pressure),
-  );
   const warmerText = joinAxleTexts(tires, ({ compound, pressures }) =>
     compound ? describeWarmerUse({ compound, pressures }, hasWarmers, temperature) : null,
   );
   const hotText = joinAxleTexts(catalogTires, (tire) => describeHotReference(tire.pressures));
   return (
     <CardSection>
-      {missingText !== null && <Text variant="caption">{missingText}</Text>}
       <Note subject="Warmers:" text={warmerText} />
       <Note subject="Hot means" text={hotText} />
       <Note subject="Cold includes" text={describeNoWarmersAllowance(tires, pressure)} />

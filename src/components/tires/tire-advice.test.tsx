@@ -101,6 +101,33 @@ describe('Tire Result', () => {
     ).toBeOnTheScreen();
   });
 
+  it('gives a novice on a small bike only the generic range, with its source', async () => {
+    const services = await renderAdvice('/result', {
+      inputs: { pace: 'novice' },
+      bike: buildBike({
+        displacementCc: 399,
+        frontTireSize: '110/70-17',
+        rearTireSize: '150/60-17',
+      }),
+    });
+
+    await pressButton('AMA Pro Racing');
+
+    expect(screen.getByText('Ask your tire vendor')).toBeOnTheScreen();
+    expect(screen.getByText('30–32')).toBeOnTheScreen();
+    expect(services.openWebPage).toHaveBeenCalledWith(
+      expect.stringContaining('ultimatemotorcycling'),
+    );
+  });
+
+  it('keeps the generic range off a race tire that is fitted beside a street tire', async () => {
+    const bike = { ...DUNLOP_BIKE, displacementCc: 399, fittedTireFrontId: 'dunlop-q3-plus' };
+
+    await renderAdvice('/result', { bike });
+
+    expect(screen.getByText('Generic street-tire start, front only')).toBeOnTheScreen();
+  });
+
   it('shows no pressure on a wet track', async () => {
     await renderAdvice('/result', { inputs: { isWet: true }, bike: DUNLOP_BIKE });
 
@@ -221,7 +248,7 @@ describe('Compare', () => {
 
     await pressButton('Edit');
     await pressCheckbox('Superbike SC1');
-    await pressCheckbox('V02 Medium');
+    await pressCheckbox('V02 Soft');
 
     expect(screen.getByText('Choose at least 2 tires.')).toBeOnTheScreen();
   });

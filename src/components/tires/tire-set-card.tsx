@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PressurePanes } from './pressure-panes';
-import { SetupNotes } from './setup-notes';
+import { PressureSections } from './pressure-sections';
 import { SourcesFooter } from './sources-footer';
-import { VendorTargetLink } from './vendor-target-link';
 import { VERDICT_TONES } from './verdict-chip';
 import { WindowBar } from './window-bar';
 
@@ -43,7 +41,6 @@ export function TireSetCard({
     ...advice,
     tire: { compoundId: advice.compoundId, name: '' },
   }));
-  const needsVendor = !conditions.isWet && tires.some((tire) => tire.pressures.kind !== 'catalog');
   const band = {
     tone: VERDICT_TONES[set.verdict],
     label: VERDICT_LABELS[set.verdict],
@@ -75,10 +72,7 @@ export function TireSetCard({
         </Text>
         <WindowBar hasLabels window={set.window} trackC={conditions.trackC} verdict={set.verdict} />
       </CardSection>
-      {!conditions.isWet && <PressurePanes tires={tires} />}
-      <SetupNotes tires={tires} hasWarmers={conditions.hasWarmers}>
-        {needsVendor && <VendorTargetLink bike={bike} tires={tires} />}
-      </SetupNotes>
+      <PressureSections tires={tires} bike={bike} hasWarmers={conditions.hasWarmers} />
       <SourcesFooter name={set.name} tires={tires} />
       {children}
     </Card>

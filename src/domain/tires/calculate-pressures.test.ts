@@ -40,7 +40,7 @@ it('gives no pressure on a wet track, not even the vendor’s', () => {
 
 describe('sizes', () => {
   const sizedTire = {
-    mainSizes: { front: [], rear: ['190/55'] },
+    mainSizes: { front: [], rear: ['190/55-17'] },
     sizeVariants: [
       buildSizeVariant({ size: '140/70-17', bikeClass: 'lightweight', hotPsi: 29 }),
       buildSizeVariant({ size: '180/655-17', bikeClass: 'middleweight', hotPsi: 27 }),
@@ -49,15 +49,15 @@ describe('sizes', () => {
   };
 
   it.each([
-    [599, '180/55-17', 27, 'For 180/655'],
-    [599, ' 180/55 ZR17', 27, 'For 180/655'],
-    [400, '180/55-17', 27, 'For 180/655'],
-    [650, '140/70-17', 29, 'For 140/70'],
-    [500, '150/60-17', 29, 'For 140/70, not your 150'],
-    [399, undefined, 29, 'For 140/70'],
-    [501, '160/60-17', 26, 'For 190/55, not your 160'],
-    [998, '190/50-17', 26, 'For 190/55'],
-    [null, undefined, 26, 'For 190/55'],
+    [599, '180/55-17', 27, 'Size 180/655 R17'],
+    [599, ' 180/55 ZR17', 27, 'Size 180/655 R17'],
+    [400, '180/55-17', 27, 'Size 180/655 R17'],
+    [650, '140/70-17', 29, 'Size 140/70 R17'],
+    [500, '150/60-17', 29, 'Size 140/70 R17, not your 150'],
+    [399, undefined, 29, 'Size 140/70 R17'],
+    [501, '160/60-17', 26, 'Size 190/55 R17, not your 160'],
+    [998, '190/50-17', 26, 'Size 190/55 R17'],
+    [null, undefined, 26, 'Size 190/55 R17'],
   ])('gives %s cc on a %s %d psi hot', (displacementCc, rearTireSize, hotPsi, expectedScope) => {
     const pressures = calculateRear(sizedTire, { displacementCc, rearTireSize });
 
@@ -65,10 +65,10 @@ describe('sizes', () => {
   });
 
   it('accepts any width between a source’s first and last size', () => {
-    const mainSizes = { front: [], rear: ['180/60', '200/60'] };
+    const mainSizes = { front: [], rear: ['180/60-17', '200/60-17'] };
 
     expect(describeTargetScope(calculateRear({ mainSizes }, { rearTireSize: '190/55-17' }))).toBe(
-      'For 180/60 to 200/60',
+      'Sizes 180/60 to 200/60 R17',
     );
   });
 

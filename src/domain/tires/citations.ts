@@ -7,12 +7,12 @@ import {
   type TireSource,
 } from './tire-catalog';
 
-export interface FigureEntry {
+interface FigureEntry {
   label: string;
   basis: FigureBasis;
 }
 
-export interface Citation {
+interface Citation {
   source: TireSource;
   /** The figures that the source supports. It is empty when it only discusses the tire. */
   figureLabels: string[];

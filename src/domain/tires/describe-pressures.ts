@@ -6,10 +6,10 @@ import {
   type PressureTarget,
   type TirePressures,
 } from './calculate-pressures';
+import { GENERIC_START } from './guidance';
 import { isColdDay, type RidingConditions } from './riding-conditions';
 import type { TireCompound } from './tire-catalog';
 
-import type { NumberRange } from '@/domain/records/measurements';
 import { type DisplayUnit, formatMeasurement, formatRange } from '@/utils/units';
 
 export interface AxlePressures {
@@ -17,14 +17,11 @@ export interface AxlePressures {
   pressures: TirePressures;
 }
 
-/** The generic street-tire start, from the source `ama-pressure-tips`. */
-const GENERIC_START_RANGE_PSI: NumberRange = { min: 30, max: 32 };
-
-const MISSING_PRESSURE_TEXTS: Record<MissingPressures['cause'], string> = {
-  wet: 'Outlap has no pressures for a wet track. Ask your tire vendor.',
-  unsourced: 'No reliable pressure is known for this tire. Ask your tire vendor.',
-  small_bike: 'No pressure is known for this tire in small-bike sizes. Ask your tire vendor.',
-  unlisted: 'Outlap has no figures for this tire. Ask your tire vendor.',
+const MISSING_PRESSURE_CAUSES: Record<MissingPressures['cause'], string> = {
+  wet: 'Outlap has no pressures for a wet track.',
+  unsourced: 'No reliable pressure is known for this tire.',
+  small_bike: 'No pressure is known for this tire in small-bike sizes.',
+  unlisted: 'Outlap has no figures for this tire.',
 };
 
 export const HOT_REFERENCE_TEXTS: Record<TireCompound['hotPressureReference'], string> = {
@@ -46,15 +43,20 @@ export function joinAxleTexts<Tire extends { axle: Axle }>(
   return lines.join('\n') || null;
 }
 
+export function describeMissingCause(pressures: TirePressures): string | null {
+  return pressures.kind === 'missing' ? MISSING_PRESSURE_CAUSES[pressures.cause] : null;
+}
+
+/** Returns the cause and the next step in one text, or null when the pressures are known. */
 export function describeMissingPressures(
   pressures: TirePressures,
   unit: DisplayUnit,
 ): string | null {
   if (pressures.kind !== 'missing') return null;
-  const text = MISSING_PRESSURE_TEXTS[pressures.cause];
+  const text = `${MISSING_PRESSURE_CAUSES[pressures.cause]} Ask your tire vendor.`;
   if (!pressures.hasGenericRange) return text;
-  const range = formatRange(GENERIC_START_RANGE_PSI.min, GENERIC_START_RANGE_PSI.max, unit);
-  return `${text} A generic street-tire start is ${range} (AMA Pro Racing).`;
+  const { minPsi, maxPsi, sourceName } = GENERIC_START;
+  return `${text} A generic street-tire start is ${formatRange(minPsi, maxPsi, unit)} (${sourceName}).`;
 }
 
 /** Completes the sentence "Hot means …". */
@@ -64,7 +66,12 @@ export function describeHotReference(pressures: TirePressures): string | null {
 
 function describeSize({ sizes, mismatchedWidth }: CatalogPressures): string {
   if (sizes.length === 0) return 'For 600–1000 cc';
-  const text = `For ${sizes.join(' to ')}`;
+  // "180/60-17 to 200/60-17" becomes "180/60 to 200/60 R17", as on a sidewall.
+  const sizeText = sizes
+    .join(' to ')
+    .replace(/-\d+ to/, ' to')
+    .replace('-', ' R');
+  const text = `${sizes.length > 1 ? 'Sizes' : 'Size'} ${sizeText}`;
   return mismatchedWidth === null ? text : `${text}, not your ${mismatchedWidth}`;
 }
 

@@ -5,6 +5,14 @@ export interface Guidance {
   sourceIds: readonly string[];
 }
 
+/** The generic starting range for a street tire that has no known track pressure. */
+export const GENERIC_START = {
+  minPsi: 30,
+  maxPsi: 32,
+  sourceId: 'ama-pressure-tips',
+  sourceName: 'AMA Pro Racing',
+};
+
 export const TIRE_CHOICE_GUIDANCE: readonly Guidance[] = [
   {
     title: 'Riding without warmers',
@@ -29,7 +37,7 @@ export const TIRE_CHOICE_GUIDANCE: readonly Guidance[] = [
   {
     title: 'The generic starting pressure',
     text: 'Where a street tire has no known track pressure, Outlap quotes a generic starting range. It isn’t specific to your tire.',
-    sourceIds: ['ama-pressure-tips'],
+    sourceIds: [GENERIC_START.sourceId],
   },
 ];
 

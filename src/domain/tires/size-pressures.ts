@@ -59,6 +59,6 @@ export function findSizePressures(
 ): SizePressures | null {
   if (compound.requiresVendorPressure) return null;
   const variant = findSizeVariant(compound, axle, bike);
-  if (variant) return { ...variant, sizes: [variant.size.replace(/-\d+$/, '')] };
+  if (variant) return { ...variant, sizes: [variant.size] };
   return isLightweight(bike) ? null : getMainPressures(compound, axle);
 }

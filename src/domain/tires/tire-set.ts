@@ -28,7 +28,7 @@ export interface TireSet {
 }
 
 /** A compound for both axles is its own set. The others share their product line's set. */
-export function getSetId(compound: TireCompound): string {
+function getSetId(compound: TireCompound): string {
   return compound.position === 'both' ? compound.id : compound.productLine;
 }
 
