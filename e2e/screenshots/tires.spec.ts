@@ -57,8 +57,10 @@ test('tires compare-picker', async ({ page }) => {
 
 test('tires sources', async ({ page }) => {
   await openApp(page, '/sources?ids=pirelli-superbike-sc0-rear', buildSeed());
-  await page.getByRole('button', { name: 'How each figure was set' }).click();
   await captureScreen(page, 'tires/sources');
+
+  await page.getByRole('button', { name: 'How each figure was set' }).click();
+  await captureScreen(page, 'tires/sources-figures');
 });
 
 test('pressure check', async ({ page }) => {

@@ -76,7 +76,7 @@ it('moves only toward the range, by at most 2 psi, and never past it', () => {
     return check.amountPsi <= 2 && isTowardRange;
   });
 
-  fc.assert(property, RUN_OPTIONS);
+  expect(() => fc.assert(property, RUN_OPTIONS)).not.toThrow();
 });
 
 it('never lets air out after a rise above 8 psi', () => {
@@ -85,7 +85,7 @@ it('never lets air out after a rise above 8 psi', () => {
       roundToDecimals(hotPsi - coldPsi, 1) <= 8 || action !== 'let_out',
   );
 
-  fc.assert(property, RUN_OPTIONS);
+  expect(() => fc.assert(property, RUN_OPTIONS)).not.toThrow();
 });
 
 it('never gives a next start below the minimum', () => {
@@ -93,7 +93,7 @@ it('never gives a next start below the minimum', () => {
     ({ nextColdPsi }, _, { minColdPsi }) => nextColdPsi === null || nextColdPsi >= minColdPsi,
   );
 
-  fc.assert(property, RUN_OPTIONS);
+  expect(() => fc.assert(property, RUN_OPTIONS)).not.toThrow();
 });
 
 it('moves the next start the same way as the air', () => {
@@ -105,7 +105,7 @@ it('moves the next start the same way as the air', () => {
       : startChangePsi > check.amountPsi - TOLERANCE_PSI;
   });
 
-  fc.assert(property, RUN_OPTIONS);
+  expect(() => fc.assert(property, RUN_OPTIONS)).not.toThrow();
 });
 
 it('never reverses or queries its own advice at the next check', () => {
@@ -115,5 +115,5 @@ it('never reverses or queries its own advice at the next check', () => {
     return [check.action, 'keep'].includes(checkPressure(nextReadings, target).action);
   });
 
-  fc.assert(property, RUN_OPTIONS);
+  expect(() => fc.assert(property, RUN_OPTIONS)).not.toThrow();
 });
