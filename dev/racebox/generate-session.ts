@@ -13,8 +13,8 @@ interface SessionOptions {
   track: Pick<Track, 'startFinish' | 'outlineLengthKm' | 'direction'>;
   startMs: number;
   lapCount?: number;
-  /** Scales every speed. */
-  pace?: number;
+  /** Each later session of a day is a little faster, and in different corners. */
+  sessionIndex?: number;
 }
 
 const SAMPLE_INTERVAL_MS = 40;
@@ -26,13 +26,14 @@ const PARTIAL_LAP_FRACTION = 0.25;
 const LAP_PACES = [0.905, 0.93, 0.946, 0.938, 0.957, 0.951, 0.924, 0.942];
 
 /** Returns the share of the limit at `lapPosition`, which counts laps from the first crossing. */
-function getPace(lapPosition: number, lapCount: number): number {
+function getPace(lapPosition: number, lapCount: number, phase: number): number {
   const getLapPace = (lapIndex: number): number => LAP_PACES.at(lapIndex % LAP_PACES.length) ?? 1;
   const lapIndex = Math.floor(lapPosition);
   const blend = Math.min((lapPosition - lapIndex) * 10, 1);
   const lapPace = interpolate(getLapPace(lapIndex - 1), getLapPace(lapIndex), blend);
   // The periods do not divide a lap, so each lap gains and loses in different corners.
-  const variation = 0.022 * Math.sin(lapPosition * 15.1) + 0.014 * Math.sin(lapPosition * 37.7);
+  const variation =
+    0.022 * Math.sin(lapPosition * 15.1 + phase) + 0.014 * Math.sin(lapPosition * 37.7);
   const pitFraction = Math.max(-lapPosition, lapPosition - lapCount, 0) / PARTIAL_LAP_FRACTION;
   return (lapPace + variation) * (1 - 0.7 * pitFraction ** 2);
 }
@@ -42,7 +43,7 @@ export function generateSession({
   track,
   startMs,
   lapCount = 8,
-  pace = 1,
+  sessionIndex = 0,
 }: SessionOptions): GpsFix[] {
   const { startFinish: gate, outlineLengthKm, direction } = track;
   if (!gate || outlineLengthKm === null) throw new TypeError('track must be a preset.');
@@ -58,7 +59,9 @@ export function generateSession({
     const to = circuit[Math.ceil(pointPosition) % circuit.length];
     if (!from || !to) break;
     const speedMps =
-      interpolate(from.speedMps, to.speedMps, fraction) * getPace(lapPosition, lapCount) * pace;
+      interpolate(from.speedMps, to.speedMps, fraction) *
+      getPace(lapPosition, lapCount, 2 * sessionIndex) *
+      (1 + sessionIndex / 100);
     const turnDeg = getTurnDeg(from.headingDeg, to.headingDeg);
     fixes.push({
       t: startMs + fixes.length * SAMPLE_INTERVAL_MS,

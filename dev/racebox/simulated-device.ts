@@ -33,7 +33,7 @@ function generateMemory({ fault, trackId, date, sessionCount }: SimulatorSetting
   const entries = Array.from({ length: sessionCount }, (_, index): MemoryEntry[] => {
     const minuteOfDay = FIRST_SESSION_MINUTE + 60 * index;
     const startMs = getInstantMs({ date: localDate, minuteOfDay }, track.timeZone);
-    return ['recording', ...generateSession({ track, startMs, pace: 1 + index / 200 }), 'stopped'];
+    return ['recording', ...generateSession({ track, startMs, sessionIndex: index }), 'stopped'];
   }).flat();
   if (fault !== 'stillRecording') return entries;
   const openSession = generateSession({ track, startMs: Date.now() - 180_000, lapCount: 1 });

@@ -8,7 +8,6 @@ import { NewBestScreen } from '@/components/journal/new-best-screen';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { ModalScreen } from '@/components/ui/modal-screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
 import type { Session } from '@/domain/journal/session';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { isPreselected, planImport } from '@/domain/laps/plan-import';
@@ -55,9 +54,7 @@ function DeviceImport({
           onRetry={() => void flow.retry()}
         />
       ) : (
-        <ScrollContent>
-          <DownloadStep state={state} flow={flow} />
-        </ScrollContent>
+        <DownloadStep state={state} flow={flow} />
       )}
       {editor.discardPrompt && (
         <ConfirmDialog

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
@@ -28,7 +29,7 @@ export function DeviceList({
 }: Readonly<DeviceListProps>): ReactNode {
   const colors = useColors();
   return (
-    <>
+    <ScrollContent>
       <EmptyState
         drawing={<LapTimerDrawing scene="searching" />}
         title="Pick your lap timer"
@@ -62,6 +63,6 @@ export function DeviceList({
           </CardSection>
         )}
       </Card>
-    </>
+    </ScrollContent>
   );
 }

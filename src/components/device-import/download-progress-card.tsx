@@ -6,6 +6,8 @@ import { Card, CardSection } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { ScreenFooter } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { MS_PER_MINUTE } from '@/domain/tracks/local-time';
 import type { DownloadProgress, NearbyDevice } from '@/services/lap-device/lap-device';
@@ -38,30 +40,34 @@ export function DownloadProgressCard({
   const fraction = progress?.fraction ?? 0;
   return (
     <>
-      <Card>
-        <Column>
-          <LapTimerDrawing scene={progress ? 'downloading' : 'searching'} />
-          <CardSection gap="sm">
-            <Row isWrapping align="flex-end" justify="space-between">
-              <Metric
-                label={device.model}
-                variant="metricValue"
-                value={String(Math.round(fraction * 100))}
-                unit="%"
-              />
-              <Text variant="subheading">{describeRemainingTime(progress)}</Text>
-            </Row>
-            <ProgressBar label="Download" fraction={fraction} />
+      <ScrollContent>
+        <Card>
+          <Column>
+            <LapTimerDrawing scene={progress ? 'downloading' : 'searching'} />
+            <CardSection gap="sm">
+              <Row isWrapping align="flex-end" justify="space-between">
+                <Metric
+                  label={device.model}
+                  variant="metricValue"
+                  value={String(Math.round(fraction * 100))}
+                  unit="%"
+                />
+                <Text variant="subheading">{describeRemainingTime(progress)}</Text>
+              </Row>
+              <ProgressBar label="Download" fraction={fraction} />
+            </CardSection>
+          </Column>
+          <CardSection>
+            <Text variant="caption" color="textMuted">
+              The lap timer sends its whole memory, then you pick your sessions. Stay close and keep
+              Outlap open. Nothing gets erased.
+            </Text>
           </CardSection>
-        </Column>
-        <CardSection>
-          <Text variant="caption" color="textMuted">
-            The lap timer sends its whole memory, then you pick your sessions. Stay close and keep
-            Outlap open. Nothing gets erased.
-          </Text>
-        </CardSection>
-      </Card>
-      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+        </Card>
+      </ScrollContent>
+      <ScreenFooter>
+        <Button label="Cancel" variant="secondary" onPress={onCancel} />
+      </ScreenFooter>
     </>
   );
 }

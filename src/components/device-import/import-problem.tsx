@@ -4,6 +4,8 @@ import { LapTimerDrawing, type LapTimerScene } from '@/components/drawings/lap-t
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ScreenFooter } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useServices } from '@/hooks/use-services';
 import type { LapDeviceFailure } from '@/services/lap-device/lap-device-error';
@@ -91,8 +93,8 @@ const PROBLEMS: Record<ImportProblemKind, Problem> = {
   empty: {
     scene: 'empty',
     title: 'No sessions on it yet',
-    message: 'Turn on standalone recording in the RaceBox app, ride a session, then come back.',
-    actions: ['retry', 'scan', 'cancel'],
+    message: 'Turn on recording in the RaceBox app, then come back after your next session.',
+    actions: ['retry', 'scan'],
   },
   stillRecording: {
     scene: 'silent',
@@ -144,8 +146,11 @@ export function ImportProblem({ kind, onRetry, onScan }: Readonly<ImportProblemP
   };
   return (
     <>
-      {banner !== undefined && <Banner tone="warning" message={banner} />}
-      <EmptyState drawing={<LapTimerDrawing scene={scene} />} title={title} message={message}>
+      <ScrollContent>
+        {banner !== undefined && <Banner tone="warning" message={banner} />}
+        <EmptyState drawing={<LapTimerDrawing scene={scene} />} title={title} message={message} />
+      </ScrollContent>
+      <ScreenFooter>
         {actions.map((action, index) => (
           <Button
             key={action}
@@ -154,7 +159,7 @@ export function ImportProblem({ kind, onRetry, onScan }: Readonly<ImportProblemP
             onPress={handlers[action]}
           />
         ))}
-      </EmptyState>
+      </ScreenFooter>
     </>
   );
 }

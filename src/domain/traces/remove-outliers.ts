@@ -1,5 +1,5 @@
 import { getDistanceM, METERS_PER_DEGREE } from './geometry';
-import { KMH_PER_METER_PER_SECOND, type TracePoint } from './trace-point';
+import { KMH_PER_METER_PER_SECOND, MAX_SAMPLE_INTERVAL_MS, type TracePoint } from './trace-point';
 
 const POSITION_NOISE_M = 12;
 const MAX_ACCELERATION_MPS2 = 15;
@@ -8,7 +8,7 @@ const MAX_ACCELERATION_MPS2 = 15;
 const MAX_CORRECTION_M = 500;
 const MIN_CORRECTION_DURATION_MS = 3000;
 
-/** Consecutive points, each of which is reachable from the one before it. */
+/** Consecutive points without a gap, each of which is reachable from the one before it. */
 interface Run<Point> {
   first: Point;
   last: Point;
@@ -44,7 +44,7 @@ function readRun<Point extends TracePoint>(
     const isReachable =
       (latStep * latStep + lonStep * lonStep <= maxSquaredDegrees && point.speedKmh >= 0) ||
       (isUsable(point) && getDistanceM(last, point) <= getMaxDistanceM(last, point));
-    if (!isReachable) break;
+    if (!isReachable || point.t - last.t > MAX_SAMPLE_INTERVAL_MS) break;
     last = point;
   }
   return { first, last, points: points.slice(startIndex, endIndex) };
@@ -62,6 +62,19 @@ function splitIntoRuns<Point extends TracePoint>(points: readonly Point[]): Run<
   return runs;
 }
 
+/** Tells whether `run` overlaps a longer neighbor in time, as a wrong timestamp makes it. */
+function isOutOfOrder(
+  run: Run<TracePoint>,
+  previous?: Run<TracePoint>,
+  next?: Run<TracePoint>,
+): boolean {
+  const { length } = run.points;
+  return (
+    (previous !== undefined && previous.last.t >= run.first.t && previous.points.length > length) ||
+    (next !== undefined && next.first.t <= run.last.t && next.points.length > length)
+  );
+}
+
 /** Tells whether `run` belongs to the trace, when joining it makes `from` and `to` consecutive. */
 function canJoinRun(run: Run<TracePoint>, from: TracePoint, to: TracePoint): boolean {
   if (to.t <= from.t) return false;
@@ -75,7 +88,9 @@ function canJoinRun(run: Run<TracePoint>, from: TracePoint, to: TracePoint): boo
  * at either end is removed too.
  */
 export function removeOutliers<Point extends TracePoint>(points: readonly Point[]): Point[] {
-  const runs = splitIntoRuns(points);
+  const runs = splitIntoRuns(points).filter(
+    (run, index, allRuns) => !isOutOfOrder(run, allRuns[index - 1], allRuns[index + 1]),
+  );
   let longestRun = runs[0];
   if (!longestRun) return [];
   for (const run of runs) if (run.points.length > longestRun.points.length) longestRun = run;
