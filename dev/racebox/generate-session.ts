@@ -25,9 +25,12 @@ const PARTIAL_LAP_FRACTION = 0.25;
 /** Each lap's share of the limit: the rider warms up, sets a best lap and then tires. */
 const LAP_PACES = [0.905, 0.93, 0.946, 0.938, 0.957, 0.951, 0.924, 0.942];
 
+function getLapPace(lapIndex: number): number {
+  return LAP_PACES.at(lapIndex % LAP_PACES.length) ?? 1;
+}
+
 /** Returns the share of the limit at `lapPosition`, which counts laps from the first crossing. */
 function getPace(lapPosition: number, lapCount: number, phase: number): number {
-  const getLapPace = (lapIndex: number): number => LAP_PACES.at(lapIndex % LAP_PACES.length) ?? 1;
   const lapIndex = Math.floor(lapPosition);
   const blend = Math.min((lapPosition - lapIndex) * 10, 1);
   const lapPace = interpolate(getLapPace(lapIndex - 1), getLapPace(lapIndex), blend);

@@ -44,7 +44,7 @@ function generateMemory({ fault, trackId, date, sessionCount }: SimulatorSetting
 export class SimulatedDevice {
   private readonly decoder = new FrameDecoder();
   private readonly memory: MemoryEntry[];
-  private readonly timer = setInterval(() => this.sendTick(), TICK_INTERVAL_MS);
+  private readonly timer: ReturnType<typeof setInterval>;
   private isLocked: boolean;
   private downloadIndex: number | null = null;
 
@@ -54,6 +54,7 @@ export class SimulatedDevice {
   ) {
     this.memory = generateMemory(settings);
     this.isLocked = settings.fault === 'locked';
+    this.timer = setInterval(() => this.sendTick(), TICK_INTERVAL_MS);
   }
 
   /** Returns the message IDs of the commands that `bytes` complete. */

@@ -1,8 +1,8 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
+import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { BluetoothPermission } from '@/services/lap-device/bluetooth-transport';
 import { LapDeviceError } from '@/services/lap-device/lap-device-error';
-import type { KeyValueStorage } from '@/services/key-value-storage';
 
 const STORAGE_KEY = 'bluetooth-permission';
 const ANDROID_12_API_LEVEL = 31;

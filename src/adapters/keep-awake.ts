@@ -3,5 +3,6 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 const TAG = 'outlap';
 
 export function setScreenAwake(isAwake: boolean): Promise<void> {
-  return isAwake ? activateKeepAwakeAsync(TAG) : deactivateKeepAwake(TAG);
+  const applySetting = isAwake ? activateKeepAwakeAsync : deactivateKeepAwake;
+  return applySetting(TAG);
 }

@@ -42,7 +42,7 @@ function DeviceImport({
 
   return (
     <ModalScreen
-      title={session ? 'Attach a recording' : 'Import from device'}
+      title={session ? 'Attach laps' : 'Import laps'}
       leadingAction={{ label: 'Close', onPress: editor.cancel, isDisabled: editor.isSaving }}
     >
       {state.step === 'listed' && candidates.length > 0 ? (

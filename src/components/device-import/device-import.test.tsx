@@ -164,27 +164,24 @@ describe('problems', () => {
   });
 });
 
-describe('a trace from another phone', () => {
-  /** Opens the first of two synced sessions. The second holds the personal best, 0:59.000. */
-  async function openSyncedSession({ isOnline }) {
-    const phone = await loadSignedInPhone();
-    await phone.journal.save('trackDay', day);
-    for (const built of [buildRecording(), buildRecording('2026-05-09T17:20:00.000Z', [59])]) {
-      const ridingStyle = { hasWarmers: true, pace: 'race' };
-      await saveRecording(
-        { ...phone.services, ...phone },
-        { ...built, dayId: day.id, ridingStyle },
-      );
-    }
-    await phone.sync.syncNow();
-    const { services, connection } = await buildSignedInPhone(phone.server);
-    await renderApp(DAY_URL, { services });
-    await advanceTime(1000);
-    await act(() => connection.setOnline(isOnline));
-    await pressButton(/^Session 1/);
-    return connection;
+/** Opens the first of two synced sessions. The second holds the personal best, 0:59.000. */
+async function openSyncedSession({ isOnline }) {
+  const phone = await loadSignedInPhone();
+  await phone.journal.save('trackDay', day);
+  for (const built of [buildRecording(), buildRecording('2026-05-09T17:20:00.000Z', [59])]) {
+    const ridingStyle = { hasWarmers: true, pace: 'race' };
+    await saveRecording({ ...phone.services, ...phone }, { ...built, dayId: day.id, ridingStyle });
   }
+  await phone.sync.syncNow();
+  const { services, connection } = await buildSignedInPhone(phone.server);
+  await renderApp(DAY_URL, { services });
+  await advanceTime(1000);
+  await act(() => connection.setOnline(isOnline));
+  await pressButton(/^Session 1/);
+  return connection;
+}
 
+describe('a trace from another phone', () => {
   it('needs a connection, and loads when it returns', async () => {
     const connection = await openSyncedSession({ isOnline: false });
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
@@ -208,7 +205,7 @@ describe('a trace from another phone', () => {
 
     await pressButton('Compare two laps');
     expect(screen.getByText('Lap 2 was 1.0 s slower')).toBeOnTheScreen();
-    await pressButton('Compare with: Personal best, 0:59.000');
+    await pressButton('Compare with: Your best, 0:59.000');
     await fireEvent.press(screen.getByRole('radio', { name: /^Lap 1 · 1:02/ }));
 
     expect(screen.getByText('Lap 2 was 2.0 s faster')).toBeOnTheScreen();

@@ -53,6 +53,10 @@ export function RecordingList({
     sessionId: session?.id ?? (separateIds.includes(recording.id) ? undefined : loggedSession?.id),
   }));
 
+  // The memory can hold weeks of riding, and the latest is what the rider came for.
+  const newestFirst = [...candidates];
+  newestFirst.reverse();
+
   function renderCandidate({ item }: { item: ImportCandidate }): ReactElement {
     const { id } = item.recording;
     const loggedSession = session ? undefined : item.loggedSession;
@@ -76,8 +80,7 @@ export function RecordingList({
   return (
     <>
       <ListContent
-        // The memory can hold weeks of riding, and the latest is what the rider came for.
-        data={[...candidates].reverse()}
+        data={newestFirst}
         keyExtractor={({ recording }) => recording.id}
         renderItem={renderCandidate}
         ListHeaderComponent={<DownloadSummary download={download} onRetry={onRetry} />}

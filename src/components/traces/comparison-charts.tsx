@@ -14,8 +14,8 @@ import { useUnits } from '@/hooks/use-units';
 export const CHART_MARGINS = { left: 44, right: 16, top: 26, bottom: 30 };
 
 const HEIGHT = 264;
-const SPEED_RANGE = [130, CHART_MARGINS.top + 4] as const;
-const GAP_RANGE = [HEIGHT - CHART_MARGINS.bottom, 166] as const;
+const SPEED_RANGE = [128, CHART_MARGINS.top + 8] as const;
+const GAP_RANGE = [HEIGHT - CHART_MARGINS.bottom, 170] as const;
 const MIN_GAP_SPAN_S = 0.1;
 
 interface ComparisonChartsProps {

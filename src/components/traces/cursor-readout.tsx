@@ -73,7 +73,7 @@ export function CursorReadout({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepCursor}
     >
-      <Row align="flex-end">
+      <Row isWrapping align="flex-end">
         {figures.map(({ label, value, color }, figureIndex) => (
           <Column key={figureIndex} style={styles.figure}>
             <Text variant="tick" color="textMuted" isTabular>
@@ -90,6 +90,6 @@ export function CursorReadout({
 }
 
 const styles = StyleSheet.create({
-  // Equal widths keep the figures still while their digits change.
-  figure: { flex: 1 },
+  // The minimum keeps the figures still while their digits change, and lets large text wrap.
+  figure: { minWidth: '31%' },
 });

@@ -58,7 +58,7 @@ export function LapPairCard({ pair, choices, onChange }: Readonly<LapPairCardPro
   return (
     <>
       <Card band={{ tone, label: describeDifference(pair) }}>
-        <SplitRow minCellWidth={140}>
+        <SplitRow minCellWidth="auto">
           {LAP_ROLES.map((lapRole) => (
             <Touchable
               key={lapRole}

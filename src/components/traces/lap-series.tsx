@@ -17,7 +17,7 @@ export const SERIES_STYLES: Record<LapRole, { color: ColorName; dashes?: string 
 
 export function getLapName(pair: LapPair, lapRole: LapRole): string {
   const { session, lapNumber } = pair[lapRole];
-  return session.id === pair.lap.session.id ? `Lap ${lapNumber}` : 'Personal best';
+  return session.id === pair.lap.session.id ? `Lap ${lapNumber}` : 'Your best';
 }
 
 /** A lap's name after a sample of its line in the chart. */

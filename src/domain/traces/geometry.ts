@@ -30,8 +30,8 @@ export function getDistanceM(from: Coordinates, to: Coordinates): number {
 
 /** Returns the direction from `from` to `to`, clockwise from true north. */
 export function getBearingDeg(from: Coordinates, to: Coordinates): number {
-  const { x, y } = createProjection(from)(to);
-  return (Math.atan2(x, y) / RADIANS_PER_DEGREE + 360) % 360;
+  const { x: eastM, y: northM } = createProjection(from)(to);
+  return (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
 export function interpolate(from: number, to: number, fraction: number): number {

@@ -58,7 +58,8 @@ it('keeps the screen awake for the download and no longer', async () => {
 });
 
 it('estimates the remaining time from the transfer rate', async () => {
-  const { progress } = (await startDownload({ recordsPerSecond: 600 })).getState();
+  const { getState } = await startDownload({ recordsPerSecond: 600 });
+  const { progress } = getState();
 
   expect(Math.round(progress.remainingMs / 5000) * 5).toBe(40);
 });
@@ -130,9 +131,8 @@ it('sends nothing to a plain Mini', async () => {
 });
 
 it('holds back a session that is still being recorded', async () => {
-  const { listing } = (
-    await startDownload({ fault: 'stillRecording', date: '2026-05-09' })
-  ).getState();
+  const { getState } = await startDownload({ fault: 'stillRecording', date: '2026-05-09' });
+  const { listing } = getState();
 
   expect([listing.sessions.length, listing.hasOpenSession]).toEqual([1, true]);
 });

@@ -49,13 +49,13 @@ const UNREPORTED_FAILURES = new Set<LapDeviceFailure>([
   'canceled',
 ]);
 
+function createInitialState(): DownloadState {
+  return { step: 'scanning', devices: [], isFinished: false };
+}
+
 /** Takes the rider from a scan to the list of a lap timer's sessions. */
 export class DownloadFlow {
-  readonly state = createStore<DownloadState>(() => ({
-    step: 'scanning',
-    devices: [],
-    isFinished: false,
-  }));
+  readonly state = createStore(createInitialState);
 
   private operationCount = 0;
   private device: NearbyDevice | null = null;

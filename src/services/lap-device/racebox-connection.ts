@@ -91,10 +91,13 @@ export class RaceBoxConnection {
     this.dispatchFrames(this.decoder.flushFrames());
     this.exchange?.onFailure(failure);
 
-    const disconnect = (): void => this.controller.abort();
-    if (this.write && lastCommand)
-      this.write(encodeCommand(lastCommand)).then(disconnect, disconnect);
-    else disconnect();
+    if (this.write && lastCommand) {
+      void Promise.allSettled([this.write(encodeCommand(lastCommand))]).then(() =>
+        this.controller.abort(),
+      );
+    } else {
+      this.controller.abort();
+    }
   }
 
   private dispatchFrames(frames: readonly Frame[]): void {

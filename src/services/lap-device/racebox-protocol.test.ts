@@ -104,6 +104,20 @@ describe('messages', () => {
   });
 });
 
+function decodeInChunks(bytes, sizes) {
+  const decoder = new FrameDecoder();
+  const frames = [];
+  for (let offset = 0, index = 0; offset < bytes.length; offset += sizes[index++ % sizes.length]) {
+    const chunk = bytes.slice(offset, offset + sizes[index % sizes.length]);
+    frames.push(...decoder.decodeChunk(Uint8Array.from(chunk)));
+  }
+  return [...frames, ...decoder.flushFrames()];
+}
+
+const getPayloadBytes = ({ payload }) => [
+  ...new Uint8Array(payload.buffer, payload.byteOffset, payload.byteLength),
+];
+
 describe('stream properties', () => {
   const PARAMETERS = { seed: 20_260_509, numRuns: 500 };
   const noise = fc
@@ -117,24 +131,6 @@ describe('stream properties', () => {
     )
     .map((parts) => parts.flatMap((part) => [...part]));
   const chunkSizes = fc.array(fc.integer({ min: 1, max: 300 }), { minLength: 1 });
-
-  function decodeInChunks(bytes, sizes) {
-    const decoder = new FrameDecoder();
-    const frames = [];
-    for (
-      let offset = 0, index = 0;
-      offset < bytes.length;
-      offset += sizes[index++ % sizes.length]
-    ) {
-      const chunk = bytes.slice(offset, offset + sizes[index % sizes.length]);
-      frames.push(...decoder.decodeChunk(Uint8Array.from(chunk)));
-    }
-    return [...frames, ...decoder.flushFrames()];
-  }
-
-  const getPayloadBytes = ({ payload }) => [
-    ...new Uint8Array(payload.buffer, payload.byteOffset, payload.byteLength),
-  ];
 
   it('returns every intact frame, whatever the chunking and the noise between frames', () => {
     const parts = fc.array(fc.record({ prefix: noise, payload: noise }));

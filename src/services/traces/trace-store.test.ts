@@ -117,23 +117,23 @@ describe('import', () => {
   });
 });
 
-describe('an import that is killed between its laps and its session', () => {
-  async function killImport(phone, sessionId) {
-    const { storage } = phone.services;
-    const { setEntries } = storage;
-    await new Promise((resolve) => {
-      storage.setEntries = async (entries) => {
-        if (!entries[0][0].startsWith('records/lapList/')) return setEntries(entries);
-        await setEntries(entries.slice(0, 1));
-        resolve();
-        await new Promise(jest.fn());
-      };
-      void importRecording(phone, sessionId);
-    });
-    storage.setEntries = setEntries;
-    return { ...phone, ...(await loadStores(phone.services)) };
-  }
+async function killImport(phone, sessionId) {
+  const { storage } = phone.services;
+  const { setEntries } = storage;
+  await new Promise((resolve) => {
+    storage.setEntries = async (entries) => {
+      if (!entries[0][0].startsWith('records/lapList/')) return setEntries(entries);
+      await setEntries(entries.slice(0, 1));
+      resolve();
+      await new Promise(jest.fn());
+    };
+    void importRecording(phone, sessionId);
+  });
+  storage.setEntries = setEntries;
+  return { ...phone, ...(await loadStores(phone.services)) };
+}
 
+describe('an import that is killed between its laps and its session', () => {
   it('leaves no laps, session or file after the restart', async () => {
     const phone = await loadPhoneWithDay();
     const id = randomUUID();

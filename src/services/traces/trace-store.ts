@@ -21,9 +21,13 @@ const TRANSFER_TIMEOUT_MS = 120_000;
 /** The server refuses these files for what they are, so sending one again cannot succeed. */
 const PERMANENT_ERROR_CODES = new Set<unknown>(['invalid_request', 'body_too_large']);
 
+function createInitialState(): { pendingCount: number } {
+  return { pendingCount: 0 };
+}
+
 /** Stores, uploads and downloads traces, and deletes each one when its session is gone. */
 export class TraceStore implements FileSync {
-  readonly state = createStore(() => ({ pendingCount: 0 }));
+  readonly state = createStore(createInitialState);
 
   private readonly files: TraceFiles;
   private readonly enqueue = createTaskQueue();
