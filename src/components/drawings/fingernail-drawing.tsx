@@ -48,7 +48,7 @@ function Finger({ transform }: Readonly<{ transform: string }>): ReactNode {
   return (
     <G transform={transform}>
       <Path d="M-112-16q0-14 16-14h62q26 2 27 20q-3 16-27 16h-62q-16 0-16-12Z" fill={COLORS.sand} />
-      <Path d="M-38-22q2-8 12-7Q-4-24 2-2Q-16-12-32-13q-7-1-6-9Z" fill={COLORS.paper} />
+      <Path d="M-36-22q0-7 8-7q16 0 25 13q4 7-2 9q-10-7-24-8q-7-1-7-7Z" fill={COLORS.paper} />
       <Path d="M-58-26q-3 7 0 14M-65-26q-3 6 0 12" fill="none" strokeWidth={1.5} />
       <Path d="M-122-34h18v44h-18Z" fill={COLORS.blue} />
     </G>

@@ -42,15 +42,17 @@ export function RippleTexture(): ReactNode {
   );
 }
 
-const FLAP_GRID = { left: 46, top: 16, columnCount: 3, rowCount: 7, stepX: 36, stepY: 17 };
+const FLAP_GRID = { left: 44, top: 6, columnCount: 3, rowCount: 8, stepX: 38, stepY: 17.3 };
+
+function getFlapMark(noise: number): string {
+  return `l4 ${7 + noise * 4}l6 1l4 ${4 + noise * 3}l7-2l6-1l3-${5 + noise * 3}l4-${4 + noise * 4}`;
+}
 
 export function FlapTexture(): ReactNode {
-  const getLip = (noise: number): string =>
-    `l4 ${7 + noise * 4}l6 1l4 ${4 + noise * 3}l7-2l6-1l3-${5 + noise * 3}l4-${4 + noise * 4}`;
-  const lips = scatterMarks(FLAP_GRID, getLip);
+  const lips = scatterMarks(FLAP_GRID, getFlapMark);
   return (
     <>
-      <Path d="M40 1H182V145H40Z" fill={COLORS.asphalt} stroke="none" />
+      <Path d="M36 1H180V145H36Z" fill={COLORS.asphalt} stroke="none" />
       <Path
         d={scatterMarks(FLAP_GRID, () => 'a17 17 0 0 0 34 0Z')}
         fill={COLORS.ink}

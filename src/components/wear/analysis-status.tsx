@@ -2,9 +2,10 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { NoSignalTile } from '@/components/drawings/no-signal-tile';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/theme';
 import { ZONES } from '@/domain/wear/wear-photo';
@@ -87,6 +88,7 @@ function PendingStatus(): ReactNode {
   const router = useRouter();
   const { sync } = useStores();
   const { status } = useAccount();
+  const colors = useColors();
   const isOnline = useIsOnline();
   const { failure, isSyncing } = useSyncState();
 
@@ -107,6 +109,7 @@ function PendingStatus(): ReactNode {
         band={PENDING_BAND}
         title="Needs connection"
         message="Your photos are saved. The analysis carries on when you have a signal."
+        accessory={<NoSignalTile />}
         action={isOnline ? tryAction : undefined}
       />
     );
@@ -126,7 +129,7 @@ function PendingStatus(): ReactNode {
       band={PENDING_BAND}
       title="Reading your tire"
       message="You can leave this screen. The result is saved to the session."
-      isBusy
+      accessory={<ActivityIndicator aria-hidden size="large" color={colors.text} />}
     />
   );
 }
@@ -135,7 +138,7 @@ interface StatusCardProps {
   band: { tone: Tone; label: string };
   title: string;
   message: string;
-  isBusy?: boolean;
+  accessory?: ReactNode;
   action?: { label: string; isBusy?: boolean; onPress: () => void };
 }
 
@@ -143,23 +146,24 @@ function StatusCard({
   band,
   title,
   message,
-  isBusy = false,
+  accessory,
   action,
 }: Readonly<StatusCardProps>): ReactNode {
-  const colors = useColors();
   return (
     <>
       <Card band={band}>
         <CardSection aria-live="polite">
-          <Row justify="space-between">
-            <Text role="heading" variant="headline">
-              {title}
-            </Text>
-            {isBusy && <ActivityIndicator aria-hidden color={colors.text} />}
+          <Row gap="md">
+            <Column isFlexible gap="xs">
+              <Text role="heading" variant="headline">
+                {title}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {message}
+              </Text>
+            </Column>
+            {accessory}
           </Row>
-          <Text variant="caption" color="textMuted">
-            {message}
-          </Text>
         </CardSection>
       </Card>
       {action && <Button {...action} />}

@@ -49,5 +49,7 @@ export function NextSessionButton({
   if (notes.some(({ sessionId, text }) => sessionId === session.id && text === note)) {
     return <Banner tone="success" message="Saved. It will be in the notes of your next session." />;
   }
-  return <Button label="Use in next session" onPress={addNote} />;
+  // Below the advice to stop, "use" could be read as permission to use the tire.
+  const label = suggestion.kind === 'stop' ? 'Add to next session’s notes' : 'Use in next session';
+  return <Button label={label} onPress={addNote} />;
 }

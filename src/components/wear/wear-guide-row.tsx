@@ -9,7 +9,7 @@ export function WearGuideRow(): ReactNode {
   return (
     <ListRow
       title="Tire wear guide"
-      subtitle="Tell cold tear from hot tear, by eye and by hand"
+      subtitle="Read a tire by eye and by hand"
       icon="forward"
       onPress={() => router.push('/wear-guide')}
     />

@@ -5,6 +5,7 @@ import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
 import { buildSignedInPhone } from '@test/build-signed-in-phone';
 import { CENTRE_GRAINING } from '@test/build-wear';
 import { FakeHttpError } from '@test/fake-server/fake-route';
+import { pressControl } from '@test/press-control';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
 
 const bike = buildBike();
@@ -16,24 +17,19 @@ const DAY_URL = `/journal/days/${day.id}`;
 const WEAR_URL = `/journal/wear?sessionId=${session.id}&tire=rear`;
 const RESULT_DELAY_MS = 2000;
 
-async function press(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
 async function openCapture(services) {
   const appServices = await renderApp(DAY_URL, { services, records });
-  await press('Add tire wear photos');
-  await press(/Rear tire/);
+  await pressControl('Add tire wear photos');
+  await pressControl(/Rear tire/);
   return appServices;
 }
 
 async function analyzeThreePhotos(services) {
   await openCapture(services);
-  await press('Take photo');
-  await press('Take photo');
-  await press('Take photo');
-  await press('Analyze');
+  await pressControl('Take photo');
+  await pressControl('Take photo');
+  await pressControl('Take photo');
+  await pressControl('Analyze');
   await advanceTime(RESULT_DELAY_MS);
 }
 
@@ -50,7 +46,7 @@ describe('capture', () => {
   it('explains a denied camera and offers Open Settings', async () => {
     const services = await openCapture({ camera: deniedCamera });
 
-    await press('Open Settings');
+    await pressControl('Open Settings');
 
     expect(screen.getByText(/needs the camera to photograph your tire/)).toBeOnTheScreen();
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
@@ -59,7 +55,7 @@ describe('capture', () => {
   it('takes a photo from the library when the camera is denied', async () => {
     await openCapture({ camera: deniedCamera });
 
-    await press('Choose from library');
+    await pressControl('Choose from library');
 
     expect(screen.getByRole('tab', { name: 'Left edge, photo taken' })).toBeOnTheScreen();
     expect(screen.getByText('Step 2 of 3')).toBeOnTheScreen();
@@ -78,10 +74,10 @@ describe('capture', () => {
 
   it('offers no analysis until all three zones have a photo', async () => {
     await openCapture();
-    await press('Take photo');
-    await press('Take photo');
+    await pressControl('Take photo');
+    await pressControl('Take photo');
 
-    await fireEvent.press(screen.getByRole('tab', { name: /Left edge/ }));
+    await pressControl(/Left edge/, 'tab');
 
     expect(screen.getByRole('button', { name: 'Next photo' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Analyze' })).toBeNull();
@@ -92,7 +88,7 @@ describe('capture', () => {
       camera: buildCamera({ resizePhoto: () => Promise.reject(new Error('Disk full.')) }),
     });
 
-    await press('Take photo');
+    await pressControl('Take photo');
 
     expect(screen.getByText('Couldn’t save the photo')).toBeOnTheScreen();
     expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
@@ -139,7 +135,7 @@ describe('analysis', () => {
     await analyzeThreePhotos(services);
     expect(screen.getByText('Upload failed')).toBeOnTheScreen();
 
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(RESULT_DELAY_MS);
 
     expect(screen.getByLabelText('Left edge: Looks like Even wear')).toBeOnTheScreen();
@@ -149,7 +145,7 @@ describe('analysis', () => {
     const { server } = await openResult(null);
     server.wear.findings = CENTRE_GRAINING;
 
-    await press('Retry');
+    await pressControl('Retry');
     await advanceTime(RESULT_DELAY_MS);
 
     expect(screen.getByLabelText('Center: Looks like Graining')).toBeOnTheScreen();
@@ -162,9 +158,9 @@ describe('analysis', () => {
     expect(screen.getByLabelText('Right edge: Unreadable Blurred')).toBeOnTheScreen();
     server.wear.findings = {};
 
-    await press('Retake Right edge');
-    await press('Take photo');
-    await press('Analyze');
+    await pressControl('Retake Right edge');
+    await pressControl('Take photo');
+    await pressControl('Analyze');
     await advanceTime(RESULT_DELAY_MS);
 
     expect(screen.getByLabelText('Right edge: Looks like Even wear')).toBeOnTheScreen();
@@ -173,8 +169,8 @@ describe('analysis', () => {
   it('replaces a finding with the rider’s choice and refreshes the suggestions', async () => {
     await openResult();
 
-    await press('Not right? Center');
-    await press('Choose blistering');
+    await pressControl('Not right? Center');
+    await pressControl('Choose blistering');
 
     expect(screen.getByLabelText('Center: You chose Blistering')).toBeOnTheScreen();
     expect(screen.getByText('Stop and see the tire vendor')).toBeOnTheScreen();
@@ -183,9 +179,9 @@ describe('analysis', () => {
   it('refreshes the suggestions when the hot pressure is logged afterward', async () => {
     await openResult();
 
-    await press('Log hot pressure');
+    await pressControl('Log hot pressure');
     await fireEvent.changeText(screen.getByLabelText(/^Rear hot/), '28');
-    await press('Save session');
+    await pressControl('Save session');
     await advanceTime(RESULT_DELAY_MS);
 
     expect(screen.getByText('Advice for 28 psi')).toBeOnTheScreen();
@@ -193,10 +189,10 @@ describe('analysis', () => {
 
   it('starts the next session’s notes with the suggestion, also after a restart', async () => {
     const { services } = await openResult();
-    await press('Use in next session');
+    await pressControl('Use in next session');
 
     await restartApp(DAY_URL, services);
-    await press('Add session');
+    await pressControl('Add session');
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(
       'Rear tire wear, last session: Take a hot pressure. Read it as soon as you come in.',
@@ -207,7 +203,7 @@ describe('analysis', () => {
 it('opens the guide with no account and no records', async () => {
   await renderApp('/journal');
 
-  await press(/Tire wear guide/);
+  await pressControl(/Tire wear guide/);
 
   expect(screen.getByText('The fingernail test')).toBeOnTheScreen();
   expect(screen.getByText('Slow rebound')).toBeOnTheScreen();

@@ -9,15 +9,18 @@ import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
 export function findNextSession(tables: JournalTables, session: Session): Session | undefined {
   const day = tables.trackDay.get(session.trackDayId);
   if (!day) return undefined;
+  const sameDaySession = getDaySessions(tables, day.id).find(
+    ({ number }) => number > session.number,
+  );
+  if (sameDaySession) return sameDaySession;
   const laterDays = tables.trackDay
     .getAll()
     .filter(({ id, bikeId, date }) => bikeId === day.bikeId && date >= day.date && id !== day.id);
-  return (
-    getDaySessions(tables, day.id).find(({ number }) => number > session.number) ??
-    sortDays(laterDays)
-      .flatMap(({ id }) => getDaySessions(tables, id))
-      .find(({ startTime }) => startTime > session.startTime)
-  );
+  for (const { id } of sortDays(laterDays)) {
+    const [firstSession] = getDaySessions(tables, id);
+    if (firstSession && firstSession.startTime > session.startTime) return firstSession;
+  }
+  return undefined;
 }
 
 export function formatSuggestionNote(axle: Axle, { title, detail }: WearSuggestion): string {
