@@ -85,7 +85,7 @@ export function CameraStep({ capture, instruction }: Readonly<CameraStepProps>):
             </View>
             <CardSection>
               <Text variant="caption">
-                Fill the frame with tread, about 5 in (12 cm) across. Use daylight, without glare.
+                Fill the frame with tread, about 5 inches across. Use daylight, without glare.
               </Text>
             </CardSection>
           </View>

@@ -43,7 +43,7 @@ export function CaptureSteps({ subject, retakeZone }: Readonly<CaptureStepsProps
 
   return (
     <ModalScreen
-      title={`${AXLE_LABELS[subject.tire]} tire photos`}
+      title={`${AXLE_LABELS[subject.tire]} tire`}
       leadingAction={{ label: 'Close', onPress: goBack }}
     >
       <ZoneTabs

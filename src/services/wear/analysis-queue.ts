@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PhotoStore } from './photo-store';
 
@@ -25,7 +25,7 @@ const queueSchema = z.object({
 
 /** Keeps each tire's latest analysis request until its photos are uploaded and it is sent. */
 export class AnalysisQueue implements FileSync {
-  readonly state = createStore(() => ({ pendingCount: 0 }));
+  readonly state: StoreApi<{ pendingCount: number }>;
   readonly queue: PersistedStore<z.infer<typeof queueSchema>>;
 
   constructor(
@@ -34,6 +34,7 @@ export class AnalysisQueue implements FileSync {
     private readonly account: AccountStore,
     private readonly photos: PhotoStore,
   ) {
+    this.state = createStore(() => ({ pendingCount: 0 }));
     this.queue = createPersistedStore({
       storage: services.storage,
       key: 'wear-analysis-queue',
