@@ -92,7 +92,6 @@ export function CodeStep({ email, onChangeEmail, onVerified }: Readonly<CodeStep
           <TextField
             label={`${CODE_DIGIT_COUNT}-digit code`}
             variant="title"
-            textAlign="center"
             value={code}
             error={codeError === null ? undefined : CODE_ERROR_MESSAGES[codeError]}
             hint="No email? Look in your spam folder."

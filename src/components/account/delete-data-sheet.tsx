@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { describeRequestError, type ErrorText } from './describe-request-error';
 import { ExportButton } from './export-button';
+import { UnsyncedBanner } from './unsynced-banner';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -51,6 +52,7 @@ export function DeleteDataSheet({ scope, onClose }: Readonly<DeleteDataSheetProp
   const { isRunning, run } = useAsyncAction();
   const [errorText, setErrorText] = useState<ErrorText | null>(null);
   const texts = SCOPE_TEXTS[scope];
+  const isAccountKept = scope === 'phone' && email !== '';
 
   async function deleteData(): Promise<void> {
     setErrorText(null);
@@ -85,7 +87,7 @@ export function DeleteDataSheet({ scope, onClose }: Readonly<DeleteDataSheetProp
               subtitle="The account and all it has synced. Your other phones are signed out, and keep their own copy until you erase it there."
             />
           )}
-          {scope === 'phone' && email !== '' && (
+          {isAccountKept && (
             <ListRow
               label="Stays on the server"
               title={email}
@@ -93,6 +95,7 @@ export function DeleteDataSheet({ scope, onClose }: Readonly<DeleteDataSheetProp
             />
           )}
         </Card>
+        {isAccountKept && <UnsyncedBanner />}
         {errorText && <Banner tone="danger" {...errorText} />}
         {summary !== null && <ExportButton />}
         <Button

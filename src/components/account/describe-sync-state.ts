@@ -54,7 +54,7 @@ export function describeSyncState(state: SyncState, isOnline: boolean): SyncText
   const { isSyncing, pendingCount } = state;
   const pendingText = pendingCount > 0 ? describePendingCount(pendingCount) : null;
   const failure = isOnline ? state.failure : 'offline';
-  if (failure) return { ...FAILURE_TEXTS[failure], headline: pendingText ?? 'Nothing to send' };
+  if (failure) return { ...FAILURE_TEXTS[failure], headline: pendingText ?? 'No changes pending' };
   if (pendingText !== null || isSyncing) {
     return { tone: 'tooCold', label: 'Syncing', headline: pendingText ?? 'Checking for changes' };
   }

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { CodeStep } from './code-step';
@@ -13,13 +14,15 @@ import type { AccountSwitch } from '@/services/account/account-actions';
 
 export function SignInScreen(): ReactNode {
   const { haptics } = useServices();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const [email, setEmail] = useState(useAccount().email);
   const [step, setStep] = useState<'email' | 'code' | AccountSwitch>('email');
 
   function finishSignIn(): void {
     haptics.playSuccess();
-    goBack();
+    // The rider may have closed the sheet while the server was checking the code.
+    if (navigation.isFocused()) goBack();
   }
 
   return (

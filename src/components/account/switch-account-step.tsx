@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { describeRequestError, type ErrorText } from './describe-request-error';
 import { ExportButton } from './export-button';
+import { UnsyncedBanner } from './unsynced-banner';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -10,9 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useJournalSummary } from '@/hooks/use-journal-summary';
-import { useSyncState } from '@/hooks/use-sync-state';
 import type { AccountSwitch } from '@/services/account/account-actions';
-import { formatCount } from '@/utils/format-count';
 
 interface SwitchAccountStepProps {
   email: string;
@@ -29,7 +28,6 @@ export function SwitchAccountStep({
   onCancel,
 }: Readonly<SwitchAccountStepProps>): ReactNode {
   const summary = useJournalSummary();
-  const { pendingCount } = useSyncState();
   const { isRunning, run } = useAsyncAction();
   const [errorText, setErrorText] = useState<ErrorText | null>(null);
   const { previousEmail } = accountSwitch;
@@ -68,13 +66,7 @@ export function SwitchAccountStep({
         />
         <ListRow label="Takes its place" title={email} />
       </Card>
-      {pendingCount > 0 && (
-        <Banner
-          tone="danger"
-          title={`${formatCount(pendingCount, 'change')} never synced`}
-          message="An export keeps them, except for GPS traces and photos."
-        />
-      )}
+      <UnsyncedBanner />
       {errorText && <Banner tone="danger" {...errorText} />}
       <ExportButton />
       <Button

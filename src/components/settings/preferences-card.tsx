@@ -78,6 +78,6 @@ function PreferenceRow<Value>(
 }
 
 const styles = StyleSheet.create({
-  label: { flexGrow: 1 },
-  control: { minWidth: 190, maxWidth: '100%' },
+  label: { minWidth: 110 },
+  control: { flexGrow: 1, minWidth: 170, maxWidth: '100%' },
 });
