@@ -101,7 +101,10 @@ test('the phone’s export matches the server’s', async ({ page }) => {
   expect(indexRecords(phoneFile)).toEqual(indexRecords(serverFile));
 });
 
-test('deleting the account empties this phone and signs out the other', async ({ page, browser }) => {
+test('deleting the account empties this phone and signs out the other', async ({
+  page,
+  browser,
+}) => {
   await openApp(page, '/settings', { records: { bike: [buildBike()] } });
   const email = await signIn(page);
   const second = await openSecondPhone(browser);

@@ -17,7 +17,9 @@ export function ExportButton(): ReactNode {
         isBusy={isExporting}
         onPress={exportJournal}
       />
-      <Text variant="caption" color="textMuted">An export leaves out GPS traces and photos.</Text>
+      <Text variant="caption" color="textMuted">
+        An export leaves out GPS traces and photos.
+      </Text>
       <FieldError message={errorMessage} />
     </Column>
   );

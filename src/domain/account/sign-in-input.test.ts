@@ -7,12 +7,16 @@ it.each([' Rider@Example.com ', 'rider @example. com', 'RIDER@EXAMPLE.COM\n'])(
   },
 );
 
-it.each(['', 'rider', 'rider@example', 'rider@example,com', 'a@b@example.com', `${'a'.repeat(250)}@example.com`])(
-  'refuses the address %j',
-  (text) => {
-    expect(emailInputSchema.safeParse(text).success).toBe(false);
-  },
-);
+it.each([
+  '',
+  'rider',
+  'rider@example',
+  'rider@example,com',
+  'a@b@example.com',
+  `${'a'.repeat(250)}@example.com`,
+])('refuses the address %j', (text) => {
+  expect(emailInputSchema.safeParse(text).success).toBe(false);
+});
 
 it.each([
   ['04', '04'],

@@ -5,7 +5,8 @@ import { loadSignedInPhone, reloadPhone } from '@test/load-phone';
 const OTHER_EMAIL = 'other@example.com';
 
 const getServerJournal = ({ server }, email) => server.getJournal(server.auth.getUserId(email));
-const getNicknames = ({ journal }) => journal.getAllStored('bike').map(({ record }) => record.nickname);
+const getNicknames = ({ journal }) =>
+  journal.getAllStored('bike').map(({ record }) => record.nickname);
 
 async function verifyEmail({ accountActions, server }, email) {
   await accountActions.requestCode(email);
@@ -100,7 +101,10 @@ describe('a different account', () => {
     await expect(accountSwitch.confirm()).rejects.toThrow('I/O.');
 
     const { account } = await reloadPhone(phone);
-    expect(account.owner.state.getState()).toMatchObject({ email: 'rider@example.com', isSignedIn: false });
+    expect(account.owner.state.getState()).toMatchObject({
+      email: 'rider@example.com',
+      isSignedIn: false,
+    });
   });
 });
 

@@ -17,7 +17,8 @@ async function loadJournal(records = {}) {
   return journal;
 }
 
-const buildFileText = (records, version = 1) => JSON.stringify({ format: 'outlap-journal', version, records });
+const buildFileText = (records, version = 1) =>
+  JSON.stringify({ format: 'outlap-journal', version, records });
 const restoreText = (journal, text, sizeBytes = text.length) =>
   restoreJournal(journal, { sizeBytes, readText: () => Promise.resolve(text) });
 const getRecords = (journal, kind) => journal.getAllStored(kind).map(({ record }) => record);
@@ -25,7 +26,10 @@ const getRecords = (journal, kind) => journal.getAllStored(kind).map(({ record }
 describe('export', () => {
   it('holds live records and deleted bikes, without sync state', async () => {
     const [bike, day] = [buildBike({ deleted: true }), buildTrackDay()];
-    const journal = await loadJournal({ bike: [bike], trackDay: [day, buildTrackDay({ deleted: true })] });
+    const journal = await loadJournal({
+      bike: [bike],
+      trackDay: [day, buildTrackDay({ deleted: true })],
+    });
 
     const file = JSON.parse(serializeJournal(journal, new Date(LATER)));
 
@@ -85,7 +89,10 @@ describe('merge', () => {
     const listener = jest.fn();
     journal.subscribeToWrites(listener);
 
-    expect(await restoreText(journal, text)).toEqual({ restoredKinds: [], hasLaterDeletions: false });
+    expect(await restoreText(journal, text)).toEqual({
+      restoredKinds: [],
+      hasLaterDeletions: false,
+    });
     expect(listener).not.toHaveBeenCalled();
   });
 
@@ -94,7 +101,10 @@ describe('merge', () => {
     const session = buildSession({ trackDayId: day.id, updatedAt: EARLIER });
     const journal = await loadJournal({ trackDay: [{ ...day, deleted: true, updatedAt: LATER }] });
 
-    const summary = await restoreText(journal, buildFileText({ trackDay: [day], session: [session] }));
+    const summary = await restoreText(
+      journal,
+      buildFileText({ trackDay: [day], session: [session] }),
+    );
 
     expect(summary).toEqual({ restoredKinds: [], hasLaterDeletions: true });
     expect(getRecords(journal, 'session')).toMatchObject([{ deleted: true }]);
@@ -118,8 +128,14 @@ describe('files as people save them', () => {
 
   it.each([
     ['a byte order mark', `\uFEFF${text}`],
-    ['indentation and CRLF', `${JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')}\r\n`],
-    ['reordered keys', JSON.stringify({ records: { bike: [reversedBike] }, version: 1, format: 'outlap-journal' })],
+    [
+      'indentation and CRLF',
+      `${JSON.stringify(JSON.parse(text), null, 2).replaceAll('\n', '\r\n')}\r\n`,
+    ],
+    [
+      'reordered keys',
+      JSON.stringify({ records: { bike: [reversedBike] }, version: 1, format: 'outlap-journal' }),
+    ],
     ['an empty list of an unknown kind', buildFileText({ bike: [bike], trailer: [] })],
   ])('reads a file with %s', async (_name, fileText) => {
     const journal = await loadJournal();
@@ -136,9 +152,21 @@ describe('files as people save them', () => {
     ['is other JSON', '{"name": "outlap"}', { cause: 'notJournal' }],
     ['has no records', buildFileText(null), { cause: 'notJournal' }],
     ['has a newer version', buildFileText({ bike: [bike] }, 2), { cause: 'newerVersion' }],
-    ['has an unknown kind', buildFileText({ bike: [bike], trailer: [{}] }), { cause: 'newerVersion' }],
-    ['has one bad record', buildFileText({ bike: [bike], session: [buildSession(), buildSession({ number: 0 })] }), { cause: 'invalidRecord', kind: 'session', index: 1 }],
-    ['has a record that no edit could follow', buildFileText({ bike: [buildBike({ updatedAt: '9999-12-31T23:59:59.999Z' })] }), { cause: 'invalidRecord', kind: 'bike', index: 0 }],
+    [
+      'has an unknown kind',
+      buildFileText({ bike: [bike], trailer: [{}] }),
+      { cause: 'newerVersion' },
+    ],
+    [
+      'has one bad record',
+      buildFileText({ bike: [bike], session: [buildSession(), buildSession({ number: 0 })] }),
+      { cause: 'invalidRecord', kind: 'session', index: 1 },
+    ],
+    [
+      'has a record that no edit could follow',
+      buildFileText({ bike: [buildBike({ updatedAt: '9999-12-31T23:59:59.999Z' })] }),
+      { cause: 'invalidRecord', kind: 'bike', index: 0 },
+    ],
   ])('refuses the whole of a file that %s', async (_name, fileText, refusal) => {
     const journal = await loadJournal();
 

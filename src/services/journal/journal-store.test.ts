@@ -33,7 +33,9 @@ describe('writes', () => {
     await journal.save('bike', buildBike({ nickname: 'Blue' }));
 
     const restarted = await reloadJournal(services);
-    expect(restarted.getPending('bike')).toMatchObject([{ userId: null, record: { nickname: 'Blue' } }]);
+    expect(restarted.getPending('bike')).toMatchObject([
+      { userId: null, record: { nickname: 'Blue' } },
+    ]);
   });
 
   it('shows nothing of a failed write, and accepts the next one', async () => {
@@ -63,7 +65,10 @@ describe('writes', () => {
       journal.update('bike', bike.id, { notes: 'New chain' }),
     ]);
 
-    expect(getTables(journal).bike.get(bike.id)).toMatchObject({ nickname: 'Blue', notes: 'New chain' });
+    expect(getTables(journal).bike.get(bike.id)).toMatchObject({
+      nickname: 'Blue',
+      notes: 'New chain',
+    });
   });
 
   it('dates an edit after the version that it replaces when the clock is slow', async () => {
@@ -91,7 +96,10 @@ describe('writes', () => {
 describe('deletion', () => {
   it('deletes a day with its sessions and laps, children first', async () => {
     const records = buildDayWithSession();
-    const { journal } = await loadJournal({ ...records, session: [...records.session, buildSession()] });
+    const { journal } = await loadJournal({
+      ...records,
+      session: [...records.session, buildSession()],
+    });
     const listener = jest.fn();
     journal.subscribeToWrites(listener);
 
@@ -107,7 +115,10 @@ describe('deletion', () => {
 
   it('keeps a deleted bike’s fields and its days', async () => {
     const bike = buildBike({ nickname: 'Blue' });
-    const { journal } = await loadJournal({ bike: [bike], trackDay: [buildTrackDay({ bikeId: bike.id })] });
+    const { journal } = await loadJournal({
+      bike: [bike],
+      trackDay: [buildTrackDay({ bikeId: bike.id })],
+    });
 
     await journal.remove('bike', bike.id);
 
@@ -134,7 +145,16 @@ describe('unreadable records', () => {
   it.each([
     ['cut off', '{"schemaVersion":1,"kind":"bi'],
     ['invalid', '{"schemaVersion":1,"kind":"bike","record":{},"userId":null,"isPending":true}'],
-    ['newer', JSON.stringify({ schemaVersion: 2, kind: 'bike', record: buildBike(), userId: null, isPending: true })],
+    [
+      'newer',
+      JSON.stringify({
+        schemaVersion: 2,
+        kind: 'bike',
+        record: buildBike(),
+        userId: null,
+        isPending: true,
+      }),
+    ],
   ])('counts, reports and keeps a value that is %s', async (_name, value) => {
     const entry = ['records/bike/damaged', value];
 

@@ -15,7 +15,18 @@ const SYNC_FAULTS = ['none', 'dropRequest', 'dropReply', 'partialWrite', 'editIn
 
 const stepArbitrary = fc.record({
   phoneIndex: fc.nat(2),
-  action: fc.constantFrom('create', 'create', 'edit', 'edit', 'delete', 'sync', 'sync', 'sync', 'restart', 'skew'),
+  action: fc.constantFrom(
+    'create',
+    'create',
+    'edit',
+    'edit',
+    'delete',
+    'sync',
+    'sync',
+    'sync',
+    'restart',
+    'skew',
+  ),
   kind: fc.constantFrom(...KINDS),
   recordIndex: fc.nat(3),
   fault: fc.constantFrom(...SYNC_FAULTS),

@@ -148,7 +148,11 @@ describe('failures', () => {
 
     await advanceTime(15_500);
 
-    expect(phone.sync.state.getState()).toEqual({ isSyncing: false, pendingCount: 1, failure: 'offline' });
+    expect(phone.sync.state.getState()).toEqual({
+      isSyncing: false,
+      pendingCount: 1,
+      failure: 'offline',
+    });
   });
 
   it('reports a repeated failure once, without journal content or a token', async () => {
@@ -161,7 +165,10 @@ describe('failures', () => {
 
     const reports = phone.services.crashReporter.reportError.mock.calls;
     expect(reports.map(([operation, error]) => [operation, { ...error }])).toEqual([
-      ['sync.server', { name: 'ApiError(503)', kind: 'server', status: 503, code: 'database_unavailable' }],
+      [
+        'sync.server',
+        { name: 'ApiError(503)', kind: 'server', status: 503, code: 'database_unavailable' },
+      ],
     ]);
   });
 
