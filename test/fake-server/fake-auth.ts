@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
+import type { FakeServer } from './fake-server';
 
 import type { ApiSchemas } from '@/services/api/api-types';
 
@@ -27,16 +28,13 @@ export class FakeAuth {
   private readonly loginsById = new Map<string, FakeLogin>();
   private readonly accessTokens = new Map<string, { loginId: string; expiresAtMs: number }>();
 
-  constructor(
-    private readonly getNowMs: () => number,
-    private readonly onRevoke: () => void,
-  ) {}
+  constructor(private readonly server: FakeServer) {}
 
   readonly routes: FakeRoute[] = [
     defineRoute('post', '/auth/request', ({ body }) => {
       this.codesByEmail.set(normalizeEmail(body.email), {
         code: String(randomInt(1_000_000)).padStart(6, '0'),
-        expiresAtMs: this.getNowMs() + CODE_LIFETIME_MS,
+        expiresAtMs: this.server.getNowMs() + CODE_LIFETIME_MS,
         attemptCount: 0,
       });
     }),
@@ -73,7 +71,7 @@ export class FakeAuth {
   /** Returns the id of the token's user, or undefined if the token is not valid. */
   findUserId(accessToken: string | undefined): string | undefined {
     const token = this.accessTokens.get(accessToken ?? '');
-    if (!token || token.expiresAtMs <= this.getNowMs()) return undefined;
+    if (!token || token.expiresAtMs <= this.server.getNowMs()) return undefined;
     return this.loginsById.get(token.loginId)?.userId;
   }
 
@@ -86,12 +84,12 @@ export class FakeAuth {
 
   expireAccessTokens(): void {
     this.accessTokens.clear();
-    this.onRevoke();
+    this.server.events.notifySockets();
   }
 
   revokeAllLogins(): void {
     this.loginsById.clear();
-    this.onRevoke();
+    this.server.events.notifySockets();
   }
 
   deleteUser(userId: string): void {
@@ -106,7 +104,7 @@ export class FakeAuth {
     const stored = this.codesByEmail.get(email);
     if (
       !stored ||
-      stored.expiresAtMs <= this.getNowMs() ||
+      stored.expiresAtMs <= this.server.getNowMs() ||
       stored.attemptCount >= MAX_CODE_ATTEMPT_COUNT
     ) {
       throw new FakeHttpError(400, 'code_expired');
@@ -129,11 +127,11 @@ export class FakeAuth {
 
   private revokeLogin(loginId: string): void {
     this.loginsById.delete(loginId);
-    this.onRevoke();
+    this.server.events.notifySockets();
   }
 
   private issueTokens(loginId: string, login: FakeLogin): ApiSchemas['AuthTokens'] {
-    const expiresAtMs = this.getNowMs() + ACCESS_TOKEN_LIFETIME_MS;
+    const expiresAtMs = this.server.getNowMs() + ACCESS_TOKEN_LIFETIME_MS;
     const claims = { sub: login.userId, exp: Math.floor(expiresAtMs / 1000) };
     const payload = Buffer.from(JSON.stringify(claims)).toString('base64url');
     const accessToken = `header.${payload}.${randomUUID()}`;

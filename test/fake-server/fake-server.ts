@@ -19,10 +19,7 @@ export class FakeServer {
   getNowMs = (): number => Date.now();
 
   readonly events: FakeEvents = new FakeEvents(this);
-  readonly auth: FakeAuth = new FakeAuth(
-    () => this.getNowMs(),
-    () => this.events.notifySockets(),
-  );
+  readonly auth: FakeAuth = new FakeAuth(this);
   readonly sync: FakeSync = new FakeSync(this);
   readonly wear: FakeWear = new FakeWear(this);
   readonly weather = new FakeWeather();

@@ -11,9 +11,9 @@ import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
-import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { TIRE_CATALOG } from '@/data/tires';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useOpenWebPage } from '@/hooks/use-open-web-page';
 import { useServices } from '@/hooks/use-services';
 

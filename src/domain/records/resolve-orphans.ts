@@ -22,7 +22,9 @@ interface Orphan {
  * `riderKinds` restore a parent, since the server writes the other kinds without the rider.
  */
 export function resolveOrphans(records: MutableRecordSet, riderKinds: readonly RecordKind[]): void {
-  for (const kind of [...riderKinds].reverse()) {
+  const kindsChildrenFirst = [...riderKinds];
+  kindsChildrenFirst.reverse();
+  for (const kind of kindsChildrenFirst) {
     const orphans = findOrphans(records, kind).sort(
       (first, second) => Date.parse(first.child.updatedAt) - Date.parse(second.child.updatedAt),
     );

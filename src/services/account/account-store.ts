@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { decodeAccessToken, Login, type Tokens, tokensSchema } from './login';
 import { createOwnerStore, type JournalOwner } from './owner-store';
@@ -20,7 +20,7 @@ type AccountServices = Pick<Services, 'crashReporter' | 'storage' | 'tokenStorag
 
 /** Who is signed in, and the requests that are made in their name. */
 export class AccountStore {
-  readonly state = createStore<AccountState>(() => ({ status: 'signedOut' }));
+  readonly state: StoreApi<AccountState>;
   readonly owner: PersistedStore<JournalOwner>;
 
   private login: Login | null = null;
@@ -29,6 +29,7 @@ export class AccountStore {
     private readonly services: AccountServices,
     private readonly api: ApiClient,
   ) {
+    this.state = createStore<AccountState>(() => ({ status: 'signedOut' }));
     this.owner = createOwnerStore(services.storage);
   }
 

@@ -56,7 +56,7 @@ export function createApiClient({ baseUrl, httpAdapter }: ServerConnection): Api
 
   return {
     async request(method, path, { pathParams, query, body, accessToken, ...config } = {}) {
-      const response = await http.request<never>({
+      const response = await http.request<ResponseBodyOf<Operation<typeof method, typeof path>>>({
         ...config,
         method,
         url: fillPath(path, pathParams ?? {}),

@@ -22,11 +22,13 @@ export type RestoreRefusal =
   | { cause: 'tooLarge' | 'notJson' | 'notJournal' | 'newerVersion' }
   | { cause: 'invalidRecord'; kind: RecordKind; index: number };
 
+type ParsedExport = { records: ExportedRecord[] } | RestoreRefusal;
+
 const headerSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.int().min(1) });
 const bodySchema = z.object({ records: z.record(z.string(), z.array(z.unknown())) });
 
 /** Returns every record of an export file, or the reason to refuse the whole file. */
-export function parseExport(text: string): ExportedRecord[] | RestoreRefusal {
+export function parseExport(text: string): ParsedExport {
   // `trim` also removes a byte order mark, which JSON.parse refuses.
   const json = parseJson(text.trim());
   if (json === undefined) return { cause: 'notJson' };
@@ -42,7 +44,7 @@ export function parseExport(text: string): ExportedRecord[] | RestoreRefusal {
   return hasUnknownKind ? { cause: 'newerVersion' } : parseRecords(valuesByKind);
 }
 
-function parseRecords(valuesByKind: Record<string, unknown[]>): ExportedRecord[] | RestoreRefusal {
+function parseRecords(valuesByKind: Record<string, unknown[]>): ParsedExport {
   const records: ExportedRecord[] = [];
   for (const kind of RECORD_KINDS) {
     for (const [index, value] of (valuesByKind[kind] ?? []).entries()) {
@@ -52,5 +54,5 @@ function parseRecords(valuesByKind: Record<string, unknown[]>): ExportedRecord[]
       records.push({ kind, record });
     }
   }
-  return records;
+  return { records };
 }

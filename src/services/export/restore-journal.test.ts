@@ -124,7 +124,7 @@ describe('merge', () => {
 describe('files as people save them', () => {
   const bike = buildBike();
   const text = buildFileText({ bike: [bike] });
-  const reversedBike = Object.fromEntries(Object.entries(bike).reverse());
+  const reversedBike = Object.fromEntries(Object.entries(bike).toReversed());
 
   it.each([
     ['a byte order mark', `\uFEFF${text}`],

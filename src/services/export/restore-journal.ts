@@ -22,8 +22,9 @@ export async function restoreJournal(
   file: PickedFile,
 ): Promise<RestoreSummary | RestoreRefusal> {
   if (file.sizeBytes > MAX_RESTORE_MEGABYTES * 1_000_000) return { cause: 'tooLarge' };
-  const records = parseExport(await file.readText());
-  if (!Array.isArray(records)) return records;
+  const parsed = parseExport(await file.readText());
+  if ('cause' in parsed) return parsed;
+  const { records } = parsed;
 
   let writes: StoredRecord[] = [];
   await journal.write(() => {

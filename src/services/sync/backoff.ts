@@ -7,6 +7,6 @@ const MAX_DELAY_MS = 300_000;
  */
 export function getBackoffDelayMs(failureCount: number): number {
   const delayMs = Math.min(FIRST_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
-  // eslint-disable-next-line sonarjs/pseudo-random -- Jitter needs no cryptographic randomness.
+
   return delayMs * (1 - Math.random() / 2);
 }

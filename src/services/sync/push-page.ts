@@ -28,10 +28,11 @@ export function selectPushPage(
  * shows the server a live child under a deleted parent, which could make it restore the parent.
  */
 function* iteratePending(journal: JournalStore): Generator<StoredRecord> {
+  const tombstoneLists: StoredRecord[][] = [];
   for (const kind of PUSHED_KINDS) {
-    yield* journal.getPending(kind).filter(({ record }) => !record.deleted);
+    const pending = journal.getPending(kind);
+    yield* pending.filter(({ record }) => !record.deleted);
+    tombstoneLists.unshift(pending.filter(({ record }) => record.deleted));
   }
-  for (const kind of [...PUSHED_KINDS].reverse()) {
-    yield* journal.getPending(kind).filter(({ record }) => record.deleted);
-  }
+  yield* tombstoneLists.flat();
 }

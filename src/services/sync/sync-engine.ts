@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getBackoffDelayMs } from './backoff';
 import { openEventSocket } from './event-socket';
@@ -31,11 +31,7 @@ interface SyncEngineOptions {
 
 /** Decides when to sync, runs one sync at a time, and retries a failed one with backoff. */
 export class SyncEngine {
-  readonly state = createStore<SyncState>(() => ({
-    isSyncing: false,
-    pendingCount: 0,
-    failure: null,
-  }));
+  readonly state: StoreApi<SyncState>;
 
   private isStarted = false;
   private isSyncRequested = false;
@@ -44,16 +40,21 @@ export class SyncEngine {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private closeEventSocket: (() => void) | undefined;
 
-  constructor(private readonly options: SyncEngineOptions) {}
+  constructor(private readonly options: SyncEngineOptions) {
+    this.state = createStore<SyncState>(() => ({
+      isSyncing: false,
+      pendingCount: 0,
+      failure: null,
+    }));
+  }
 
   /** Starts syncing on every trigger. Returns a function that stops it. */
   start(): () => void {
     const { services, journal, account, fileSyncs } = this.options;
-    const onConditionChange = (): void => this.handleConditionChange();
     const unsubscribers = [
-      account.state.subscribe(onConditionChange),
-      services.network.subscribe(onConditionChange),
-      services.appActivity.subscribe(onConditionChange),
+      ...[account.state, services.network, services.appActivity].map((condition) =>
+        condition.subscribe(() => this.handleConditionChange()),
+      ),
       journal.state.subscribe(() => this.updatePendingCount()),
       journal.subscribeToWrites((records) => {
         if (records.some((stored) => stored.isPending)) this.scheduleSync(CHANGE_DELAY_MS);
