@@ -13,7 +13,7 @@ import type { Coordinates } from '@/domain/tracks/track';
 export const CIRCLE_GATE: Gate = { lat: 45, lon: 10, headingDeg: 0 };
 
 /** Ride `laps` at the pace of `lapSeconds`, or stand still for `parkSeconds`. */
-export type RideStage = { laps: number; lapSeconds: number } | { parkSeconds: number };
+type RideStage = { laps: number; lapSeconds: number } | { parkSeconds: number };
 
 interface RideOptions {
   rateHz?: number;

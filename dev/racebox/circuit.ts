@@ -1,7 +1,7 @@
 import { getTurnDeg, type PlanePoint, RADIANS_PER_DEGREE } from '@/domain/traces/geometry';
 
 /** A point of the riding line, in meters east (`x`) and north (`y`) of the start/finish line. */
-export interface CircuitPoint extends PlanePoint {
+interface CircuitPoint extends PlanePoint {
   /** The distance to the next point. */
   stepM: number;
   headingDeg: number;

@@ -4,7 +4,7 @@ import { DEFAULT_SIMULATOR_SETTINGS, type SimulatorSettings } from './simulator-
 import type { BluetoothTransport } from '@/services/lap-device/bluetooth-transport';
 import { LapDeviceError } from '@/services/lap-device/lap-device-error';
 
-export interface SimulatedTransport extends BluetoothTransport {
+interface SimulatedTransport extends BluetoothTransport {
   /** The message ID of every command that the device has received. */
   commandIds: number[];
 }

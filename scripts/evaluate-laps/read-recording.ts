@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { TracePoint } from '@/domain/traces/trace-point';
 import { SPEED_UNITS } from '@/utils/units';
 
-export type CsvRow = Partial<Record<string, string>>;
+type CsvRow = Partial<Record<string, string>>;
 
 interface LoggerFormat {
   /** The column that identifies the format's header row. */

@@ -13,7 +13,7 @@ import { importRecordings } from '@/services/traces/import-recordings';
 import type { RecordingImport } from '@/services/traces/save-recording';
 import { formatCount } from '@/utils/format-count';
 
-export type RecordingChoice = Pick<RecordingImport, 'recording' | 'sessionId'>;
+type RecordingChoice = Pick<RecordingImport, 'recording' | 'sessionId'>;
 
 export interface RecordingImporter {
   editor: Editor;

@@ -8,7 +8,7 @@ import type { Session } from '@/domain/journal/session';
 import { getRecordingId } from '@/domain/laps/device-session';
 import type { TraceResult } from '@/services/traces/trace-store';
 
-export type TraceState = TraceResult | { status: 'loading' };
+type TraceState = TraceResult | { status: 'loading' };
 
 interface Attempt {
   traceKey: string;

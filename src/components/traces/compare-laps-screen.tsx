@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { ComparisonCard } from './comparison-card';
@@ -33,6 +33,8 @@ export function CompareLapsScreen(): ReactNode {
       backLabel={`Session ${session.number}`}
       backHref={getSessionHref(session.id)}
     >
+      {/* iOS 26 goes back on a swipe from anywhere, which would compete with the cursor. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScrollContent>
         {pair ? (
           <>

@@ -73,13 +73,13 @@ export function CursorReadout({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepCursor}
     >
-      <Row isWrapping align="flex-end">
+      <Row isWrapping align="flex-end" gap="md">
         {figures.map(({ label, value, color }, figureIndex) => (
           <Column key={figureIndex} style={styles.figure}>
             <Text variant="tick" color="textMuted" isTabular>
               {label}
             </Text>
-            <Text variant="heading" color={color} isTabular>
+            <Text variant="subheading" color={color} isTabular>
               {value}
             </Text>
           </Column>
@@ -91,5 +91,5 @@ export function CursorReadout({
 
 const styles = StyleSheet.create({
   // The minimum keeps the figures still while their digits change, and lets large text wrap.
-  figure: { minWidth: '31%' },
+  figure: { minWidth: '29%' },
 });

@@ -8,7 +8,7 @@ import type { Track } from '@/domain/tracks/track';
 
 export type GatedTrack = Pick<Track, 'id' | 'outlineLengthKm' | 'startFinish'>;
 
-export interface SessionTiming {
+interface SessionTiming {
   /** The track whose gate timed the laps, or null when the gate was inferred or there is no lap. */
   trackId: string | null;
   laps: DetectedLap[];

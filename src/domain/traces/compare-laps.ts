@@ -4,7 +4,7 @@ import { findLowerBound } from './trace-point';
 
 import type { Coordinates } from '@/domain/tracks/track';
 
-export interface TracedLap extends TraceSpan {
+interface TracedLap extends TraceSpan {
   trace: Trace;
 }
 
