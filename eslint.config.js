@@ -37,7 +37,14 @@ module.exports = defineConfig([
   sonarjs.configs.recommended,
   {
     rules: {
-      'import/order': ['error', { 'newlines-between': 'always', alphabetize: { order: 'asc' } }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
       // TypeScript reports these without parsing every imported package again.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

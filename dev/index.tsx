@@ -5,19 +5,6 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { getDevApiUrl } from './get-dev-api-url';
-import { DEV_NAMESPACE } from './namespace';
-import { createDevTransport } from './racebox/dev-transport';
-import {
-  offerSampleSeasonByUrl,
-  offerSampleSeasonInDevMenu,
-} from './sample-season/offer-sample-season';
-import { browserDocuments } from './stand-ins/browser-documents';
-import { createBrowserFileStore } from './stand-ins/browser-file-store';
-import { openBrowserSettingsNotice } from './stand-ins/browser-settings';
-import { createBrowserTokenStorage } from './stand-ins/browser-token-storage';
-import { consoleCrashReporter } from './stand-ins/console-crash-reporter';
-
 import { appVersion } from '@/adapters/app-config';
 import { createAppActivity } from '@/adapters/app-state';
 import { createAsyncStorage } from '@/adapters/async-storage';
@@ -34,6 +21,19 @@ import { createServerConnection } from '@/adapters/server-connection';
 import { openWebPage } from '@/adapters/web-browser';
 import { Root } from '@/root';
 import type { Services } from '@/services/services';
+
+import { getDevApiUrl } from './get-dev-api-url';
+import { DEV_NAMESPACE } from './namespace';
+import { createDevTransport } from './racebox/dev-transport';
+import {
+  offerSampleSeasonByUrl,
+  offerSampleSeasonInDevMenu,
+} from './sample-season/offer-sample-season';
+import { browserDocuments } from './stand-ins/browser-documents';
+import { createBrowserFileStore } from './stand-ins/browser-file-store';
+import { openBrowserSettingsNotice } from './stand-ins/browser-settings';
+import { createBrowserTokenStorage } from './stand-ins/browser-token-storage';
+import { consoleCrashReporter } from './stand-ins/console-crash-reporter';
 
 const isBrowser = Platform.OS === 'web';
 

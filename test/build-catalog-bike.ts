@@ -1,9 +1,9 @@
-import { buildBike } from './build-records';
-
 import { CATALOG_BIKES } from '@/data/bikes';
 import type { Bike } from '@/domain/garage/bike';
 import { getCatalogBike } from '@/domain/garage/catalog-bike';
 import { getCatalogFigures } from '@/domain/garage/catalog-figures';
+
+import { buildBike } from './build-records';
 
 /** Builds a stock bike from the catalog, of its generation's first model year. */
 export function buildCatalogBike(catalogId: string, overrides: Partial<Bike> = {}): Bike {

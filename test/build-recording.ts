@@ -1,7 +1,7 @@
-import { buildLaps, buildTrace, CIRCLE_GATE } from './build-trace-points';
-
 import { type DeviceSession, summarizeSession } from '@/domain/laps/device-session';
 import type { Trace } from '@/domain/traces/trace';
+
+import { buildLaps, buildTrace, CIRCLE_GATE } from './build-trace-points';
 
 /** Builds a 1 Hz recording that is timed as Thunderhill East, the default track of a built day. */
 export function buildRecording(

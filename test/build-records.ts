@@ -22,7 +22,7 @@ export function buildBike(overrides: Partial<Bike> = {}): Bike {
     make: 'Yamaha',
     model: 'YZF-R6',
     color: 'blue',
-    catalogId: 'suzuki-gsx-r600',
+    catalogId: 'yamaha-yzf-r6',
     displacementCc: 599,
     stockDisplacementCc: 599,
     cylinders: 4,

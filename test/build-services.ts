@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 
 import { createStore } from 'zustand/vanilla';
 
+import type { AppActivityState } from '@/services/app-activity';
+import type { Services } from '@/services/services';
+import { createSimulatedTransport } from '@dev/racebox/simulated-transport';
+
 import { buildCamera } from './build-camera';
 import { FakeConnection } from './fake-server/fake-connection';
 import { createMemoryFileStore } from './memory-file-store';
 import { createMemorySecureStorage } from './memory-secure-storage';
 import { createMemoryStorage } from './memory-storage';
-
-import type { AppActivityState } from '@/services/app-activity';
-import type { Services } from '@/services/services';
-import { createSimulatedTransport } from '@dev/racebox/simulated-transport';
 
 /** Builds the services of a phone that uses °C, psi and miles, in Pacific time. */
 export function buildServices(overrides: Partial<Services> = {}): Services {

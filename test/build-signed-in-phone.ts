@@ -1,11 +1,11 @@
+import { AccountStore } from '@/services/account/account-store';
+import { createApiClient } from '@/services/api/api-client';
+import type { Services } from '@/services/services';
+
 import { buildServices } from './build-services';
 import { FakeConnection } from './fake-server/fake-connection';
 import type { FakeJournal } from './fake-server/fake-journal';
 import { FakeServer } from './fake-server/fake-server';
-
-import { AccountStore } from '@/services/account/account-store';
-import { createApiClient } from '@/services/api/api-client';
-import type { Services } from '@/services/services';
 
 export const RIDER_EMAIL = 'rider@example.com';
 

@@ -1,8 +1,8 @@
-import type { Seed } from './seed';
-
 import { RECORD_KINDS, type RecordKind, type RecordsByKind } from '@/domain/records/record-kinds';
 import type { RecordTable, RecordTables } from '@/domain/records/record-table';
 import { RecordIndex } from '@/services/journal/record-index';
+
+import type { Seed } from './seed';
 
 function buildTable<Kind extends RecordKind>(
   kind: Kind,

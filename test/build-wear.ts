@@ -1,5 +1,3 @@
-import { buildRecordFields } from './build-records';
-
 import type { Axle } from '@/domain/tires/axle';
 import type {
   AnalysisRequest,
@@ -8,6 +6,8 @@ import type {
   WearSuggestion,
 } from '@/domain/wear/wear-analysis';
 import { mapZones, type WearPhoto, type Zone, ZONES } from '@/domain/wear/wear-photo';
+
+import { buildRecordFields } from './build-records';
 
 export type FindingOverrides = Partial<Record<Zone, Partial<WearFinding>>>;
 

@@ -1,7 +1,7 @@
+import { loadStores, type Stores } from '@/services/stores';
+
 import { buildSignedInPhone, type SignedInPhone } from './build-signed-in-phone';
 import type { FakeServer } from './fake-server/fake-server';
-
-import { loadStores, type Stores } from '@/services/stores';
 
 export type Phone = SignedInPhone & Stores;
 

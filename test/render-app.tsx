@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import { buildServices } from './build-services';
-import { getSeedEntries, type Seed } from './seed';
-
 import { TIRE_CATALOG } from '@/data/tires';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { ServicesContext } from '@/hooks/use-services';
 import { TireCatalogContext } from '@/hooks/use-tire-catalog';
 import type { Services } from '@/services/services';
+
+import { buildServices } from './build-services';
+import { getSeedEntries, type Seed } from './seed';
 
 interface RenderAppOptions extends Seed {
   services?: Partial<Services>;

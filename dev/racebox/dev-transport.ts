@@ -1,8 +1,8 @@
-import { createSimulatedTransport } from './simulated-transport';
-import { SIMULATOR_STORAGE_KEY, type SimulatorSettings } from './simulator-settings';
-
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import type { BluetoothTransport } from '@/services/lap-device/bluetooth-transport';
+
+import { createSimulatedTransport } from './simulated-transport';
+import { SIMULATOR_STORAGE_KEY, type SimulatorSettings } from './simulator-settings';
 
 /**
  * Creates the simulated transport with the settings in `storage`, which a test can seed. A

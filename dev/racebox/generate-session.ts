@@ -1,5 +1,3 @@
-import { buildCircuit } from './circuit';
-
 import {
   getMetersPerLonDegree,
   getTurnDeg,
@@ -8,6 +6,8 @@ import {
 } from '@/domain/traces/geometry';
 import { type GpsFix, KMH_PER_METER_PER_SECOND } from '@/domain/traces/trace-point';
 import type { Track } from '@/domain/tracks/track';
+
+import { buildCircuit } from './circuit';
 
 interface SessionOptions {
   track: Pick<Track, 'startFinish' | 'outlineLengthKm' | 'direction'>;

@@ -1,8 +1,8 @@
-import { encodeStatus, sendNotifications } from './encode-replies';
-
 import type { BluetoothTransport } from '@/services/lap-device/bluetooth-transport';
 import { RaceBoxClient } from '@/services/lap-device/racebox-client';
 import { MESSAGE_IDS } from '@/services/lap-device/racebox-messages';
+
+import { encodeStatus, sendNotifications } from './encode-replies';
 
 const STATUS = encodeStatus({ isRecording: false, isLocked: false, recordCount: 1 });
 const MESSAGE_ID_OFFSET = 3;

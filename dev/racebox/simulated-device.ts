@@ -1,3 +1,10 @@
+import { PRESET_TRACKS } from '@/data/tracks';
+import type { GpsFix } from '@/domain/traces/trace-point';
+import { getInstantMs, getLocalTime } from '@/domain/tracks/local-time';
+import type { ByteChannelListener } from '@/services/lap-device/bluetooth-transport';
+import { type Frame, FrameDecoder } from '@/services/lap-device/racebox-frames';
+import { MESSAGE_IDS } from '@/services/lap-device/racebox-messages';
+
 import {
   concatenateBytes,
   encodeDownloadStart,
@@ -9,13 +16,6 @@ import {
 } from './encode-replies';
 import { generateSession } from './generate-session';
 import { SIMULATOR_SECURITY_CODE, type SimulatorSettings } from './simulator-settings';
-
-import { PRESET_TRACKS } from '@/data/tracks';
-import type { GpsFix } from '@/domain/traces/trace-point';
-import { getInstantMs, getLocalTime } from '@/domain/tracks/local-time';
-import type { ByteChannelListener } from '@/services/lap-device/bluetooth-transport';
-import { type Frame, FrameDecoder } from '@/services/lap-device/racebox-frames';
-import { MESSAGE_IDS } from '@/services/lap-device/racebox-messages';
 
 type MemoryEntry = GpsFix | 'recording' | 'stopped';
 

@@ -1,8 +1,8 @@
-import { SimulatedDevice } from './simulated-device';
-import { DEFAULT_SIMULATOR_SETTINGS, type SimulatorSettings } from './simulator-settings';
-
 import type { BluetoothTransport } from '@/services/lap-device/bluetooth-transport';
 import { LapDeviceError } from '@/services/lap-device/lap-device-error';
+
+import { SimulatedDevice } from './simulated-device';
+import { DEFAULT_SIMULATOR_SETTINGS, type SimulatorSettings } from './simulator-settings';
 
 interface SimulatedTransport extends BluetoothTransport {
   /** The message ID of every command that the device has received. */

@@ -1,5 +1,3 @@
-import { SAMPLE_DAYS, SAMPLE_LAP_GAPS_MS, SAMPLE_SESSIONS, type SampleDay } from './sample-days';
-
 import type { Bike } from '@/domain/garage/bike';
 import type { LapList } from '@/domain/journal/lap-list';
 import type { Session } from '@/domain/journal/session';
@@ -8,6 +6,8 @@ import type { TrackDay } from '@/domain/journal/track-day';
 import type { RecordFields } from '@/domain/records/record-fields';
 import { addCalendarDays, MINUTES_PER_HOUR } from '@/domain/tracks/local-time';
 import { SUN_OFFSET_C } from '@/domain/weather/estimate-track-temperature';
+
+import { SAMPLE_DAYS, SAMPLE_LAP_GAPS_MS, SAMPLE_SESSIONS, type SampleDay } from './sample-days';
 
 const TIME_ZONE = 'America/Los_Angeles';
 const CREATED_AT = '2026-01-01T00:00:00.000Z';

@@ -1,11 +1,11 @@
 import { reloadAppAsync } from 'expo';
 import { registerDevMenuItems } from 'expo-dev-client';
 
-import { buildSampleSeason } from './build-sample-season';
-
 import { addCalendarDays, getLocalTime } from '@/domain/tracks/local-time';
 import { encodeStoredRecord } from '@/services/journal/stored-record';
 import type { Services } from '@/services/services';
+
+import { buildSampleSeason } from './build-sample-season';
 
 const URL_PARAMETER = 'sample-season';
 

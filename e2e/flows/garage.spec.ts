@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { openApp } from '../support/open-app';
-
 import { buildBike } from '@test/build-records';
+
+import { openApp } from '../support/open-app';
 
 test('adds a bike from the catalog and keeps it after a reload', async ({ page }) => {
   await openApp(page, '/garage');

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { openApp } from '../support/open-app';
-
 import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
+
+import { openApp } from '../support/open-app';
 
 test('logs a day and finds it after a reload', async ({ page }) => {
   await openApp(page, '/journal', { records: { bike: [buildBike()] } });

@@ -2,15 +2,15 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '@playwright/test';
 
-import { API_URL } from '../support/addresses';
-import { openApp } from '../support/open-app';
-import { restoreFile } from '../support/restore-file';
-import { getSignInCode, signIn } from '../support/sign-in';
-
 import { createServerConnection } from '@/adapters/server-connection';
 import { buildSampleSeason } from '@dev/sample-season/build-sample-season';
 import { buildBike } from '@test/build-records';
 import { ContractClient } from '@test/contract/contract-client';
+
+import { API_URL } from '../support/addresses';
+import { openApp } from '../support/open-app';
+import { restoreFile } from '../support/restore-file';
+import { getSignInCode, signIn } from '../support/sign-in';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();

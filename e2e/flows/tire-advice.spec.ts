@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { openApp } from '../support/open-app';
-
 import { buildBike } from '@test/build-records';
+
+import { openApp } from '../support/open-app';
 
 test('goes from first launch through adding a bike to Sources, offline', async ({ page }) => {
   await openApp(page, '/');

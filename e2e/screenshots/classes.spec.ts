@@ -1,9 +1,9 @@
 import { test } from '@playwright/test';
 
+import { buildCatalogBike } from '@test/build-catalog-bike';
+
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
-
-import { buildCatalogBike } from '@test/build-catalog-bike';
 
 const R6 = buildCatalogBike('yamaha-yzf-r6', { year: 2019, mods: ['exhaust', 'wheels'] });
 const BORED_SV650 = buildCatalogBike('suzuki-sv650', {

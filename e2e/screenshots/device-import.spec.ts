@@ -1,5 +1,7 @@
 import { test } from '@playwright/test';
 
+import { buildLapList, buildSession } from '@test/build-records';
+
 import { captureScreen } from '../support/capture-screen';
 import {
   IMPORT_DAY,
@@ -7,8 +9,6 @@ import {
   openImportDay,
   startDownload,
 } from '../support/lap-timer';
-
-import { buildLapList, buildSession } from '@test/build-records';
 
 const loggedSession = buildSession({
   trackDayId: IMPORT_DAY.id,

@@ -1,10 +1,10 @@
 import { test } from '@playwright/test';
 
-import { captureScreen } from '../support/capture-screen';
-import { openApp } from '../support/open-app';
-
 import { buildCatalogBike } from '@test/build-catalog-bike';
 import { buildTrackDay } from '@test/build-records';
+
+import { captureScreen } from '../support/capture-screen';
+import { openApp } from '../support/open-app';
 
 const R6 = buildCatalogBike('yamaha-yzf-r6', {
   year: 2019,

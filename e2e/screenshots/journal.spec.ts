@@ -1,10 +1,10 @@
 import { type Page, test } from '@playwright/test';
 
-import { captureScreen } from '../support/capture-screen';
-import { openApp } from '../support/open-app';
-
 import { buildSampleSeason } from '@dev/sample-season/build-sample-season';
 import { buildBike, buildCustomTrack, buildSession, buildTrackDay } from '@test/build-records';
+
+import { captureScreen } from '../support/capture-screen';
+import { openApp } from '../support/open-app';
 
 const records = buildSampleSeason('2026-05-09');
 const day = records.trackDay.at(-1);

@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 
+import { buildSampleSeason } from '@dev/sample-season/build-sample-season';
+import { buildBike } from '@test/build-records';
+
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
 import { restoreFile } from '../support/restore-file';
 import { createEmail, getSignInCode, signIn, submitSignIn } from '../support/sign-in';
-
-import { buildSampleSeason } from '@dev/sample-season/build-sample-season';
-import { buildBike } from '@test/build-records';
 
 const LONG_EMAIL = 'number-forty-six.trackdays@club-racing.example.com';
 

@@ -1,10 +1,10 @@
 import { test } from '@playwright/test';
 
+import { buildBike, buildCustomTrack } from '@test/build-records';
+
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
 import { openWithForecast } from '../support/open-with-forecast';
-
-import { buildBike, buildCustomTrack } from '@test/build-records';
 
 test('first launch', async ({ page }) => {
   await openApp(page, '/');

@@ -1,9 +1,9 @@
 import { test } from '@playwright/test';
 
+import { buildBike } from '@test/build-records';
+
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
-
-import { buildBike } from '@test/build-records';
 
 const R6 = buildBike({
   nickname: 'R6',

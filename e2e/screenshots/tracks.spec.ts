@@ -1,9 +1,9 @@
 import { test } from '@playwright/test';
 
+import { buildCustomTrack } from '@test/build-records';
+
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
-
-import { buildCustomTrack } from '@test/build-records';
 
 test('track picker and a new custom track', async ({ page }) => {
   await openApp(page, '/');

@@ -1,5 +1,12 @@
 import { expect, test } from '@playwright/test';
 
+import {
+  buildAnalysisRequest,
+  buildFindings,
+  buildWearAnalysis,
+  buildWearPhotos,
+} from '@test/build-wear';
+
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
 import { createEmail, submitSignIn } from '../support/sign-in';
@@ -11,13 +18,6 @@ import {
   WEAR_RECORDS,
   WEAR_SESSION,
 } from '../support/wear';
-
-import {
-  buildAnalysisRequest,
-  buildFindings,
-  buildWearAnalysis,
-  buildWearPhotos,
-} from '@test/build-wear';
 
 const CAPTURE_URL = `/wear-capture?dayId=${WEAR_DAY.id}`;
 

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { openApp } from './open-app';
-
 import { SIMULATOR_STORAGE_KEY, type SimulatorSettings } from '@dev/racebox/simulator-settings';
 import { buildBike, buildTrackDay } from '@test/build-records';
 import type { Seed } from '@test/seed';
+
+import { openApp } from './open-app';
 
 const bike = buildBike();
 

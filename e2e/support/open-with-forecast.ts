@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { openApp } from './open-app';
-
 import type { AdviceInputs } from '@/domain/weather/advice-inputs';
 import type { Weather } from '@/domain/weather/forecast';
 import { buildForecast } from '@test/build-forecast';
 import { buildBike } from '@test/build-records';
+
+import { openApp } from './open-app';
 
 const WARMEST_HOUR = 15;
 

@@ -6,14 +6,14 @@ import path from 'node:path';
 
 import { z } from 'zod';
 
-import { readCsvPoints, readCsvRows } from './read-recording';
-
 import { PRESET_TRACKS } from '@/data/tracks';
 import { countValidLaps, type DetectedLap, detectLaps } from '@/domain/laps/detect-laps';
 import { timeSession } from '@/domain/laps/time-session';
 import { removeOutliers } from '@/domain/traces/remove-outliers';
 import type { Trace } from '@/domain/traces/trace';
 import { connectToReplay } from '@dev/racebox/replay-transport';
+
+import { readCsvPoints, readCsvRows } from './read-recording';
 
 const recordingSchema = z.object({
   file: z.string(),

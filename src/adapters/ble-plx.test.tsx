@@ -1,9 +1,9 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
 
-import { createBleTransport } from './ble-plx';
-
 import { createMemoryStorage } from '@test/memory-storage';
+
+import { createBleTransport } from './ble-plx';
 
 jest.mock('react-native-ble-plx', () => ({
   ...jest.requireActual('react-native-ble-plx'),

@@ -9,15 +9,15 @@ import {
   State,
 } from 'react-native-ble-plx';
 
+import type { KeyValueStorage } from '@/services/key-value-storage';
+import type { BluetoothTransport } from '@/services/lap-device/bluetooth-transport';
+import { LapDeviceError, type LapDeviceFailure } from '@/services/lap-device/lap-device-error';
+
 import {
   getBluetoothPermission,
   rememberPermission,
   requestAndroidPermissions,
 } from './bluetooth-permission';
-
-import type { KeyValueStorage } from '@/services/key-value-storage';
-import type { BluetoothTransport } from '@/services/lap-device/bluetooth-transport';
-import { LapDeviceError, type LapDeviceFailure } from '@/services/lap-device/lap-device-error';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
 const MAX_MTU = 512;

@@ -2,10 +2,10 @@ import { Camera, CameraView } from 'expo-camera';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { CameraPreviewProps, CameraService } from '@/services/camera';
+
 import { resizePhoto } from './image-manipulator';
 import { pickPhoto } from './image-picker';
-
-import type { CameraPreviewProps, CameraService } from '@/services/camera';
 
 function CameraPreview({ ref, onReady, onError }: Readonly<CameraPreviewProps>): ReactNode {
   const cameraRef = useRef<CameraView>(null);

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { CATALOG_BIKES } from './bikes';
-
 import { bikeSchema } from '@/domain/garage/bike';
 import { findCatalogBike } from '@/domain/garage/catalog-bike';
 import { parseTireSize } from '@/domain/garage/tire-size';
+
+import { CATALOG_BIKES } from './bikes';
 
 const { catalogId, make, model, year, displacementCc, cylinders, strokes, cooling } =
   bikeSchema.shape;

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { CATALOG_BIKES } from './bikes';
-import { RACE_CLASS_CATALOG } from './race-classes';
-
 import { STATE_CODES } from '@/domain/classes/race-class';
 import { isRuleConfirmed } from '@/domain/classes/rulebook-basis';
 import { COOLING_TYPES } from '@/domain/garage/bike';
 import { CYLINDER_COUNTS } from '@/domain/garage/engine';
 import { MODS } from '@/domain/garage/mods';
+
+import { CATALOG_BIKES } from './bikes';
+import { RACE_CLASS_CATALOG } from './race-classes';
 
 const { organizations, sources, classes, season } = RACE_CLASS_CATALOG;
 

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { TIRE_CATALOG } from './tires';
-
 import { AXLES } from '@/domain/tires/axle';
 import { PRESSURE_CHECK_GUIDANCE, TIRE_CHOICE_GUIDANCE } from '@/domain/tires/guidance';
 import { PACES } from '@/domain/tires/pace';
 import { findSizePressures } from '@/domain/tires/size-pressures';
 import { getCompoundAxles } from '@/domain/tires/tire-catalog';
+
+import { TIRE_CATALOG } from './tires';
 
 const { compounds, sources } = TIRE_CATALOG;
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { PRESET_TRACKS } from './tracks';
-
 import { customTrackSchema } from '@/domain/tracks/custom-track';
 import { isTimeZoneSupported } from '@/domain/tracks/local-time';
+
+import { PRESET_TRACKS } from './tracks';
 
 const presetSchema = customTrackSchema.omit({ updatedAt: true }).extend({
   id: z.string().regex(/^[a-z-]+$/),

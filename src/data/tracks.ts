@@ -1,6 +1,6 @@
-import trackData from './tracks.json';
-
 import type { Track } from '@/domain/tracks/track';
+
+import trackData from './tracks.json';
 
 /** JSON imports widen literal types to `string`. tracks.test.ts validates the values. */
 export const PRESET_TRACKS = trackData.tracks.map((track) => ({

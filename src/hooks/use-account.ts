@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useStores } from './use-stores';
-
 import type { AccountStatus } from '@/services/account/account-store';
+
+import { useStores } from './use-stores';
 
 interface Account {
   status: AccountStatus;

@@ -1,7 +1,7 @@
+import type { BikeDetails } from '@/domain/garage/bike';
+
 import { useServices } from './use-services';
 import { useStores } from './use-stores';
-
-import type { BikeDetails } from '@/domain/garage/bike';
 
 /** Returns a function that adds a bike to the garage and resolves to its id. */
 export function useAddBike(): (details: BikeDetails) => Promise<string> {

@@ -1,8 +1,8 @@
+import { getFetchedInputs } from '@/domain/weather/resolve-weather';
+
 import type { RidingSelection } from './use-riding-conditions';
 import { useStores } from './use-stores';
 import { useWeatherFetch, type WeatherFetch } from './use-weather-fetch';
-
-import { getFetchedInputs } from '@/domain/weather/resolve-weather';
 
 /** Fetches the weather for the selected track and day, and applies it to the advice inputs. */
 export function useAdviceWeatherFetch(selection: RidingSelection): WeatherFetch {

@@ -1,6 +1,6 @@
-import { useRecords } from './use-records';
-
 import type { Bike } from '@/domain/garage/bike';
+
+import { useRecords } from './use-records';
 
 /** Returns the bikes in the garage, oldest entry first. */
 export function useBikes(): Bike[] {

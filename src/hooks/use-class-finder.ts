@@ -1,11 +1,11 @@
-import { useBikes } from './use-bikes';
-import { usePersistedStore } from './use-persisted-store';
-import { useStores } from './use-stores';
-
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { filterByState, type RaceClass, type StateCode } from '@/domain/classes/race-class';
 import type { BikeDetails } from '@/domain/garage/bike';
 import type { ClassFinderInputs } from '@/services/class-finder-store';
+
+import { useBikes } from './use-bikes';
+import { usePersistedStore } from './use-persisted-store';
+import { useStores } from './use-stores';
 
 interface ClassFinder {
   /** The selected garage bike, else the ad hoc bike, else the first bike in the garage. */

@@ -1,10 +1,10 @@
-import { useRecords } from './use-records';
-import { useServices } from './use-services';
-import { useTracks } from './use-tracks';
-
 import { type Bike, getBikeShortName } from '@/domain/garage/bike';
 import type { PersonalBestScope } from '@/domain/journal/personal-bests';
 import { DIRECTION_LABELS, getTrackName, type Track } from '@/domain/tracks/track';
+
+import { useRecords } from './use-records';
+import { useServices } from './use-services';
+import { useTracks } from './use-tracks';
 
 export interface DayContext {
   track: Track | undefined;

@@ -2,14 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useFormState, useWatch } from 'react-hook-form';
 
-import { type Editor, useEditor } from './use-editor';
-import { type RidingSelection, useRidingConditions } from './use-riding-conditions';
-import { useServices } from './use-services';
-import { useStores } from './use-stores';
-import { useTrackForecast } from './use-track-forecast';
-import { useTracks } from './use-tracks';
-import { useUnits } from './use-units';
-
 import {
   BLANK_WEATHER,
   convertTrackWeather,
@@ -24,6 +16,14 @@ import { isSameScope } from '@/domain/weather/resolve-weather';
 import { getAdviceTime, getForecastWeather } from '@/domain/weather/track-weather';
 import { updateTrackDay } from '@/services/update-track-day';
 import { pickChangedFields } from '@/utils/pick-changed-fields';
+
+import { type Editor, useEditor } from './use-editor';
+import { type RidingSelection, useRidingConditions } from './use-riding-conditions';
+import { useServices } from './use-services';
+import { useStores } from './use-stores';
+import { useTrackForecast } from './use-track-forecast';
+import { useTracks } from './use-tracks';
+import { useUnits } from './use-units';
 
 export type DayForm = UseFormReturn<DayFormValues>;
 

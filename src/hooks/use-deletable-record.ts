@@ -1,11 +1,11 @@
 import { type Href, useRouter } from 'expo-router';
 import { useState } from 'react';
 
+import type { RecordKind, RecordsByKind } from '@/domain/records/record-kinds';
+
 import { useRecords } from './use-records';
 import { useStores } from './use-stores';
 import { useWrite } from './use-write';
-
-import type { RecordKind, RecordsByKind } from '@/domain/records/record-kinds';
 
 /**
  * Returns the record that a screen shows, and a function that deletes it and leaves the screen.

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from './use-services';
-
 import { PRESET_TRACKS } from '@/data/tracks';
 import { DownloadFlow, type DownloadState } from '@/services/lap-device/download-flow';
 import { RaceBoxClient } from '@/services/lap-device/racebox-client';
+
+import { useServices } from './use-services';
 
 /** Scans for lap timers when the screen opens, and disconnects when it closes. */
 export function useDownloadFlow(dayTrackId: string): [DownloadState, DownloadFlow] {

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 
+import { serializeJournal } from '@/services/export/journal-export';
+
 import { useAsyncAction } from './use-async-action';
 import { useServices } from './use-services';
 import { useStores } from './use-stores';
-
-import { serializeJournal } from '@/services/export/journal-export';
 
 interface JournalExport {
   isExporting: boolean;

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useWrite } from './use-write';
-
 import type { PersistedStore } from '@/services/persisted-store';
+
+import { useWrite } from './use-write';
 
 /** Returns the store's state and an update function that shows a failed write. */
 export function usePersistedStore<State>(

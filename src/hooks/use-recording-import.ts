@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-import { showNotice } from './notices';
-import { type Editor, useEditor } from './use-editor';
-import { useGoBack } from './use-go-back';
-import { useServices } from './use-services';
-import { useStores } from './use-stores';
-
 import { findNewBest, findPersonalBest, type NewBest } from '@/domain/journal/personal-bests';
 import type { TrackDay } from '@/domain/journal/track-day';
 import type { LapDevice } from '@/services/lap-device/lap-device';
 import { importRecordings } from '@/services/traces/import-recordings';
 import type { RecordingImport } from '@/services/traces/save-recording';
 import { formatCount } from '@/utils/format-count';
+
+import { showNotice } from './notices';
+import { type Editor, useEditor } from './use-editor';
+import { useGoBack } from './use-go-back';
+import { useServices } from './use-services';
+import { useStores } from './use-stores';
 
 type RecordingChoice = Pick<RecordingImport, 'recording' | 'sessionId'>;
 

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { useStores } from './use-stores';
-
 import type { RecordKind } from '@/domain/records/record-kinds';
 import type { RecordTables } from '@/domain/records/record-table';
+
+import { useStores } from './use-stores';
 
 /** Returns the records of `kind`, and renders again when one of them changes. */
 export function useRecords<Kind extends RecordKind>(kind: Kind): RecordTables[Kind] {

@@ -1,9 +1,3 @@
-import { useBikes } from './use-bikes';
-import { usePersistedStore } from './use-persisted-store';
-import { useStores } from './use-stores';
-import { useTrackForecast } from './use-track-forecast';
-import { useTracks } from './use-tracks';
-
 import type { Bike } from '@/domain/garage/bike';
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import type { LocalTime } from '@/domain/tracks/local-time';
@@ -21,6 +15,12 @@ import {
   getAdviceTime,
   getForecastWeather,
 } from '@/domain/weather/track-weather';
+
+import { useBikes } from './use-bikes';
+import { usePersistedStore } from './use-persisted-store';
+import { useStores } from './use-stores';
+import { useTrackForecast } from './use-track-forecast';
+import { useTracks } from './use-tracks';
 
 export interface RidingSelection {
   bike: Bike | undefined;

@@ -2,14 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
 
-import { useDayContext } from './use-day-context';
-import { type Editor, useEditor } from './use-editor';
-import { useGoBack } from './use-go-back';
-import { useRecordTables } from './use-records';
-import { useServices } from './use-services';
-import { useStores } from './use-stores';
-import { useUnits } from './use-units';
-
 import type { AdvisedSetup } from '@/domain/journal/advised-setup';
 import { getSessionLaps } from '@/domain/journal/best-lap';
 import { findPreviousSession } from '@/domain/journal/journal-order';
@@ -29,6 +21,14 @@ import type { TrackDay } from '@/domain/journal/track-day';
 import type { RecordInput } from '@/domain/records/record-kinds';
 import { saveSession } from '@/services/save-session';
 import { pickChangedFields } from '@/utils/pick-changed-fields';
+
+import { useDayContext } from './use-day-context';
+import { type Editor, useEditor } from './use-editor';
+import { useGoBack } from './use-go-back';
+import { useRecordTables } from './use-records';
+import { useServices } from './use-services';
+import { useStores } from './use-stores';
+import { useUnits } from './use-units';
 
 export type SessionForm = UseFormReturn<SessionFormValues>;
 

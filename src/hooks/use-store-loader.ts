@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from './use-services';
-
 import { loadStores, type Stores } from '@/services/stores';
+
+import { useServices } from './use-services';
 
 interface StoreLoader {
   stores: Stores | null;

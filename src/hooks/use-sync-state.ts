@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useStores } from './use-stores';
-
 import type { SyncState } from '@/services/sync/sync-engine';
+
+import { useStores } from './use-stores';
 
 export function useSyncState(): SyncState & { lastSyncedAt: string | null } {
   const { account, sync } = useStores();

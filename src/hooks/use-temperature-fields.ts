@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import type { RidingSelection } from './use-riding-conditions';
-import { useUnits } from './use-units';
-
 import { createNumberInputSchema } from '@/domain/records/input-schemas';
 import { AMBIENT_RANGE_C, type NumberRange, TRACK_RANGE_C } from '@/domain/records/measurements';
 import type { DisplayUnit } from '@/utils/units';
+
+import type { RidingSelection } from './use-riding-conditions';
+import { useUnits } from './use-units';
 
 export interface TemperatureField {
   stepperProps: {

@@ -1,11 +1,11 @@
-import { useRidingConditions } from './use-riding-conditions';
-import { useTireCatalog } from './use-tire-catalog';
-import { useUnits } from './use-units';
-
 import type { Bike } from '@/domain/garage/bike';
 import type { AdviceOptions } from '@/domain/tires/advise-compound';
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
+
+import { useRidingConditions } from './use-riding-conditions';
+import { useTireCatalog } from './use-tire-catalog';
+import { useUnits } from './use-units';
 
 interface TireAdviceInputs {
   bike: Bike | undefined;

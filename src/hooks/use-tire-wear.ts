@@ -1,11 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
-import { useRecordTables } from './use-records';
-import { useStores } from './use-stores';
-import { useTireCatalog } from './use-tire-catalog';
-import { useWrite } from './use-write';
-
 import type { Session } from '@/domain/journal/session';
 import type { TrackDay } from '@/domain/journal/track-day';
 import type { Axle } from '@/domain/tires/axle';
@@ -13,6 +8,11 @@ import { getRefreshRequest, getTireKey, getTireWear, type TireWear } from '@/dom
 import type { WearPattern } from '@/domain/wear/wear-analysis';
 import { getAdviceKey, getWearContext } from '@/domain/wear/wear-context';
 import type { Zone } from '@/domain/wear/wear-photo';
+
+import { useRecordTables } from './use-records';
+import { useStores } from './use-stores';
+import { useTireCatalog } from './use-tire-catalog';
+import { useWrite } from './use-write';
 
 export interface WearSubject {
   day: TrackDay;

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
-import { useAccount } from './use-account';
-import { useIsOnline } from './use-is-online';
-import { useStores } from './use-stores';
-
 import type { Session } from '@/domain/journal/session';
 import { getRecordingId } from '@/domain/laps/device-session';
 import type { TraceResult } from '@/services/traces/trace-store';
+
+import { useAccount } from './use-account';
+import { useIsOnline } from './use-is-online';
+import { useStores } from './use-stores';
 
 type TraceState = TraceResult | { status: 'loading' };
 

@@ -1,14 +1,14 @@
 import { useStore } from 'zustand';
 
-import { useNow } from './use-now';
-import { useServices } from './use-services';
-import { useStores } from './use-stores';
-import { useUnits } from './use-units';
-
 import { getLocalTime, type LocalTime } from '@/domain/tracks/local-time';
 import type { Track } from '@/domain/tracks/track';
 import { getLocationKey } from '@/domain/weather/forecast';
 import type { ForecastContext } from '@/domain/weather/track-weather';
+
+import { useNow } from './use-now';
+import { useServices } from './use-services';
+import { useStores } from './use-stores';
+import { useUnits } from './use-units';
 
 interface TrackForecast {
   /** The date and time at the track. */

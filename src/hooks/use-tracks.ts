@@ -1,7 +1,7 @@
-import { useRecords } from './use-records';
-
 import { PRESET_TRACKS } from '@/data/tracks';
 import { convertCustomTrack, type Track } from '@/domain/tracks/track';
+
+import { useRecords } from './use-records';
 
 const PRESETS_BY_ID = new Map(PRESET_TRACKS.map((track) => [track.id, track]));
 

@@ -1,7 +1,5 @@
 import { useStore } from 'zustand';
 
-import { useStores } from './use-stores';
-
 import {
   DISTANCE_UNITS,
   PRESSURE_UNITS,
@@ -9,6 +7,8 @@ import {
   TEMPERATURE_UNITS,
   type Units,
 } from '@/utils/units';
+
+import { useStores } from './use-stores';
 
 export function useUnits(): Units {
   const { temperatureUnit, pressureUnit, distanceUnit } = useStore(useStores().preferences.state);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
+import type { SessionTire, TireWear } from '@/domain/wear/tire-wear';
+import { type Zone, ZONES } from '@/domain/wear/wear-photo';
+
 import { useAsyncAction } from './use-async-action';
 import { useServices } from './use-services';
 import { useStores } from './use-stores';
-
-import type { SessionTire, TireWear } from '@/domain/wear/tire-wear';
-import { type Zone, ZONES } from '@/domain/wear/wear-photo';
 
 export interface WearCapture {
   zone: Zone;

@@ -1,10 +1,5 @@
 import { useState } from 'react';
 
-import { useServices } from './use-services';
-import { useStores } from './use-stores';
-import { useUnits } from './use-units';
-import { useWrite } from './use-write';
-
 import { getLocalTime } from '@/domain/tracks/local-time';
 import type { Track } from '@/domain/tracks/track';
 import { getLocationKey } from '@/domain/weather/forecast';
@@ -15,6 +10,11 @@ import {
 } from '@/domain/weather/track-weather';
 import { fetchForecast, type ForecastFailure } from '@/services/fetch-forecast';
 import { saveForecast } from '@/services/forecast-store';
+
+import { useServices } from './use-services';
+import { useStores } from './use-stores';
+import { useUnits } from './use-units';
+import { useWrite } from './use-write';
 
 export type WeatherFailure = ForecastFailure | 'dateNotCovered';
 

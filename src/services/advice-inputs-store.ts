@@ -1,11 +1,11 @@
-import { createPersistedStore, type PersistedStore } from './persisted-store';
-import type { Services } from './services';
-
 import {
   type AdviceInputs,
   adviceInputsSchema,
   DEFAULT_ADVICE_INPUTS,
 } from '@/domain/weather/advice-inputs';
+
+import { createPersistedStore, type PersistedStore } from './persisted-store';
+import type { Services } from './services';
 
 export function createAdviceInputsStore({ storage }: Services): PersistedStore<AdviceInputs> {
   return createPersistedStore({

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { createPersistedStore, type PersistedStore } from './persisted-store';
-import type { Services } from './services';
-
 import { STATE_CODES } from '@/domain/classes/race-class';
 import { bikeDetailsSchema } from '@/domain/garage/bike';
+
+import { createPersistedStore, type PersistedStore } from './persisted-store';
+import type { Services } from './services';
 
 const classFinderSchema = z.object({
   /** The selected garage bike. While it is null, `adHocBike` is selected. */

@@ -1,12 +1,12 @@
-import { createApiClient } from './api/api-client';
-import { fetchForecast } from './fetch-forecast';
-import { createForecastStore, saveForecast } from './forecast-store';
-
 import { PRESET_TRACKS } from '@/data/tracks';
 import { buildForecast, buildWeatherResponse } from '@test/build-forecast';
 import { buildServices } from '@test/build-services';
 import { FakeConnection } from '@test/fake-server/fake-connection';
 import { FakeHttpError } from '@test/fake-server/fake-route';
+
+import { createApiClient } from './api/api-client';
+import { fetchForecast } from './fetch-forecast';
+import { createForecastStore, saveForecast } from './forecast-store';
 
 const SONOMA = PRESET_TRACKS.find((track) => track.id === 'sonoma');
 

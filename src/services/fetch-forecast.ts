@@ -1,7 +1,3 @@
-import type { ApiClient } from './api/api-client';
-import { isApiError } from './api/api-error';
-import { getApproximatePosition, type LocationFailure, type LocationService } from './location';
-
 import { getTrackCoordinates, type Track } from '@/domain/tracks/track';
 import {
   type Forecast,
@@ -9,6 +5,10 @@ import {
   roundCoordinates,
   weatherResponseSchema,
 } from '@/domain/weather/forecast';
+
+import type { ApiClient } from './api/api-client';
+import { isApiError } from './api/api-error';
+import { getApproximatePosition, type LocationFailure, type LocationService } from './location';
 
 export type ForecastFailure = LocationFailure | 'offline' | 'unavailable';
 

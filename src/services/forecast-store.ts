@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { type Forecast, forecastSchema } from '@/domain/weather/forecast';
+
 import { createPersistedStore, type PersistedStore } from './persisted-store';
 import type { Services } from './services';
-
-import { type Forecast, forecastSchema } from '@/domain/weather/forecast';
 
 /** A look at another track's weather must not evict the forecast for the coming track day. */
 const MAX_FORECAST_COUNT = 4;

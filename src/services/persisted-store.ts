@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { KeyValueStorage } from './key-value-storage';
-
 import { parseJson } from '@/utils/parse-json';
+
+import type { KeyValueStorage } from './key-value-storage';
 
 /** A small state object, such as the preferences, that is kept under one storage key. */
 export interface PersistedStore<State> {

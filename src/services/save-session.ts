@@ -1,7 +1,7 @@
-import type { JournalStore } from './journal/journal-store';
-
 import type { Lap } from '@/domain/journal/lap-list';
 import type { RecordInput } from '@/domain/records/record-kinds';
+
+import type { JournalStore } from './journal/journal-store';
 
 export interface SessionEdit {
   /** The session as the editor received it. */

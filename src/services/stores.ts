@@ -1,3 +1,5 @@
+import type { AdviceInputs } from '@/domain/weather/advice-inputs';
+
 import { AccountActions } from './account/account-actions';
 import { AccountStore } from './account/account-store';
 import { createAdviceInputsStore } from './advice-inputs-store';
@@ -15,8 +17,6 @@ import { TraceStore } from './traces/trace-store';
 import { AnalysisQueue } from './wear/analysis-queue';
 import { NextSessionNotes } from './wear/next-session-notes';
 import { PhotoStore } from './wear/photo-store';
-
-import type { AdviceInputs } from '@/domain/weather/advice-inputs';
 
 /** The app's state, built once from the services. */
 export interface Stores {

@@ -1,8 +1,8 @@
-import type { JournalStore } from './journal/journal-store';
-
 import type { DayFields } from '@/domain/journal/day-form';
 import { moveStartTime } from '@/domain/journal/session-time';
 import type { TrackDay } from '@/domain/journal/track-day';
+
+import type { JournalStore } from './journal/journal-store';
 
 /** Changes the day. On another date or track, its sessions keep their times on the track's clock. */
 export async function updateTrackDay(

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 
-import type { ContractCases } from './contract-client';
-
 import { decodeAccessToken } from '@/services/account/login';
 import { buildBike, buildTrackDay } from '@test/build-records';
+
+import type { ContractCases } from './contract-client';
 
 const UNAUTHORIZED = { kind: 'unauthorized' };
 

@@ -1,8 +1,8 @@
+import { FakeConnection } from '@test/fake-server/fake-connection';
+
 import { ACCOUNT_CASES } from './account-cases';
 import { ContractClient } from './contract-client';
 import { SYNC_CASES } from './sync-cases';
-
-import { FakeConnection } from '@test/fake-server/fake-connection';
 
 // e2e/flows/contract.spec.ts runs the same cases against the real server.
 it.each(Object.entries({ ...ACCOUNT_CASES, ...SYNC_CASES }))('%s', async (_title, runCase) => {

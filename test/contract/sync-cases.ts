@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 
-import type { ContractCases, ContractClient } from './contract-client';
-
 import { parseJson } from '@/utils/parse-json';
 import {
   buildBike,
@@ -10,6 +8,8 @@ import {
   buildSession,
   buildTrackDay,
 } from '@test/build-records';
+
+import type { ContractCases, ContractClient } from './contract-client';
 
 const EARLIER = '2026-06-01T10:00:00.000Z';
 const LATER = '2026-06-01T11:00:00.000Z';

@@ -1,8 +1,8 @@
+import type { ApiSchemas } from '@/services/api/api-types';
+
 import { groupRowsByKind } from './fake-journal';
 import { defineRoute, type FakeRoute } from './fake-route';
 import type { FakeServer } from './fake-server';
-
-import type { ApiSchemas } from '@/services/api/api-types';
 
 export function createAccountRoutes(server: FakeServer): FakeRoute[] {
   return [

@@ -1,9 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import type { ApiSchemas } from '@/services/api/api-types';
+
 import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
 import type { FakeServer } from './fake-server';
-
-import type { ApiSchemas } from '@/services/api/api-types';
 
 const CODE_LIFETIME_MS = 600_000;
 const MAX_CODE_ATTEMPT_COUNT = 5;

@@ -1,6 +1,6 @@
-import type { FakeServer } from './fake-server';
-
 import type { Socket, SocketHandlers } from '@/services/api/server-connection';
+
+import type { FakeServer } from './fake-server';
 
 const NORMAL_CLOSE_CODE = 1000;
 const TOKEN_REFUSED_CLOSE_CODE = 4401;

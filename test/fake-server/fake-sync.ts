@@ -1,12 +1,12 @@
-import { type FakeJournal, type FakeRow, groupRowsByKind } from './fake-journal';
-import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
-import type { FakeServer } from './fake-server';
-
 import { getNextUpdatedAt } from '@/domain/records/get-next-updated-at';
 import { RECORD_SCHEMAS, type RecordKind } from '@/domain/records/record-kinds';
 import { resolveOrphans } from '@/domain/records/resolve-orphans';
 import type { ApiSchemas } from '@/services/api/api-types';
 import { PUSHED_KINDS } from '@/services/sync/pushed-kinds';
+
+import { type FakeJournal, type FakeRow, groupRowsByKind } from './fake-journal';
+import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
+import type { FakeServer } from './fake-server';
 
 const PAGE_SIZE = 500;
 const MAX_CLOCK_SKEW_MS = 300_000;

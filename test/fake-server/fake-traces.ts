@@ -1,7 +1,7 @@
+import type { ApiSchemas } from '@/services/api/api-types';
+
 import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
 import type { FakeServer } from './fake-server';
-
-import type { ApiSchemas } from '@/services/api/api-types';
 
 export function createTraceRoutes(server: FakeServer): FakeRoute[] {
   const tracesByKey = new Map<string, ApiSchemas['TraceFile']>();

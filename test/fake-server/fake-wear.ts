@@ -1,3 +1,7 @@
+import { getNextUpdatedAt } from '@/domain/records/get-next-updated-at';
+import type { AnalysisRequest, WearAnalysis, WearFinding } from '@/domain/wear/wear-analysis';
+import { ZONES } from '@/domain/wear/wear-photo';
+
 import {
   buildFindings,
   buildSuggestion,
@@ -7,10 +11,6 @@ import {
 
 import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
 import type { FakeServer } from './fake-server';
-
-import { getNextUpdatedAt } from '@/domain/records/get-next-updated-at';
-import type { AnalysisRequest, WearAnalysis, WearFinding } from '@/domain/wear/wear-analysis';
-import { ZONES } from '@/domain/wear/wear-photo';
 
 const ANALYSIS_DURATION_MS = 1000;
 const NO_RESULT = { photoFindings: [], findings: [], suggestions: [] };

@@ -1,6 +1,6 @@
-import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
-
 import type { ApiSchemas } from '@/services/api/api-types';
+
+import { defineRoute, FakeHttpError, type FakeRoute } from './fake-route';
 
 export class FakeWeather {
   /** The answer for every location. While it is null, the weather source is unavailable. */

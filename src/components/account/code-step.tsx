@@ -1,8 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { describeRequestError, type ErrorText } from './describe-request-error';
-import { ResendButton } from './resend-button';
-
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
@@ -15,6 +12,9 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 import { useStores } from '@/hooks/use-stores';
 import type { AccountSwitch } from '@/services/account/account-actions';
 import { isApiError } from '@/services/api/api-error';
+
+import { describeRequestError, type ErrorText } from './describe-request-error';
+import { ResendButton } from './resend-button';
 
 const CODE_ERROR_MESSAGES = {
   incomplete: `Enter all ${CODE_DIGIT_COUNT} digits.`,

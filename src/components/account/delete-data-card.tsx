@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { DeleteDataSheet } from './delete-data-sheet';
-
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { useAccount } from '@/hooks/use-account';
+
+import { DeleteDataSheet } from './delete-data-sheet';
 
 export function DeleteDataCard(): ReactNode {
   const isSignedIn = useAccount().status === 'signedIn';

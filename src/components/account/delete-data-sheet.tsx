@@ -1,9 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { describeRequestError, type ErrorText } from './describe-request-error';
-import { ExportButton } from './export-button';
-import { UnsyncedBanner } from './unsynced-banner';
-
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
@@ -18,6 +14,10 @@ import { useJournalSummary } from '@/hooks/use-journal-summary';
 import { useServices } from '@/hooks/use-services';
 import { useStores } from '@/hooks/use-stores';
 import { ApiError } from '@/services/api/api-error';
+
+import { describeRequestError, type ErrorText } from './describe-request-error';
+import { ExportButton } from './export-button';
+import { UnsyncedBanner } from './unsynced-banner';
 
 const SCOPE_TEXTS = {
   account: {

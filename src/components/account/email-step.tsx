@@ -3,8 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { describeRequestError, type ErrorText } from './describe-request-error';
-
 import { BackupDrawing } from '@/components/drawings/backup-drawing';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -16,6 +14,8 @@ import { emailInputSchema, INVALID_EMAIL_MESSAGE } from '@/domain/account/sign-i
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useStores } from '@/hooks/use-stores';
 import { isApiError } from '@/services/api/api-error';
+
+import { describeRequestError, type ErrorText } from './describe-request-error';
 
 const formSchema = z.object({ email: emailInputSchema });
 

@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { describePendingCount } from './describe-sync-state';
-
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useAccount } from '@/hooks/use-account';
 import { useSyncState } from '@/hooks/use-sync-state';
+
+import { describePendingCount } from './describe-sync-state';
 
 export function SignInCard(): ReactNode {
   const router = useRouter();

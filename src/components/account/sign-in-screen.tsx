@@ -1,16 +1,16 @@
 import { useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { CodeStep } from './code-step';
-import { EmailStep } from './email-step';
-import { SwitchAccountStep } from './switch-account-step';
-
 import { ModalScreen } from '@/components/ui/modal-screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useAccount } from '@/hooks/use-account';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useServices } from '@/hooks/use-services';
 import type { AccountSwitch } from '@/services/account/account-actions';
+
+import { CodeStep } from './code-step';
+import { EmailStep } from './email-step';
+import { SwitchAccountStep } from './switch-account-step';
 
 export function SignInScreen(): ReactNode {
   const { haptics } = useServices();

@@ -1,9 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { describeRequestError, type ErrorText } from './describe-request-error';
-import { ExportButton } from './export-button';
-import { UnsyncedBanner } from './unsynced-banner';
-
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
@@ -12,6 +8,10 @@ import { Text } from '@/components/ui/text';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useJournalSummary } from '@/hooks/use-journal-summary';
 import type { AccountSwitch } from '@/services/account/account-actions';
+
+import { describeRequestError, type ErrorText } from './describe-request-error';
+import { ExportButton } from './export-button';
+import { UnsyncedBanner } from './unsynced-banner';
 
 interface SwitchAccountStepProps {
   email: string;

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { describeLastSync, describePendingCount, describeSyncState } from './describe-sync-state';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { Row } from '@/components/ui/layout';
@@ -15,6 +13,8 @@ import { useNow } from '@/hooks/use-now';
 import { useStores } from '@/hooks/use-stores';
 import { useSyncState } from '@/hooks/use-sync-state';
 import { useWrite } from '@/hooks/use-write';
+
+import { describeLastSync, describePendingCount, describeSyncState } from './describe-sync-state';
 
 export function SyncCard(): ReactNode {
   const { account, sync } = useStores();

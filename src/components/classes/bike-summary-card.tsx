@@ -2,8 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SaveBikeOffer } from './save-bike-offer';
-
 import { BikeDrawing } from '@/components/drawings/bike-drawing';
 import { Card, CardSection } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -13,6 +11,8 @@ import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/theme';
 import { describeCounts, type ResultCounts } from '@/domain/classes/class-results';
 import type { BikeDetails } from '@/domain/garage/bike';
+
+import { SaveBikeOffer } from './save-bike-offer';
 
 interface BikeSummaryCardProps {
   bike: BikeDetails;

@@ -1,12 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ClassLimitsCard } from './class-limits-card';
-import { ClassModsCard } from './class-mods-card';
-import { ClassSourcesCard } from './class-sources-card';
-import { ClassVerdictCard } from './class-verdict-card';
-import { RulesNotice } from './rules-notice';
-
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
@@ -17,6 +11,12 @@ import { Text } from '@/components/ui/text';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { useClassFinder } from '@/hooks/use-class-finder';
 import { useOpenWebPage } from '@/hooks/use-open-web-page';
+
+import { ClassLimitsCard } from './class-limits-card';
+import { ClassModsCard } from './class-mods-card';
+import { ClassSourcesCard } from './class-sources-card';
+import { ClassVerdictCard } from './class-verdict-card';
+import { RulesNotice } from './rules-notice';
 
 export function ClassDetailScreen(): ReactNode {
   const { classId } = useLocalSearchParams<{ classId: string }>();

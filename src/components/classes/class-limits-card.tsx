@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { LabeledSection } from './labeled-section';
-
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -10,6 +8,8 @@ import { describeLimit } from '@/domain/classes/limit-text';
 import type { RaceClass } from '@/domain/classes/race-class';
 import { describeYearRule } from '@/domain/classes/year-rule';
 import { getModelNames } from '@/domain/garage/catalog-bike';
+
+import { LabeledSection } from './labeled-section';
 
 const BIKE_LISTS = [
   { field: 'bikeListIds', label: 'Only these bikes' },

@@ -1,11 +1,6 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { BikeSummaryCard } from './bike-summary-card';
-import { LimitingModsCard } from './limiting-mods-card';
-import { RulesNotice } from './rules-notice';
-import { StateFilter } from './state-filter';
-
 import { BikePickerSheet } from '@/components/garage/bike-picker-sheet';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -15,6 +10,11 @@ import { getMissingFigures } from '@/domain/classes/missing-figures';
 import type { BikeDetails } from '@/domain/garage/bike';
 import { useClassFinder } from '@/hooks/use-class-finder';
 import { formatList } from '@/utils/format-list';
+
+import { BikeSummaryCard } from './bike-summary-card';
+import { LimitingModsCard } from './limiting-mods-card';
+import { RulesNotice } from './rules-notice';
+import { StateFilter } from './state-filter';
 
 interface ClassResultsHeaderProps {
   bike: BikeDetails;

@@ -2,14 +2,14 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getEligibilityVerdict } from './eligibility-verdict';
-
 import { Chip } from '@/components/ui/chip';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { ClassResult } from '@/domain/classes/class-results';
 import { getRulebookLabel } from '@/domain/classes/rulebook-basis';
+
+import { getEligibilityVerdict } from './eligibility-verdict';
 
 export function ClassRow({ raceClass, status, reason }: Readonly<ClassResult>): ReactNode {
   const router = useRouter();

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { LabeledSection } from './labeled-section';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { ListRow } from '@/components/ui/list-row';
@@ -9,6 +7,8 @@ import { Text } from '@/components/ui/text';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import type { Organization, RaceClass, RuleBasis } from '@/domain/classes/race-class';
 import { useOpenWebPage } from '@/hooks/use-open-web-page';
+
+import { LabeledSection } from './labeled-section';
 
 const BASIS_LABELS: Record<RuleBasis['kind'], string> = {
   published: 'Stated in the source',

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { getEligibilityVerdict } from './eligibility-verdict';
-import { LabeledSection } from './labeled-section';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { checkEligibility } from '@/domain/classes/check-eligibility';
 import { type RaceClass, STATE_NAMES } from '@/domain/classes/race-class';
 import { getRulebookLabel } from '@/domain/classes/rulebook-basis';
 import { type BikeDetails, getBikeFullName } from '@/domain/garage/bike';
+
+import { getEligibilityVerdict } from './eligibility-verdict';
+import { LabeledSection } from './labeled-section';
 
 interface ClassVerdictCardProps {
   raceClass: RaceClass;

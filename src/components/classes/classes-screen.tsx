@@ -1,10 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ClassResultsHeader } from './class-results-header';
-import { OrganizationSection } from './organization-section';
-import { RulesNotice } from './rules-notice';
-
 import { NumberPlatesDrawing } from '@/components/drawings/number-plates-drawing';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -16,6 +12,10 @@ import { checkClasses } from '@/domain/classes/class-results';
 import type { RaceClass } from '@/domain/classes/race-class';
 import type { BikeDetails } from '@/domain/garage/bike';
 import { useClassFinder } from '@/hooks/use-class-finder';
+
+import { ClassResultsHeader } from './class-results-header';
+import { OrganizationSection } from './organization-section';
+import { RulesNotice } from './rules-notice';
 
 export function ClassesScreen(): ReactNode {
   const { bike, classes } = useClassFinder();

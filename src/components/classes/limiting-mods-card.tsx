@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { ClassNameList } from './class-name-list';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
@@ -11,6 +9,8 @@ import { describeLimitingMod, formatClassCount } from '@/domain/classes/limiting
 import type { LimitingMod } from '@/domain/classes/limiting-mods';
 import type { RaceClass } from '@/domain/classes/race-class';
 import { MOD_LABELS } from '@/domain/garage/mods';
+
+import { ClassNameList } from './class-name-list';
 
 export function LimitingModsCard({
   limitingMods,

@@ -1,7 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
 
-import { ClassRow } from './class-row';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Column, Divider } from '@/components/ui/layout';
@@ -11,6 +9,8 @@ import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import type { ClassResult } from '@/domain/classes/class-results';
 import { type Organization, STATE_NAMES } from '@/domain/classes/race-class';
 import { getCombinedRulebookLabel, isRuleConfirmed } from '@/domain/classes/rulebook-basis';
+
+import { ClassRow } from './class-row';
 
 interface OrganizationSectionProps {
   organization: Organization;

@@ -1,9 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { ClassNameList } from './class-name-list';
-import { RulesNotice } from './rules-notice';
-import { StateFilter } from './state-filter';
-
 import { ModChecklist } from '@/components/garage/mod-checklist';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Card, CardSection } from '@/components/ui/card';
@@ -25,6 +21,10 @@ import {
   getDisplacementAsBuilt,
 } from '@/domain/garage/bike-form';
 import { useClassFinder } from '@/hooks/use-class-finder';
+
+import { ClassNameList } from './class-name-list';
+import { RulesNotice } from './rules-notice';
+import { StateFilter } from './state-filter';
 
 const CHANGE_BANDS = [
   { status: 'ineligible', tone: 'danger', label: 'You would lose' },

@@ -1,9 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DownloadStep } from './download-step';
-import { RecordingList } from './recording-list';
-
 import { NewBestScreen } from '@/components/journal/new-best-screen';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -15,6 +12,9 @@ import { useDayContext } from '@/hooks/use-day-context';
 import { useDownloadFlow } from '@/hooks/use-download-flow';
 import { useRecordingImport } from '@/hooks/use-recording-import';
 import { useRecordTables } from '@/hooks/use-records';
+
+import { DownloadStep } from './download-step';
+import { RecordingList } from './recording-list';
 
 export function DeviceImportScreen(): ReactNode {
   const { dayId, sessionId } = useLocalSearchParams<{ dayId: string; sessionId?: string }>();

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import type { DownloadFlow, DownloadState } from '@/services/lap-device/download-flow';
+import type { SessionListing } from '@/services/lap-device/lap-device';
+
 import { DeviceList } from './device-list';
 import { DownloadProgressCard } from './download-progress-card';
 import { ImportProblem, type ImportProblemKind } from './import-problem';
 import { UnlockCard } from './unlock-card';
-
-import type { DownloadFlow, DownloadState } from '@/services/lap-device/download-flow';
-import type { SessionListing } from '@/services/lap-device/lap-device';
 
 function explainEmptyListing({ interruption, hasOpenSession }: SessionListing): ImportProblemKind {
   return interruption ?? (hasOpenSession ? 'stillRecording' : 'empty');

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { SplitRow } from '@/components/journal/split-row';
 import { Card, CardSection } from '@/components/ui/card';
 import { CheckRow } from '@/components/ui/check-row';
 import { Chip } from '@/components/ui/chip';
 import { ListRow } from '@/components/ui/list-row';
 import { Metric } from '@/components/ui/metric';
+import { SplitRow } from '@/components/ui/split-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { findBestLap } from '@/domain/journal/best-lap';

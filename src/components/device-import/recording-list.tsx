@@ -1,9 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { DownloadSummary } from './download-summary';
-import { ImportFooter } from './import-footer';
-import { RecordingCard } from './recording-card';
-
 import { ListContent } from '@/components/ui/list-content';
 import type { Session } from '@/domain/journal/session';
 import {
@@ -13,6 +9,10 @@ import {
 } from '@/domain/laps/plan-import';
 import type { RecordingImporter } from '@/hooks/use-recording-import';
 import type { ListedState } from '@/services/lap-device/download-flow';
+
+import { DownloadSummary } from './download-summary';
+import { ImportFooter } from './import-footer';
+import { RecordingCard } from './recording-card';
 
 interface RecordingListProps {
   download: ListedState;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
+import { DrawingFrame } from './drawing-frame';
 
 /** A pit board with lap times, whose signal rises to a cloud. */
 export function BackupDrawing(): ReactNode {

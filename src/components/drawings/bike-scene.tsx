@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Ellipse, G, Path } from 'react-native-svg';
 
-import { BikeShapes } from './bike-drawing';
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 import type { BikeColor } from '@/domain/garage/bike';
+
+import { BikeShapes } from './bike-drawing';
+import { DrawingFrame } from './drawing-frame';
 
 const SKY_COLORS: Record<BikeColor, string> = {
   blue: COLORS.yellow,

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 
+import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
 import { DrawingLabel } from './drawing-label';
 import { GuideFrame } from './guide-frame';
-
-import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 
 /** Two cross-sections: a nail under a flap of cold tear, and a nail sliding over hot tear. */
 export function FingernailDrawing(): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
+import { DrawingFrame } from './drawing-frame';
 
 /** A marshal's flag: red for a failure, yellow for something that is missing. */
 export function FlagDrawing({ color }: Readonly<{ color: 'red' | 'yellow' }>): ReactNode {

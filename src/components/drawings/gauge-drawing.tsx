@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
+import { DrawingFrame } from './drawing-frame';
 
 const SPOKE_ANGLES = [0, 72, 144, 216, 288];
 const TICK_ANGLES = [-120, -90, -60, -30, 0, 30, 60, 90, 120];

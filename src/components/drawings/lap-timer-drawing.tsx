@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
+import { DrawingFrame } from './drawing-frame';
 
 const BLUETOOTH_PATH = 'M-9-9L9 9L0 17V-17L9-9L-9 9';
 

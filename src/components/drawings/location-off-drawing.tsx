@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Circle, Ellipse, Path } from 'react-native-svg';
 
+import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
 import { DrawingFrame } from './drawing-frame';
 import { Cloud, Sun } from './sky-shapes';
-
-import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 
 /** A map pin, struck through. */
 export function LocationOffDrawing(): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { OutlinedGroup } from './sky-shapes';
-
 import { DRAWING_COLORS as COLORS, RADII } from '@/constants/theme';
+
+import { OutlinedGroup } from './sky-shapes';
 
 const SIZE = 72;
 

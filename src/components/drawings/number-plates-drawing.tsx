@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
+import { DrawingFrame } from './drawing-frame';
 
 const PLATES = [
   { transform: 'translate(78 130) rotate(-9)', fill: COLORS.yellow, digit: 'M-11-20H14L-5 21' },

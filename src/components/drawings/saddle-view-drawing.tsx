@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 
-import { DrawingLabel } from './drawing-label';
-import { OutlinedGroup } from './sky-shapes';
-
 import { DRAWING_COLORS as COLORS, RADII } from '@/constants/theme';
 import type { Axle } from '@/domain/tires/axle';
 import { type Zone, ZONES } from '@/domain/wear/wear-photo';
+
+import { DrawingLabel } from './drawing-label';
+import { OutlinedGroup } from './sky-shapes';
 
 const SIZE = 104;
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Ellipse, G, Path } from 'react-native-svg';
 
-import { Cloud, Snowflake, Sun } from './sky-shapes';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 import type { Sky } from '@/domain/weather/sky';
+
+import { Cloud, Snowflake, Sun } from './sky-shapes';
 
 /** `unknown` is a mild, dry day with no forecast. */
 export type SceneSky = Sky | 'unknown';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
+import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
 import { DrawingFrame } from './drawing-frame';
 import { Cloud } from './sky-shapes';
-
-import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 
 /** A signpost that points both ways, for a search that finds no track. */
 export function SignpostDrawing(): ReactNode {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { SCENE_THEMES } from './scene-themes';
-import { Cloud, OutlinedGroup, Snowflake, Sun } from './sky-shapes';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 import type { Sky } from '@/domain/weather/sky';
+
+import { SCENE_THEMES } from './scene-themes';
+import { Cloud, OutlinedGroup, Snowflake, Sun } from './sky-shapes';
 
 const SIZE = 48;
 

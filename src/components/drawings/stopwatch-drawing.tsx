@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
+import { DrawingFrame } from './drawing-frame';
 
 const FLAG_SQUARE_SIZE = 16;
 const FLAG_SQUARES_PATH = [0, 1, 2]

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { DrawingFrame } from './drawing-frame';
-
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+
+import { DrawingFrame } from './drawing-frame';
 
 /** A camera that points at a wheel. A blocked camera has a cap on its lens. */
 export function TireCameraDrawing({

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
+import { DRAWING_COLORS as COLORS } from '@/constants/theme';
+import type { WearPattern } from '@/domain/wear/wear-analysis';
+
 import { DrawingLabel } from './drawing-label';
 import { GuideFrame } from './guide-frame';
 import {
@@ -11,9 +14,6 @@ import {
   PillTexture,
   RippleTexture,
 } from './wear-textures';
-
-import { DRAWING_COLORS as COLORS } from '@/constants/theme';
-import type { WearPattern } from '@/domain/wear/wear-analysis';
 
 const DRAWINGS: Record<WearPattern, ReactNode> = {
   even_wear: (

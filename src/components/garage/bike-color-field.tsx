@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import type { BikeFieldsProps } from './use-bike-form';
-
 import { BIKE_PAINTS } from '@/components/drawings/bike-drawing';
 import { BikeScene } from '@/components/drawings/bike-scene';
 import { Card } from '@/components/ui/card';
@@ -12,6 +10,8 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { BIKE_COLORS } from '@/domain/garage/bike';
 import { useColors } from '@/hooks/use-colors';
 import { capitalizeText } from '@/utils/capitalize-text';
+
+import type { BikeFieldsProps } from './use-bike-form';
 
 export function BikeColorField({ form: { control } }: Readonly<BikeFieldsProps>): ReactNode {
   const colors = useColors();

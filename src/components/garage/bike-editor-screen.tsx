@@ -2,13 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { BikeColorField } from './bike-color-field';
-import { BikeEngineFields } from './bike-engine-fields';
-import { BikeIdentityFields } from './bike-identity-fields';
-import { BikeModFields } from './bike-mod-fields';
-import { BikeTireFields } from './bike-tire-fields';
-import { useBikeForm } from './use-bike-form';
-
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-fields';
@@ -19,6 +12,13 @@ import { useEditor } from '@/hooks/use-editor';
 import { useRecords } from '@/hooks/use-records';
 import { useStores } from '@/hooks/use-stores';
 import { pickChangedFields } from '@/utils/pick-changed-fields';
+
+import { BikeColorField } from './bike-color-field';
+import { BikeEngineFields } from './bike-engine-fields';
+import { BikeIdentityFields } from './bike-identity-fields';
+import { BikeModFields } from './bike-mod-fields';
+import { BikeTireFields } from './bike-tire-fields';
+import { useBikeForm } from './use-bike-form';
 
 /** Edits the bike named by the `bikeId` parameter, or adds one when there is none. */
 export function BikeEditorScreen(): ReactNode {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import type { BikeFieldsProps } from './use-bike-form';
-
 import { FormNumberField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { DISPLACEMENT_UNIT } from '@/domain/garage/bike-form';
 import { CYLINDER_COUNTS } from '@/domain/garage/engine';
+
+import type { BikeFieldsProps } from './use-bike-form';
 
 const CYLINDER_OPTIONS = CYLINDER_COUNTS.map((value) => ({ value, label: String(value) }));
 

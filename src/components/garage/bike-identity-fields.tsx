@@ -2,12 +2,8 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { CatalogSuggestions } from './catalog-suggestions';
-import { FieldPair } from './field-pair';
-import { updateCatalogMatch } from './update-catalog-match';
-import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
-
 import { Banner } from '@/components/ui/banner';
+import { FieldPair } from '@/components/ui/field-pair';
 import { FormNumberField, FormTextField } from '@/components/ui/form-fields';
 import { CATALOG_BIKES } from '@/data/bikes';
 import { YEAR_UNIT, yearInputSchema } from '@/domain/garage/bike-form';
@@ -19,6 +15,10 @@ import {
 } from '@/domain/garage/catalog-bike';
 import { getCatalogFigures } from '@/domain/garage/catalog-figures';
 import { formatEngine } from '@/domain/garage/engine';
+
+import { CatalogSuggestions } from './catalog-suggestions';
+import { updateCatalogMatch } from './update-catalog-match';
+import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
 
 /** Year, make and model, which complete from the catalog. */
 export function BikeIdentityFields({ form }: Readonly<BikeFieldsProps>): ReactNode {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ModChecklist } from './mod-checklist';
-import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
-
 import { FormNumberField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { DISPLACEMENT_UNIT } from '@/domain/garage/bike-form';
 import type { Mod } from '@/domain/garage/mods';
+
+import { ModChecklist } from './mod-checklist';
+import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
 
 export function BikeModFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
   const mods = useWatch({ control: form.control, name: 'mods' });

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { FieldPair } from './field-pair';
-import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
-
 import { TireField } from '@/components/tires/tire-field';
 import { Card } from '@/components/ui/card';
+import { FieldPair } from '@/components/ui/field-pair';
 import { FormTextField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
 import type { TextFieldProps } from '@/components/ui/text-field';
+
+import { type BikeFieldsProps, setBikeFields } from './use-bike-form';
 
 const SIZE_FIELD_PROPS: Partial<TextFieldProps> = {
   autoCapitalize: 'characters',

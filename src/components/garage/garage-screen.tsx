@@ -1,10 +1,6 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { BikeCard } from './bike-card';
-import { DeleteBikeDialog } from './delete-bike-dialog';
-import { SwipeToDelete } from './swipe-to-delete';
-
 import { BikeScene } from '@/components/drawings/bike-scene';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -14,6 +10,10 @@ import { TabScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import type { Bike } from '@/domain/garage/bike';
 import { useBikes } from '@/hooks/use-bikes';
+
+import { BikeCard } from './bike-card';
+import { DeleteBikeDialog } from './delete-bike-dialog';
+import { SwipeToDelete } from './swipe-to-delete';
 
 export function GarageScreen(): ReactNode {
   const router = useRouter();

@@ -1,9 +1,9 @@
-import { type BikeForm, setBikeFields } from './use-bike-form';
-
 import { CATALOG_BIKES } from '@/data/bikes';
 import { yearInputSchema } from '@/domain/garage/bike-form';
 import { findCatalogBike, getCatalogBike } from '@/domain/garage/catalog-bike';
 import { getFigureChanges } from '@/domain/garage/catalog-figures';
+
+import { type BikeForm, setBikeFields } from './use-bike-form';
 
 /** Sets the form's catalog id and unedited figures from its year, make and model. */
 export function updateCatalogMatch(form: BikeForm): void {

@@ -2,8 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getDayHref } from './journal-links';
-
 import { TrackBadge } from '@/components/tracks/track-badge';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -18,6 +16,8 @@ import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDayContext } from '@/hooks/use-day-context';
 import { useRecordTables } from '@/hooks/use-records';
 import { formatCount } from '@/utils/format-count';
+
+import { getDayHref } from './journal-links';
 
 interface DayCardProps {
   day: TrackDay;

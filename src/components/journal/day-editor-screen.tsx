@@ -1,10 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DayFields } from './day-fields';
-import { DayWeatherFields } from './day-weather-fields';
-import { getDayHref } from './journal-links';
-
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-fields';
@@ -12,6 +8,10 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { useDayForm } from '@/hooks/use-day-form';
 import { useRecords } from '@/hooks/use-records';
+
+import { DayFields } from './day-fields';
+import { DayWeatherFields } from './day-weather-fields';
+import { getDayHref } from './journal-links';
 
 /** Edits the day `dayId`, or adds one. An advised `setup` goes on to the new day's first session. */
 export function DayEditorScreen(): ReactNode {

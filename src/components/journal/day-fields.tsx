@@ -2,8 +2,6 @@ import { useRouter } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import { CalendarSheet } from './calendar-sheet';
-
 import { BikeDrawing } from '@/components/drawings/bike-drawing';
 import { BikePickerSheet } from '@/components/garage/bike-picker-sheet';
 import { TrackBadge } from '@/components/tracks/track-badge';
@@ -22,6 +20,8 @@ import { useDayContext } from '@/hooks/use-day-context';
 import type { DayForm } from '@/hooks/use-day-form';
 import { useNow } from '@/hooks/use-now';
 import { useUnits } from '@/hooks/use-units';
+
+import { CalendarSheet } from './calendar-sheet';
 
 const DIRECTION_OPTIONS = DIRECTIONS.map((value) => ({ value, label: DIRECTION_LABELS[value] }));
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };

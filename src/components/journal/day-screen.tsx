@@ -1,11 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DaySessions } from './day-sessions';
-import { DaySummaryCard } from './day-summary-card';
-import { DeleteButton } from './delete-button';
-import { NotesCard } from './notes-card';
-
 import { ImportButton } from '@/components/device-import/import-button';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Button } from '@/components/ui/button';
@@ -14,6 +9,11 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { AddWearPhotosButton } from '@/components/wear/add-wear-photos-button';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDeletableRecord } from '@/hooks/use-deletable-record';
+
+import { DaySessions } from './day-sessions';
+import { DaySummaryCard } from './day-summary-card';
+import { DeleteButton } from './delete-button';
+import { NotesCard } from './notes-card';
 
 export function DayScreen({ dayId }: Readonly<{ dayId: string }>): ReactNode {
   const router = useRouter();

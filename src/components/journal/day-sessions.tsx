@@ -2,10 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getSessionHref } from './journal-links';
-import { LapTrendChart } from './lap-trend-chart';
-import { SettingChangeList } from './setting-changes';
-
 import { PitBoardDrawing } from '@/components/drawings/pit-board-drawing';
 import { Card, CardSection } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -31,6 +27,10 @@ import { useDayContext } from '@/hooks/use-day-context';
 import { useRecordTables } from '@/hooks/use-records';
 import { useSettingFormats } from '@/hooks/use-setting-formats';
 import { formatCount } from '@/utils/format-count';
+
+import { getSessionHref } from './journal-links';
+import { LapTrendChart } from './lap-trend-chart';
+import { SettingChangeList } from './setting-changes';
 
 const CHART_TITLE = 'Best lap by session';
 

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { BestLapMetric, PERSONAL_BEST_BAND } from './best-lap-metric';
-import { SplitRow } from './split-row';
-
 import { TrackBadge } from '@/components/tracks/track-badge';
 import { TrackFacts } from '@/components/tracks/track-facts';
 import { Card, CardSection } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { findDayBest, findPersonalBest } from '@/domain/journal/personal-bests';
 import type { TrackDay } from '@/domain/journal/track-day';
@@ -16,6 +14,8 @@ import { useRecordTables } from '@/hooks/use-records';
 import { useTrackOutlines } from '@/hooks/use-track-outlines';
 import { useUnits } from '@/hooks/use-units';
 import { formatDegrees } from '@/utils/units';
+
+import { BestLapMetric, PERSONAL_BEST_BAND } from './best-lap-metric';
 
 /** The day at a glance: track, bike, best lap and weather. */
 export function DaySummaryCard({ day }: Readonly<{ day: TrackDay }>): ReactNode {

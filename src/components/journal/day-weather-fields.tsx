@@ -1,10 +1,9 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
-import { SplitRow } from './split-row';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
+import { SplitRow } from '@/components/ui/split-row';
 import { Stepper } from '@/components/ui/stepper';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';

@@ -11,8 +11,8 @@ import {
 } from '@test/build-records';
 import { FakeConnection } from '@test/fake-server/fake-connection';
 import { createMemoryStorage } from '@test/memory-storage';
-import { pressControl } from '@test/press-control';
 import { renderApp, restartApp } from '@test/render-app';
+import { pressControl } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });

@@ -1,9 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DayCard } from './day-card';
-import { LatestBestCard } from './latest-best-card';
-
 import { PitBoardDrawing } from '@/components/drawings/pit-board-drawing';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -21,6 +18,9 @@ import { calculatePersonalBests } from '@/domain/journal/personal-bests';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { useRecordTables } from '@/hooks/use-records';
 import { useTrackOutlines } from '@/hooks/use-track-outlines';
+
+import { DayCard } from './day-card';
+import { LatestBestCard } from './latest-best-card';
 
 const ADD_DAY_LABEL = 'Add a track day';
 

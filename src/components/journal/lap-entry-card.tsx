@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { LapTimeText } from './lap-time-text';
-
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
@@ -22,6 +20,8 @@ import { useColors } from '@/hooks/use-colors';
 import { useServices } from '@/hooks/use-services';
 import type { SessionForm } from '@/hooks/use-session-form';
 import { formatCount } from '@/utils/format-count';
+
+import { LapTimeText } from './lap-time-text';
 
 /** Takes laps one after another with the keyboard up. The newest lap is listed under the field. */
 export function LapEntryCard({ form }: Readonly<{ form: SessionForm }>): ReactNode {

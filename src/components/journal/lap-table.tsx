@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { LapTimeText } from './lap-time-text';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
@@ -15,6 +13,8 @@ import { canToggleLap } from '@/domain/journal/lap-edits';
 import type { Lap } from '@/domain/journal/lap-list';
 import { formatLapGap, formatLapTime } from '@/domain/journal/lap-time';
 import { useColors } from '@/hooks/use-colors';
+
+import { LapTimeText } from './lap-time-text';
 
 const MAX_BAR_WIDTH = 88;
 const BAR_HEIGHT = 8;

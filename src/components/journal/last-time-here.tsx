@@ -1,9 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getDayHref, getSessionHref } from './journal-links';
-import { LoggedTires } from './logged-tires';
-
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -15,6 +12,9 @@ import { DIRECTION_LABELS } from '@/domain/tracks/track';
 import { useRecordTables } from '@/hooks/use-records';
 import { useRidingConditions } from '@/hooks/use-riding-conditions';
 import { useUnits } from '@/hooks/use-units';
+
+import { getDayHref, getSessionHref } from './journal-links';
+import { LoggedTires } from './logged-tires';
 
 /** The setup of the selected bike's best session at the selected track, when there is one. */
 export function LastTimeHere(): ReactNode {

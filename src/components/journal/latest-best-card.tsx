@@ -1,8 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LapSparkline } from './lap-trend-chart';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -12,6 +10,8 @@ import { formatLapTime } from '@/domain/journal/lap-time';
 import type { PersonalBest } from '@/domain/journal/personal-bests';
 import { useDayContext } from '@/hooks/use-day-context';
 import { formatCount } from '@/utils/format-count';
+
+import { LapSparkline } from './lap-trend-chart';
 
 /** Shows the best at the most recently ridden track, and opens Personal Bests. */
 export function LatestBestCard({

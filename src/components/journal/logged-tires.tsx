@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { SplitRow } from './split-row';
-
 import { Column } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import type { Session } from '@/domain/journal/session';
 import { AXLE_FIELDS, getSessionTire } from '@/domain/journal/session-changes';

@@ -1,9 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getSessionHref } from './journal-links';
-import { LapTrendChart } from './lap-trend-chart';
-
 import { StopwatchDrawing } from '@/components/drawings/stopwatch-drawing';
 import { TrackBadge } from '@/components/tracks/track-badge';
 import { Button } from '@/components/ui/button';
@@ -25,6 +22,9 @@ import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDayContext } from '@/hooks/use-day-context';
 import { useRecordTables } from '@/hooks/use-records';
 import { useTrackOutlines } from '@/hooks/use-track-outlines';
+
+import { getSessionHref } from './journal-links';
+import { LapTrendChart } from './lap-trend-chart';
 
 export function PersonalBestsScreen(): ReactNode {
   const router = useRouter();

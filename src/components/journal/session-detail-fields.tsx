@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { FieldPair } from '@/components/garage/field-pair';
+import { FieldPair } from '@/components/ui/field-pair';
 import { FormNumberField, FormTextField } from '@/components/ui/form-fields';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SESSION_NUMBER_UNIT } from '@/domain/journal/session-form';

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
-import { pressControl } from '@test/press-control';
 import { renderApp } from '@test/render-app';
+import { pressControl } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id });

@@ -2,13 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { LapEntryCard } from './lap-entry-card';
-import { NewBestScreen } from './new-best-screen';
-import { SessionDetailFields } from './session-detail-fields';
-import { SessionTireFields } from './session-tire-fields';
-import { SettingChangesCard } from './setting-changes';
-import { SuspensionFields } from './suspension-fields';
-
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-fields';
@@ -24,6 +17,13 @@ import {
   type SessionFormOptions,
   useSessionForm,
 } from '@/hooks/use-session-form';
+
+import { LapEntryCard } from './lap-entry-card';
+import { NewBestScreen } from './new-best-screen';
+import { SessionDetailFields } from './session-detail-fields';
+import { SessionTireFields } from './session-tire-fields';
+import { SettingChangesCard } from './setting-changes';
+import { SuspensionFields } from './suspension-fields';
 
 /** Edits the session `sessionId`, or adds one to the day `dayId` with an optional advised `setup`. */
 export function SessionEditorScreen(): ReactNode {

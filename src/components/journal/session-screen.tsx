@@ -1,14 +1,6 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { DeleteButton } from './delete-button';
-import { getDayHref } from './journal-links';
-import { LapTable } from './lap-table';
-import { NotesCard } from './notes-card';
-import { SessionSetup } from './session-setup';
-import { SessionSummaryCard } from './session-summary-card';
-import { SettingChangesCard } from './setting-changes';
-
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { SessionTraceAction } from '@/components/traces/session-trace-action';
 import { SessionTraceCard } from '@/components/traces/session-trace-card';
@@ -23,6 +15,14 @@ import { usePreviousRouteName } from '@/hooks/use-previous-route-name';
 import { useRecordTables } from '@/hooks/use-records';
 import { useStores } from '@/hooks/use-stores';
 import { useWrite } from '@/hooks/use-write';
+
+import { DeleteButton } from './delete-button';
+import { getDayHref } from './journal-links';
+import { LapTable } from './lap-table';
+import { NotesCard } from './notes-card';
+import { SessionSetup } from './session-setup';
+import { SessionSummaryCard } from './session-summary-card';
+import { SettingChangesCard } from './setting-changes';
 
 /** The routes other than its day that a session can open above. */
 const BACK_LABELS: Partial<Record<string, string>> = { index: 'Journal', bests: 'Bests' };

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { LoggedTires } from './logged-tires';
-import { SplitRow } from './split-row';
-
 import { PressureAnswer } from '@/components/pressure-check/pressure-answer';
 import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { describeSessionConditions } from '@/domain/journal/describe-conditions';
 import { getHotReadings } from '@/domain/journal/hot-readings';
@@ -16,6 +14,8 @@ import type { TrackDay } from '@/domain/journal/track-day';
 import { AXLE_LABELS, AXLES } from '@/domain/tires/axle';
 import { useDayContext } from '@/hooks/use-day-context';
 import { useUnits } from '@/hooks/use-units';
+
+import { LoggedTires } from './logged-tires';
 
 /** The tires, pressures and suspension that a session was ridden with. */
 export function SessionSetup({

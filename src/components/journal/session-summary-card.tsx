@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { BestLapMetric, PERSONAL_BEST_BAND } from './best-lap-metric';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -14,6 +12,8 @@ import type { TrackDay } from '@/domain/journal/track-day';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDayContext } from '@/hooks/use-day-context';
 import { useRecordTables } from '@/hooks/use-records';
+
+import { BestLapMetric, PERSONAL_BEST_BAND } from './best-lap-metric';
 
 interface SessionSummaryCardProps {
   day: TrackDay;

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { SplitRow } from './split-row';
-
 import { TireField } from '@/components/tires/tire-field';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { SplitRow } from '@/components/ui/split-row';
 import { Stepper } from '@/components/ui/stepper';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { getHotReadings, type HotReading } from '@/domain/journal/hot-readings';

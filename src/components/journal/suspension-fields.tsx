@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { SplitRow } from './split-row';
-
 import { Card } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
 import { Row } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/number-field';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { SUSPENSION_VALUE_UNIT } from '@/domain/journal/session-form';

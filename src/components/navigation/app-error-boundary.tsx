@@ -1,10 +1,10 @@
 import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
+import { useServices } from '@/hooks/use-services';
+
 import { AppTheme } from './app-theme';
 import { FailureScreen } from './failure-screen';
-
-import { useServices } from '@/hooks/use-services';
 
 export function AppErrorBoundary({ error, retry }: Readonly<ErrorBoundaryProps>): ReactNode {
   const { crashReporter } = useServices();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { FailureScreen } from './failure-screen';
-
 import { useGoBack } from '@/hooks/use-go-back';
+
+import { FailureScreen } from './failure-screen';
 
 /** Stands in for an unknown route, or for a record that was deleted, perhaps on another phone. */
 export function MissingScreen({ subject = 'page' }: Readonly<{ subject?: string }>): ReactNode {

@@ -2,11 +2,11 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { AppTheme } from './app-theme';
-
 import { NoticeHost } from '@/components/ui/notice-host';
 import { useSignInPrompt } from '@/hooks/use-sign-in-prompt';
 import { useStores } from '@/hooks/use-stores';
+
+import { AppTheme } from './app-theme';
 
 /** Holds the tabs, and presents each route of the (modals) group as a sheet over them. */
 export function RootStack(): ReactNode {

@@ -3,12 +3,12 @@ import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { AppTheme } from './app-theme';
-import { FailureScreen } from './failure-screen';
-
 import { useAppFonts } from '@/hooks/use-app-fonts';
 import { useStoreLoader } from '@/hooks/use-store-loader';
 import { StoresContext } from '@/hooks/use-stores';
+
+import { AppTheme } from './app-theme';
+import { FailureScreen } from './failure-screen';
 
 /** Keeps the splash screen up until the fonts and the stored data are loaded. */
 export function StartupGate({ children }: Readonly<{ children: ReactNode }>): ReactNode {

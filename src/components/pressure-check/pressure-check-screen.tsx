@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PressureAnswer } from './pressure-answer';
-import { ReadingFields } from './reading-fields';
-import { usePressureCheckForm } from './use-pressure-check-form';
-
 import { GaugeDrawing } from '@/components/drawings/gauge-drawing';
 import { TireField } from '@/components/tires/tire-field';
 import { VendorTargetLink } from '@/components/tires/vendor-target-link';
@@ -29,6 +25,10 @@ import { useRidingConditions } from '@/hooks/use-riding-conditions';
 import { useStores } from '@/hooks/use-stores';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { useWrite } from '@/hooks/use-write';
+
+import { PressureAnswer } from './pressure-answer';
+import { ReadingFields } from './reading-fields';
+import { usePressureCheckForm } from './use-pressure-check-form';
 
 export function PressureCheckScreen(): ReactNode {
   const { bike, conditions } = useRidingConditions();

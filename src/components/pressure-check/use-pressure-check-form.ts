@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import type { TypedReadings } from './reading-fields';
-
 import type { Bike } from '@/domain/garage/bike';
 import type { PressureReadings } from '@/domain/pressure-check/check-pressure';
 import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
@@ -14,6 +12,8 @@ import {
   type TireSelection,
 } from '@/domain/tires/tire-selection';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
+
+import type { TypedReadings } from './reading-fields';
 
 const NO_READINGS: TypedReadings = { hotPsi: null, coldPsi: null };
 

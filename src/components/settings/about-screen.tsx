@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { CREDITS, TRACK_DATA_LICENSE_TEXT, WEATHER_LICENSE_URL } from './credits';
-
 import { BikeScene } from '@/components/drawings/bike-scene';
 import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
@@ -16,6 +14,8 @@ import { TIRE_CATALOG } from '@/data/tires';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useOpenWebPage } from '@/hooks/use-open-web-page';
 import { useServices } from '@/hooks/use-services';
+
+import { CREDITS, TRACK_DATA_LICENSE_TEXT, WEATHER_LICENSE_URL } from './credits';
 
 export function AboutScreen(): ReactNode {
   const { appVersion } = useServices();

@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { describeRestore, RESTORE_FAILURE_TEXT, type RestoreText } from './describe-restore';
-
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -15,6 +13,8 @@ import { useServices } from '@/hooks/use-services';
 import { useStores } from '@/hooks/use-stores';
 import { restoreJournal } from '@/services/export/restore-journal';
 import { formatCount } from '@/utils/format-count';
+
+import { describeRestore, RESTORE_FAILURE_TEXT, type RestoreText } from './describe-restore';
 
 export function JournalDataCard(): ReactNode {
   const { crashReporter, documents } = useServices();

@@ -1,10 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { JournalDataCard } from './journal-data-card';
-import { PermissionsCard } from './permissions-card';
-import { PreferencesCard } from './preferences-card';
-
 import { AccountCard } from '@/components/account/account-card';
 import { DeleteDataCard } from '@/components/account/delete-data-card';
 import { Card } from '@/components/ui/card';
@@ -13,6 +9,10 @@ import { ListRow } from '@/components/ui/list-row';
 import { TabScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
+
+import { JournalDataCard } from './journal-data-card';
+import { PermissionsCard } from './permissions-card';
+import { PreferencesCard } from './preferences-card';
 
 export function SettingsScreen(): ReactNode {
   const router = useRouter();

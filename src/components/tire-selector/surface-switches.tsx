@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { SplitRow } from './split-row';
-
+import { SplitRow } from '@/components/ui/split-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { RidingSelection } from '@/hooks/use-riding-conditions';
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SplitRow } from './split-row';
-
 import { CardSection } from '@/components/ui/card';
+import { SplitRow } from '@/components/ui/split-row';
 import { Stepper } from '@/components/ui/stepper';
 import { SPACING } from '@/constants/theme';
 import type { TemperatureFields } from '@/hooks/use-temperature-fields';

@@ -4,14 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BikeRow } from './bike-row';
-import { RidingStyleSection } from './riding-style-section';
-import { getSceneSky, SceneHeader } from './scene-header';
-import { type SelectorSheetName, SelectorSheet } from './selector-sheet';
-import { SurfaceSwitches } from './surface-switches';
-import { TemperatureSteppers } from './temperature-steppers';
-import { WeatherSection } from './weather-section';
-
 import { SCENE_THEMES } from '@/components/drawings/scene-themes';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -25,6 +17,14 @@ import { showNotice } from '@/hooks/notices';
 import { useAdviceWeatherFetch } from '@/hooks/use-advice-weather-fetch';
 import { useRidingConditions } from '@/hooks/use-riding-conditions';
 import { useTemperatureFields } from '@/hooks/use-temperature-fields';
+
+import { BikeRow } from './bike-row';
+import { RidingStyleSection } from './riding-style-section';
+import { getSceneSky, SceneHeader } from './scene-header';
+import { type SelectorSheetName, SelectorSheet } from './selector-sheet';
+import { SurfaceSwitches } from './surface-switches';
+import { TemperatureSteppers } from './temperature-steppers';
+import { WeatherSection } from './weather-section';
 
 export function TireSelectorScreen(): ReactNode {
   const router = useRouter();

@@ -2,10 +2,6 @@ import { useRouter } from 'expo-router';
 import { type ComponentType, createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DurabilityMeter } from './durability-meter';
-import { VERDICT_TONES } from './verdict-chip';
-import { WindowBar } from './window-bar';
-
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import {
@@ -26,6 +22,10 @@ import { useColors } from '@/hooks/use-colors';
 import { useUnits } from '@/hooks/use-units';
 import { formatCount } from '@/utils/format-count';
 import { formatRange, formatValue } from '@/utils/units';
+
+import { DurabilityMeter } from './durability-meter';
+import { VERDICT_TONES } from './verdict-chip';
+import { WindowBar } from './window-bar';
 
 interface CellProps {
   advice: CompoundAdvice;

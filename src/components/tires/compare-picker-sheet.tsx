@@ -1,7 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { CompoundList } from './compound-list';
-
 import { ChoicePill } from '@/components/ui/choice-pill';
 import { FieldError } from '@/components/ui/field-error';
 import { Row } from '@/components/ui/layout';
@@ -11,6 +9,8 @@ import type { Axle } from '@/domain/tires/axle';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/tires/select-comparison';
 import { findCompound } from '@/domain/tires/tire-catalog';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
+
+import { CompoundList } from './compound-list';
 
 interface ComparePickerSheetProps {
   axle: Axle;

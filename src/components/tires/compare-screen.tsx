@@ -2,9 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ComparePickerSheet } from './compare-picker-sheet';
-import { CompareTable } from './compare-table';
-
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { DetailScreen } from '@/components/ui/screen';
@@ -21,6 +18,9 @@ import { MAX_COMPARED_COUNT, selectComparedIds } from '@/domain/tires/select-com
 import { findCompound, getCompoundName } from '@/domain/tires/tire-catalog';
 import { getFittedTire } from '@/domain/tires/tire-selection';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
+
+import { ComparePickerSheet } from './compare-picker-sheet';
+import { CompareTable } from './compare-table';
 
 const AXLE_OPTIONS = AXLES.map((axle) => ({ value: axle, label: `${AXLE_LABELS[axle]}s` }));
 

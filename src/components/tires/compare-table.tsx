@@ -1,8 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { COMPARE_ROWS, NameCell, WideColumnsContext } from './compare-cells';
-
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -11,6 +9,8 @@ import type { CompoundAdvice } from '@/domain/tires/advise-compound';
 import { VERDICT_LABELS } from '@/domain/tires/verdict';
 import { useColors } from '@/hooks/use-colors';
 import { useLayoutWidth } from '@/hooks/use-layout-width';
+
+import { COMPARE_ROWS, NameCell, WideColumnsContext } from './compare-cells';
 
 /** A column this many times its minimum width has room for the larger type. */
 const WIDE_COLUMN_RATIO = 1.56;

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { SourceRow } from './source-row';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Text } from '@/components/ui/text';
@@ -10,6 +8,8 @@ import type { BikeSizes } from '@/domain/tires/riding-conditions';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { capitalizeText } from '@/utils/capitalize-text';
+
+import { SourceRow } from './source-row';
 
 interface CompoundSourcesCardProps {
   compound: TireCompound;

@@ -1,10 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { PressureSections } from './pressure-sections';
-import { SourcesFooter } from './sources-footer';
-import { VERDICT_TONES, VerdictChip } from './verdict-chip';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -18,6 +14,10 @@ import {
 import { AXLE_LABELS } from '@/domain/tires/axle';
 import { VERDICT_LABELS } from '@/domain/tires/verdict';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
+
+import { PressureSections } from './pressure-sections';
+import { SourcesFooter } from './sources-footer';
+import { VERDICT_TONES, VerdictChip } from './verdict-chip';
 
 /** The verdict and pressures of the tires on the selected bike, or a prompt to name them. */
 export function FittedTiresCard(): ReactNode {

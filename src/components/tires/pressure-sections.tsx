@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPaneLabel, type PaneTire, PressurePanes } from './pressure-panes';
-import { SetupNotes } from './setup-notes';
-import { VendorTargetLink } from './vendor-target-link';
-
 import { CardSection } from '@/components/ui/card';
 import { Column, Divider } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
@@ -21,6 +17,10 @@ import { useOpenWebPage } from '@/hooks/use-open-web-page';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { useUnits } from '@/hooks/use-units';
 import { formatValue } from '@/utils/units';
+
+import { getPaneLabel, type PaneTire, PressurePanes } from './pressure-panes';
+import { SetupNotes } from './setup-notes';
+import { VendorTargetLink } from './vendor-target-link';
 
 interface PressureSectionsProps {
   tires: readonly (PaneTire & { tire: TireSelection })[];

@@ -1,11 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FittedTiresCard } from './fitted-tires-card';
-import { NoRecommendationCard } from './no-recommendation-card';
-import { TireSetCard } from './tire-set-card';
-import { TireSummaryCard } from './tire-summary-card';
-
 import { LastTimeHere } from '@/components/journal/last-time-here';
 import { SessionFromAdviceButton } from '@/components/journal/session-from-advice-button';
 import { Banner } from '@/components/ui/banner';
@@ -25,6 +20,11 @@ import { TIRE_TYPE_LABELS } from '@/domain/tires/tire-catalog';
 import { hasFittedTire } from '@/domain/tires/tire-selection';
 import { isSetFitted, type TireSet } from '@/domain/tires/tire-set';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
+
+import { FittedTiresCard } from './fitted-tires-card';
+import { NoRecommendationCard } from './no-recommendation-card';
+import { TireSetCard } from './tire-set-card';
+import { TireSummaryCard } from './tire-summary-card';
 
 export function ResultScreen(): ReactNode {
   const router = useRouter();

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { PaneTire } from './pressure-panes';
-
 import { CardSection } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import {
@@ -11,6 +9,8 @@ import {
 } from '@/domain/tires/describe-pressures';
 import { describeWarmerUse } from '@/domain/tires/describe-warmers';
 import { useUnits } from '@/hooks/use-units';
+
+import type { PaneTire } from './pressure-panes';
 
 interface SetupNotesProps {
   tires: readonly PaneTire[];

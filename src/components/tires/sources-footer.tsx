@@ -2,8 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { PaneTire } from './pressure-panes';
-
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
@@ -12,6 +10,8 @@ import { countSources } from '@/domain/tires/citations';
 import { describePressureBasis, joinAxleTexts } from '@/domain/tires/describe-pressures';
 import { capitalizeText } from '@/utils/capitalize-text';
 import { formatCount } from '@/utils/format-count';
+
+import type { PaneTire } from './pressure-panes';
 
 interface BasisRowProps {
   text: string;

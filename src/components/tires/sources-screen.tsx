@@ -1,9 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CompoundSourcesCard } from './compound-sources-card';
-import { GuidanceCard } from './guidance-card';
-
 import { ListContent } from '@/components/ui/list-content';
 import { DetailScreen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -13,6 +10,9 @@ import { findCompound } from '@/domain/tires/tire-catalog';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useRidingConditions } from '@/hooks/use-riding-conditions';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
+
+import { CompoundSourcesCard } from './compound-sources-card';
+import { GuidanceCard } from './guidance-card';
 
 /** The citations of the compounds in the comma-separated `ids` parameter, or of all of them. */
 export function SourcesScreen(): ReactNode {

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import { TirePickerSheet } from './tire-picker-sheet';
-
 import { ListRow } from '@/components/ui/list-row';
 import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
 import { getTireLabel, type TireSelection } from '@/domain/tires/tire-selection';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
+
+import { TirePickerSheet } from './tire-picker-sheet';
 
 interface TireFieldProps {
   axle: Axle;

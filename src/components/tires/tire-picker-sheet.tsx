@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import { CompoundList } from './compound-list';
-
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/modal-screen';
 import { MAX_NAME_LENGTH } from '@/domain/records/record-fields';
 import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
 import { isTireSelected, NO_TIRE, type TireSelection } from '@/domain/tires/tire-selection';
+
+import { CompoundList } from './compound-list';
 
 interface TirePickerSheetProps {
   axle: Axle;

@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PressureSections } from './pressure-sections';
-import { SourcesFooter } from './sources-footer';
-import { VERDICT_TONES } from './verdict-chip';
-import { WindowBar } from './window-bar';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/layout';
@@ -17,6 +12,11 @@ import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import { TIRE_TYPE_LABELS } from '@/domain/tires/tire-catalog';
 import { isSetFitted, type TireSet } from '@/domain/tires/tire-set';
 import { VERDICT_LABELS } from '@/domain/tires/verdict';
+
+import { PressureSections } from './pressure-sections';
+import { SourcesFooter } from './sources-footer';
+import { VERDICT_TONES } from './verdict-chip';
+import { WindowBar } from './window-bar';
 
 interface TireSetCardProps {
   set: TireSet;

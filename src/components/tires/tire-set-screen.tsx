@@ -1,10 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { DurabilityMeter } from './durability-meter';
-import { TireSetCard } from './tire-set-card';
-import { TireSummaryCard } from './tire-summary-card';
-
 import { SessionFromAdviceButton } from '@/components/journal/session-from-advice-button';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { CardSection } from '@/components/ui/card';
@@ -20,6 +16,10 @@ import { getCompoundAxles, type TireCompound } from '@/domain/tires/tire-catalog
 import { getVerdict } from '@/domain/tires/verdict';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
 import { capitalizeText } from '@/utils/capitalize-text';
+
+import { DurabilityMeter } from './durability-meter';
+import { TireSetCard } from './tire-set-card';
+import { TireSummaryCard } from './tire-summary-card';
 
 const POSITION_LABELS: Record<TireCompound['position'], string> = {
   front: 'Front',

@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getPaneLabel, TargetDetails } from './pressure-panes';
-import { SourcesFooter } from './sources-footer';
-import { VerdictChip } from './verdict-chip';
-import { WindowBar } from './window-bar';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
@@ -19,6 +14,11 @@ import type { TrackWindow } from '@/domain/tires/tire-catalog';
 import type { Verdict } from '@/domain/tires/verdict';
 import { useUnits } from '@/hooks/use-units';
 import { formatValue } from '@/utils/units';
+
+import { getPaneLabel, TargetDetails } from './pressure-panes';
+import { SourcesFooter } from './sources-footer';
+import { VerdictChip } from './verdict-chip';
+import { WindowBar } from './window-bar';
 
 interface TireSummaryCardProps {
   label: string;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { RangeBar } from './range-bar';
-import { VERDICT_TONES } from './verdict-chip';
-
 import type { NumberRange } from '@/domain/records/measurements';
 import type { TrackWindow } from '@/domain/tires/tire-catalog';
 import type { Verdict } from '@/domain/tires/verdict';
 import { useUnits } from '@/hooks/use-units';
 import { formatDegrees, formatMeasurement, formatRange } from '@/utils/units';
+
+import { RangeBar } from './range-bar';
+import { VERDICT_TONES } from './verdict-chip';
 
 /** All bars share one scale, so that windows can be compared down a list. */
 const SCALE_RANGE_C: NumberRange = { min: -5, max: 68 };

@@ -1,10 +1,6 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { ComparisonCard } from './comparison-card';
-import { LapPairCard } from './lap-pair-card';
-import { TracePlaceholder } from './trace-placeholder';
-
 import { FlagDrawing } from '@/components/drawings/flag-drawing';
 import { getSessionHref } from '@/components/journal/journal-links';
 import { MissingScreen } from '@/components/navigation/missing-screen';
@@ -16,6 +12,10 @@ import { type LapPair, listLapChoices, selectLapPair } from '@/domain/traces/lap
 import { getTracePoints } from '@/domain/traces/trace';
 import { useRecordTables } from '@/hooks/use-records';
 import { useTrace } from '@/hooks/use-trace';
+
+import { ComparisonCard } from './comparison-card';
+import { LapPairCard } from './lap-pair-card';
+import { TracePlaceholder } from './trace-placeholder';
 
 export function CompareLapsScreen(): ReactNode {
   const params = useLocalSearchParams<{ sessionId: string; lapId?: string }>();

@@ -2,11 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { ComparisonCharts } from './comparison-charts';
-import { CursorMarker, CursorTrack } from './comparison-cursor';
-import { CursorReadout } from './cursor-readout';
-import { TraceMap } from './trace-map';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { formatLapGain } from '@/domain/journal/lap-time';
@@ -21,6 +16,11 @@ import { buildTraceDrawing, type DrawingBox } from '@/domain/traces/trace-drawin
 import { useLayoutWidth } from '@/hooks/use-layout-width';
 import { useUnits } from '@/hooks/use-units';
 import { type DisplayUnit, formatRange } from '@/utils/units';
+
+import { ComparisonCharts } from './comparison-charts';
+import { CursorMarker, CursorTrack } from './comparison-cursor';
+import { CursorReadout } from './cursor-readout';
+import { TraceMap } from './trace-map';
 
 const MAP_BOX: DrawingBox = { width: 340, height: 150, padding: 16 };
 

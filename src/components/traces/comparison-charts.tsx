@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Text as SvgText, type TextAnchor } from 'react-native-svg';
 
-import { SERIES_STYLES } from './lap-series';
-
 import { TEXT_STYLES } from '@/constants/theme';
 import type { ComparisonSample } from '@/domain/traces/compare-laps';
 import { useColors } from '@/hooks/use-colors';
 import { useUnits } from '@/hooks/use-units';
+
+import { SERIES_STYLES } from './lap-series';
 
 export const CHART_MARGINS = { left: 44, right: 16, top: 26, bottom: 30 };
 

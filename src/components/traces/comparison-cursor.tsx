@@ -8,11 +8,11 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { CHART_MARGINS } from './comparison-charts';
-
 import { DRAWING_COLORS, RADII } from '@/constants/theme';
 import type { PlanePoint } from '@/domain/traces/geometry';
 import { useColors } from '@/hooks/use-colors';
+
+import { CHART_MARGINS } from './comparison-charts';
 
 const MARKER_SIZE = 18;
 const LINE_WIDTH = 2;

@@ -3,8 +3,6 @@ import { type AccessibilityActionEvent, StyleSheet } from 'react-native';
 import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getLapName } from './lap-series';
-
 import { CardSection } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -14,6 +12,8 @@ import type { ComparisonSample } from '@/domain/traces/compare-laps';
 import type { LapPair } from '@/domain/traces/lap-choices';
 import { useUnits } from '@/hooks/use-units';
 import { appendSymbol, formatMeasurement } from '@/utils/units';
+
+import { getLapName } from './lap-series';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const SAMPLES_PER_ACTION = 10;

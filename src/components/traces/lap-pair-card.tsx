@@ -1,8 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { getLapName, type LapRole, SeriesLabel } from './lap-series';
-
-import { SplitRow } from '@/components/journal/split-row';
 import { Card } from '@/components/ui/card';
 import { CheckRow } from '@/components/ui/check-row';
 import { Chip } from '@/components/ui/chip';
@@ -10,11 +7,14 @@ import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/modal-screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { formatLapGain, formatLapTime } from '@/domain/journal/lap-time';
 import type { LapChoice, LapPair } from '@/domain/traces/lap-choices';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
+
+import { getLapName, type LapRole, SeriesLabel } from './lap-series';
 
 const LAP_ROLES: readonly LapRole[] = ['lap', 'reference'];
 const PICKER_TITLES: Record<LapRole, string> = { lap: 'Pick a lap', reference: 'Compare with' };

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPEED_BAND_COLORS, TraceMap } from './trace-map';
-import { TracePlaceholder } from './trace-placeholder';
-
-import { SplitRow } from '@/components/journal/split-row';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/theme';
 import { findBestLap } from '@/domain/journal/best-lap';
@@ -19,6 +16,9 @@ import { useColors } from '@/hooks/use-colors';
 import { useTrace } from '@/hooks/use-trace';
 import { useUnits } from '@/hooks/use-units';
 import { formatMeasurement, formatValue } from '@/utils/units';
+
+import { SPEED_BAND_COLORS, TraceMap } from './trace-map';
+import { TracePlaceholder } from './trace-placeholder';
 
 const MAP_BOX: DrawingBox = { width: 340, height: 204, padding: 18 };
 

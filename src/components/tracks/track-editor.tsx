@@ -2,9 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 
-import { TrackLayoutFields } from './track-layout-fields';
-import { TrackLocationFields } from './track-location-fields';
-
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { EditorScreen } from '@/components/ui/editor-screen';
@@ -19,6 +16,9 @@ import { useServices } from '@/hooks/use-services';
 import { useSheetEditor } from '@/hooks/use-sheet-editor';
 import { useStores } from '@/hooks/use-stores';
 import { useUnits } from '@/hooks/use-units';
+
+import { TrackLayoutFields } from './track-layout-fields';
+import { TrackLocationFields } from './track-location-fields';
 
 export interface TrackEditorTarget {
   /** The custom track to edit. Without it a new one is created. */

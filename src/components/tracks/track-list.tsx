@@ -1,8 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { TrackCredits } from './track-credits';
-import { TrackRow } from './track-row';
-
 import { SignpostDrawing } from '@/components/drawings/signpost-drawing';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -17,6 +14,9 @@ import { searchTracks } from '@/domain/tracks/search-tracks';
 import type { Track } from '@/domain/tracks/track';
 import { useTrackOutlines } from '@/hooks/use-track-outlines';
 import { useTracks } from '@/hooks/use-tracks';
+
+import { TrackCredits } from './track-credits';
+import { TrackRow } from './track-row';
 
 export interface TrackChoiceProps {
   selectedTrackId: string | null;

@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { TimeZoneSheet } from './time-zone-sheet';
-
 import { Banner } from '@/components/ui/banner';
 import { Card, CardSection } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
@@ -14,6 +12,8 @@ import { getTimeZoneLabel } from '@/domain/tracks/time-zones';
 import { formatCoordinates, type TrackFormValues } from '@/domain/tracks/track-form';
 import { useServices } from '@/hooks/use-services';
 import { getApproximatePosition, type LocationFailure } from '@/services/location';
+
+import { TimeZoneSheet } from './time-zone-sheet';
 
 type FieldsProps = Readonly<{ control: Control<TrackFormValues> }>;
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useRef, useState } from 'react';
 
-import { TrackEditor, type TrackEditorHandle, type TrackEditorTarget } from './track-editor';
-import { type TrackChoiceProps, TrackList } from './track-list';
-
 import { SheetFrame } from '@/components/ui/modal-screen';
 import type { Track } from '@/domain/tracks/track';
+
+import { TrackEditor, type TrackEditorHandle, type TrackEditorTarget } from './track-editor';
+import { type TrackChoiceProps, TrackList } from './track-list';
 
 /** The list and the editor share one sheet, so that saving a new track has only one to close. */
 export function TrackPickerSheet(props: Readonly<TrackChoiceProps>): ReactNode {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { TrackBadge } from './track-badge';
-
 import { Card } from '@/components/ui/card';
 import { CheckRow } from '@/components/ui/check-row';
 import { ListRow } from '@/components/ui/list-row';
 import { describeTrack } from '@/domain/tracks/describe-track';
 import type { Track } from '@/domain/tracks/track';
 import { useUnits } from '@/hooks/use-units';
+
+import { TrackBadge } from './track-badge';
 
 interface TrackRowProps {
   track: Track;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { TextButton } from './text-button';
-
-import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 
 const TONE_STYLES = {
   info: { fill: 'surface', icon: 'info' },

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 
 const VARIANT_COLORS = {
   primary: { fill: 'text', border: 'text', text: 'surface' },

@@ -1,11 +1,11 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { Divider, Row } from './layout';
-import { Text } from './text';
-
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { Divider, Row } from './layout';
+import { Text } from './text';
 
 interface CardProps {
   /** A colored band across the top, such as a verdict. */

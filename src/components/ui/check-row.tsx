@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './icon';
-import { ListRow } from './list-row';
-
 import { RADII, SIZES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { Icon } from './icon';
+import { ListRow } from './list-row';
 
 interface CheckRowProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './text';
-
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { Text } from './text';
 
 /** A status in a word and a color. */
 export function Chip({ tone, label }: Readonly<{ tone: Tone; label: string }>): ReactNode {

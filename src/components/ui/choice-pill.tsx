@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from './text';
-import { Touchable } from './touchable';
-
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface ChoicePillProps {
   label: string;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
 import { Button } from './button';
 import { Card, CardSection } from './card';
 import { Text } from './text';
-
-import { SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 
 interface ConfirmDialogProps {
   title: string;

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { MOTION_DURATION_MS } from '@/constants/theme';
+
 import { Divider } from './layout';
 import { ListRow } from './list-row';
-
-import { MOTION_DURATION_MS } from '@/constants/theme';
 
 interface DisclosureProps {
   title: string;

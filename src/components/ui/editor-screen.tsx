@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { SAVE_FAILURE_MESSAGE, SAVE_FAILURE_TITLE } from '@/hooks/notices';
+import type { Editor } from '@/hooks/use-editor';
+
 import { Banner } from './banner';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
 import { ModalScreen } from './modal-screen';
 import { ScreenFooter } from './screen';
 import { ScrollContent } from './scroll-content';
-
-import { SAVE_FAILURE_MESSAGE, SAVE_FAILURE_TITLE } from '@/hooks/notices';
-import type { Editor } from '@/hooks/use-editor';
 
 interface EditorScreenProps {
   title: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
+
 import { Card, CardSection } from './card';
 import { Column } from './layout';
 import { Text } from './text';
-
-import { SPACING } from '@/constants/theme';
 
 interface EmptyStateProps {
   /** Fills the card's width, as a DrawingFrame does. */

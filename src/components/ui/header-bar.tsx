@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_HEADER_FONT_SCALE, SPACING } from '@/constants/theme';
+
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { MAX_HEADER_FONT_SCALE, SPACING } from '@/constants/theme';
 
 export interface HeaderAction {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Touchable } from './touchable';
-
 import { RADII, SIZES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
 
 interface IconButtonProps {
   icon: IconName;

@@ -2,10 +2,10 @@ import { type SFSymbol, SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LineGlyph } from './line-glyph';
-
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { LineGlyph } from './line-glyph';
 
 /** iOS shows the SF Symbol, and Android the path, which has a 24 × 24 view box. */
 const ICONS = {

@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type ColorName, SIZES, SPACING, type TextVariant } from '@/constants/theme';
+
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { type ColorName, SIZES, SPACING, type TextVariant } from '@/constants/theme';
 
 type AccessibilityProps = Pick<
   ComponentProps<typeof Touchable>,

@@ -2,10 +2,10 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type HeaderAction, HeaderBar } from './header-bar';
-
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { type HeaderAction, HeaderBar } from './header-bar';
 
 interface ModalScreenProps extends ComponentProps<typeof HeaderBar> {
   children: ReactNode;

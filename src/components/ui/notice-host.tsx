@@ -4,10 +4,10 @@ import FlashMessage, { type MessageComponentProps } from 'react-native-flash-mes
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner } from './banner';
-
 import { SPACING } from '@/constants/theme';
 import type { NoticeTone } from '@/hooks/notices';
+
+import { Banner } from './banner';
 
 const NOTICE_DURATION_MS = 4000;
 

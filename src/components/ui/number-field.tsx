@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type KeyboardTypeOptions, Platform } from 'react-native';
 
-import { TextField, type TextFieldProps } from './text-field';
-
 import { useNumberText } from '@/hooks/use-number-text';
 import type { DisplayUnit } from '@/utils/units';
+
+import { TextField, type TextFieldProps } from './text-field';
 
 export interface NumberFieldProps extends Omit<
   TextFieldProps,

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
 import { type HeaderAction, HeaderBar } from './header-bar';
 import { Row } from './layout';
 import { Text } from './text';
-
-import { SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 
 /** The page color, clear of the status bar. */
 export function Screen({ children }: Readonly<{ children: ReactNode }>): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
+
 import { Row } from './layout';
 import { Text } from './text';
-
-import { SPACING } from '@/constants/theme';
 
 export function SectionHeading({
   title,

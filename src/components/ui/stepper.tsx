@@ -1,17 +1,17 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SIZES } from '@/constants/theme';
+import type { NumberRange } from '@/domain/records/measurements';
+import { useNumberText } from '@/hooks/use-number-text';
+import { type DisplayUnit, roundToDecimals } from '@/utils/units';
+
 import { FieldError } from './field-error';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { getNumberKeyboardType } from './number-field';
 import { Text } from './text';
 import { TextInput, type TextInputHandle } from './text-input';
-
-import { SIZES } from '@/constants/theme';
-import type { NumberRange } from '@/domain/records/measurements';
-import { useNumberText } from '@/hooks/use-number-text';
-import { type DisplayUnit, roundToDecimals } from '@/utils/units';
 
 interface StepperProps {
   label: string;
@@ -76,7 +76,7 @@ export function Stepper({
         <TextInput
           ref={ref}
           aria-label={accessibilityLabel}
-          variant="headline"
+          variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'heading' : 'headline'}
           value={text}
           onChangeText={setText}
           onBlur={onBlur}
@@ -99,6 +99,8 @@ export function Stepper({
 }
 
 const INPUT_WIDTH = 58;
+/** A longer value, such as "107.6", fits between the buttons only in a smaller face. */
+const MAX_LARGE_TEXT_LENGTH = 4;
 
 const styles = StyleSheet.create({
   controls: { gap: 0 },

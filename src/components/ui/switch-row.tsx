@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { ListRow } from './list-row';
-
 import { DRAWING_COLORS, MOTION_DURATION_MS, RADII, SIZES } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { ListRow } from './list-row';
 
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;

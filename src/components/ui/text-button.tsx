@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { type ColorName, SPACING } from '@/constants/theme';
+
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { type ColorName, SPACING } from '@/constants/theme';
 
 interface TextButtonProps {
   label: string;

@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { useColors } from '@/hooks/use-colors';
+
 import { FieldError } from './field-error';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { TextInput, type TextInputProps } from './text-input';
-
-import { RADII, SIZES, SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;

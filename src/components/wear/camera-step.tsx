@@ -1,8 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CaptureFooter } from './capture-footer';
-
 import { FramingGuide } from '@/components/drawings/framing-guide';
 import { TireCameraDrawing } from '@/components/drawings/tire-camera-drawing';
 import { Button } from '@/components/ui/button';
@@ -15,6 +13,8 @@ import { usePermission } from '@/hooks/use-permission';
 import { useServices } from '@/hooks/use-services';
 import type { WearCapture } from '@/hooks/use-wear-capture';
 import type { CameraPreviewHandle } from '@/services/camera';
+
+import { CaptureFooter } from './capture-footer';
 
 interface CameraStepProps {
   capture: WearCapture;

@@ -2,13 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CameraStep } from './camera-step';
-import { CaptureFooter } from './capture-footer';
-import { getWearHref } from './wear-links';
-import { WearPhoto } from './wear-photo';
-import { ZoneInstruction } from './zone-instruction';
-import { ZoneTabs } from './zone-tabs';
-
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
 import { ModalScreen } from '@/components/ui/modal-screen';
@@ -19,6 +12,13 @@ import { type Zone, ZONE_LABELS } from '@/domain/wear/wear-photo';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useTireWear, type WearSubject } from '@/hooks/use-tire-wear';
 import { useWearCapture } from '@/hooks/use-wear-capture';
+
+import { CameraStep } from './camera-step';
+import { CaptureFooter } from './capture-footer';
+import { getWearHref } from './wear-links';
+import { WearPhoto } from './wear-photo';
+import { ZoneInstruction } from './zone-instruction';
+import { ZoneTabs } from './zone-tabs';
 
 interface CaptureStepsProps {
   subject: WearSubject;

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { WearGuide } from './wear-guide';
-import { WearPhoto } from './wear-photo';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/modal-screen';
@@ -14,6 +11,9 @@ import type { Axle } from '@/domain/tires/axle';
 import type { ZoneWear } from '@/domain/wear/tire-wear';
 import type { WearPattern } from '@/domain/wear/wear-analysis';
 import { type Zone, ZONE_LABELS } from '@/domain/wear/wear-photo';
+
+import { WearGuide } from './wear-guide';
+import { WearPhoto } from './wear-photo';
 
 interface CorrectionSheetProps {
   tire: Axle;

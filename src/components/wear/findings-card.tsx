@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WearPhoto } from './wear-photo';
-
 import { TreadArch } from '@/components/drawings/tread-arch';
 import { Card, CardSection } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
@@ -13,6 +11,8 @@ import { describeZone, getZoneSeverities } from '@/domain/wear/describe-wear';
 import type { TireWear, ZoneWear } from '@/domain/wear/tire-wear';
 import { type Zone, ZONE_LABELS, ZONES } from '@/domain/wear/wear-photo';
 import { useColors } from '@/hooks/use-colors';
+
+import { WearPhoto } from './wear-photo';
 
 const ARCH_WIDTH = 230;
 /** A longer title takes two lines, or it would push the third zone off a small phone's row. */

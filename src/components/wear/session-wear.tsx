@@ -1,14 +1,14 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { TireWearRow } from './tire-wear-row';
-import { WearGuideRow } from './wear-guide-row';
-import { getCaptureHref, getWearHref } from './wear-links';
-
 import { Card } from '@/components/ui/card';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { AXLES } from '@/domain/tires/axle';
 import type { WearSubject } from '@/hooks/use-tire-wear';
+
+import { TireWearRow } from './tire-wear-row';
+import { WearGuideRow } from './wear-guide-row';
+import { getCaptureHref, getWearHref } from './wear-links';
 
 /** The wear of a session's two tires. */
 export function SessionWear({ day, session }: Readonly<Omit<WearSubject, 'tire'>>): ReactNode {

@@ -1,9 +1,6 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { NextSessionButton } from './next-session-button';
-import { WearSourcesCard } from './wear-sources-card';
-
 import { BasisRow } from '@/components/tires/sources-footer';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
@@ -18,6 +15,9 @@ import type { TireWear } from '@/domain/wear/tire-wear';
 import type { WearSuggestion } from '@/domain/wear/wear-analysis';
 import type { WearSubject } from '@/hooks/use-tire-wear';
 import { formatCount } from '@/utils/format-count';
+
+import { NextSessionButton } from './next-session-button';
+import { WearSourcesCard } from './wear-sources-card';
 
 const BANDS: Record<WearSuggestion['kind'], { tone: Tone; label: string }> = {
   stop: { tone: 'danger', label: 'Don’t ride on it' },

@@ -1,9 +1,6 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { TireWearRow } from './tire-wear-row';
-import { WearGuideRow } from './wear-guide-row';
-
 import { TireCameraDrawing } from '@/components/drawings/tire-camera-drawing';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -18,6 +15,9 @@ import type { TrackDay } from '@/domain/journal/track-day';
 import { AXLES } from '@/domain/tires/axle';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRecordTables } from '@/hooks/use-records';
+
+import { TireWearRow } from './tire-wear-row';
+import { WearGuideRow } from './wear-guide-row';
 
 /** Asks which of the day's sessions and which tire the photos are for. */
 export function TireChooser({ day }: Readonly<{ day: TrackDay }>): ReactNode {

@@ -1,15 +1,6 @@
 import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { AnalysisStatus } from './analysis-status';
-import { CorrectionSheet } from './correction-sheet';
-import { EvidenceCard } from './evidence-card';
-import { FindingsCard } from './findings-card';
-import { Suggestions } from './suggestions';
-import { useWearSubject } from './use-wear-subject';
-import { WearGuideRow } from './wear-guide-row';
-import { getCaptureHref } from './wear-links';
-
 import { getSessionHref } from '@/components/journal/journal-links';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Card } from '@/components/ui/card';
@@ -20,6 +11,15 @@ import { AXLE_LABELS } from '@/domain/tires/axle';
 import { WEAR_DISCLAIMER } from '@/domain/wear/wear-guide';
 import type { Zone } from '@/domain/wear/wear-photo';
 import { useTireWear, type WearSubject } from '@/hooks/use-tire-wear';
+
+import { AnalysisStatus } from './analysis-status';
+import { CorrectionSheet } from './correction-sheet';
+import { EvidenceCard } from './evidence-card';
+import { FindingsCard } from './findings-card';
+import { Suggestions } from './suggestions';
+import { useWearSubject } from './use-wear-subject';
+import { WearGuideRow } from './wear-guide-row';
+import { getCaptureHref } from './wear-links';
 
 export function WearAnalysisScreen(): ReactNode {
   const subject = useWearSubject();

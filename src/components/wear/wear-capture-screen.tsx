@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CaptureSteps } from './capture-steps';
-import { TireChooser } from './tire-chooser';
-import { useWearSubject } from './use-wear-subject';
-
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { ZONES } from '@/domain/wear/wear-photo';
 import { useRecords } from '@/hooks/use-records';
+
+import { CaptureSteps } from './capture-steps';
+import { TireChooser } from './tire-chooser';
+import { useWearSubject } from './use-wear-subject';
 
 /** Photographs the `tire` of `sessionId`. With only a `dayId`, it asks for those two first. */
 export function WearCaptureScreen(): ReactNode {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { WearGuide } from './wear-guide';
-
 import { ModalScreen } from '@/components/ui/modal-screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { useGoBack } from '@/hooks/use-go-back';
+
+import { WearGuide } from './wear-guide';
 
 export function WearGuideScreen(): ReactNode {
   const goBack = useGoBack();

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { WearSourcesCard } from './wear-sources-card';
-
 import { FingernailDrawing } from '@/components/drawings/fingernail-drawing';
 import { WearPatternDrawing } from '@/components/drawings/wear-pattern-drawing';
 import { Button } from '@/components/ui/button';
@@ -12,6 +10,8 @@ import { Text } from '@/components/ui/text';
 import type { Axle } from '@/domain/tires/axle';
 import type { WearPattern } from '@/domain/wear/wear-analysis';
 import { GUIDE_SOURCES, PATTERN_GUIDES } from '@/domain/wear/wear-guide';
+
+import { WearSourcesCard } from './wear-sources-card';
 
 interface WearGuideProps {
   /** The rear tire leaves out the signs that only a front tire shows. */

@@ -5,8 +5,8 @@ import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
 import { buildSignedInPhone } from '@test/build-signed-in-phone';
 import { CENTRE_GRAINING } from '@test/build-wear';
 import { FakeHttpError } from '@test/fake-server/fake-route';
-import { pressControl } from '@test/press-control';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
+import { pressControl } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id });

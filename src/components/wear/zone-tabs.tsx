@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { WearPhoto } from './wear-photo';
-
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -10,6 +8,8 @@ import { RADII, SIZES, SPACING } from '@/constants/theme';
 import type { TireWear } from '@/domain/wear/tire-wear';
 import { type Zone, ZONE_LABELS, ZONES } from '@/domain/wear/wear-photo';
 import { useColors } from '@/hooks/use-colors';
+
+import { WearPhoto } from './wear-photo';
 
 const SHORT_LABELS: Record<Zone, string> = { left: 'Left', centre: 'Center', right: 'Right' };
 

@@ -1,11 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DayChart } from './day-chart';
-import { ForecastCredit } from './forecast-credit';
-import { HourAdvice } from './hour-advice';
-import { WeatherNote } from './weather-note';
-
 import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -20,6 +15,11 @@ import type { Forecast } from '@/domain/weather/forecast';
 import type { RidingHour } from '@/domain/weather/riding-hours';
 import { useNow } from '@/hooks/use-now';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
+
+import { DayChart } from './day-chart';
+import { ForecastCredit } from './forecast-credit';
+import { HourAdvice } from './hour-advice';
+import { WeatherNote } from './weather-note';
 
 interface DayAdviceProps {
   topSet: TireSet | null;

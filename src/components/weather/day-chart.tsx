@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ChartPoint, DayPlot, PLOT_HEIGHT } from './day-plot';
-
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
 import type { TrackWindow } from '@/domain/tires/tire-catalog';
@@ -11,6 +9,8 @@ import { formatHour } from '@/domain/tracks/local-time';
 import { describeHourWeather } from '@/domain/weather/describe-weather';
 import { useLayoutWidth } from '@/hooks/use-layout-width';
 import { useUnits } from '@/hooks/use-units';
+
+import { type ChartPoint, DayPlot, PLOT_HEIGHT } from './day-plot';
 
 /** The space at each side of the hour columns. The left one holds the window's limits. */
 const PLOT_INSETS = { left: 36, right: SPACING.sm };

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { WeatherNote } from './weather-note';
-
 import { TireSummaryCard } from '@/components/tires/tire-summary-card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
@@ -24,6 +22,8 @@ import {
   type RidingHour,
 } from '@/domain/weather/riding-hours';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
+
+import { WeatherNote } from './weather-note';
 
 interface HourAdviceProps {
   hour: RidingHour;

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { WeatherFailureBanner } from './weather-failure-banner';
-
 import { SkyTile } from '@/components/drawings/sky-tile';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
@@ -9,6 +7,8 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { useAdviceWeatherFetch } from '@/hooks/use-advice-weather-fetch';
 import type { RidingSelection } from '@/hooks/use-riding-conditions';
+
+import { WeatherFailureBanner } from './weather-failure-banner';
 
 export function NoForecastCard({ selection }: Readonly<{ selection: RidingSelection }>): ReactNode {
   const { isFetching, failure, fetchWeather } = useAdviceWeatherFetch(selection);

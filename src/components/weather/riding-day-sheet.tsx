@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ForecastCredit } from './forecast-credit';
-
 import { SkyTile } from '@/components/drawings/sky-tile';
 import { Card } from '@/components/ui/card';
 import { CheckRow } from '@/components/ui/check-row';
@@ -16,6 +14,8 @@ import { FORECAST_DAY_COUNT } from '@/domain/weather/forecast';
 import { getRidingHours } from '@/domain/weather/riding-hours';
 import { useNow } from '@/hooks/use-now';
 import type { RidingSelection } from '@/hooks/use-riding-conditions';
+
+import { ForecastCredit } from './forecast-credit';
 
 /** date-fns patterns for the first days, by their offset from today. */
 const DAY_PATTERNS = ["'Today', MMM d", "'Tomorrow', MMM d"];

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { DayAdvice } from './day-advice';
-import { NoForecastCard } from './no-forecast-card';
-
 import { SectionHeading } from '@/components/ui/section-heading';
 import type { TireSet } from '@/domain/tires/tire-set';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { getRidingHours } from '@/domain/weather/riding-hours';
 import { useRidingConditions } from '@/hooks/use-riding-conditions';
+
+import { DayAdvice } from './day-advice';
+import { NoForecastCard } from './no-forecast-card';
 
 interface ThroughTheDayProps {
   /** The recommended set, or null when none is. */

@@ -1,7 +1,7 @@
-import { checkEligibility } from './check-eligibility';
-
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { buildCatalogBike } from '@test/build-catalog-bike';
+
+import { checkEligibility } from './check-eligibility';
 
 function getClass(classId) {
   return RACE_CLASS_CATALOG.classes.find(({ id }) => id === classId);

@@ -1,13 +1,13 @@
+import { CATALOG_BIKES } from '@/data/bikes';
+import { type CatalogBike, getCatalogBike, getModelNames } from '@/domain/garage/catalog-bike';
+import { formatMods, type Mod } from '@/domain/garage/mods';
+import { formatList } from '@/utils/format-list';
+
 import { getPossibleLimits } from './displacement-limits';
 import { describeEngineLimits, describeLimitFailure } from './limit-text';
 import { getMissingFigures } from './missing-figures';
 import type { RaceBike, RaceClass } from './race-class';
 import { describeYearRule, isYearAllowed } from './year-rule';
-
-import { CATALOG_BIKES } from '@/data/bikes';
-import { type CatalogBike, getCatalogBike, getModelNames } from '@/domain/garage/catalog-bike';
-import { formatMods, type Mod } from '@/domain/garage/mods';
-import { formatList } from '@/utils/format-list';
 
 export type EligibilityStatus = 'eligible' | 'ineligible' | 'unconfirmed';
 

@@ -1,8 +1,8 @@
-import { checkClasses, countResults, describeCounts } from './class-results';
-import { filterByState } from './race-class';
-
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { buildCatalogBike } from '@test/build-catalog-bike';
+
+import { checkClasses, countResults, describeCounts } from './class-results';
+import { filterByState } from './race-class';
 
 const { classes } = RACE_CLASS_CATALOG;
 

@@ -1,7 +1,7 @@
-import { compareBuilds } from './compare-builds';
-
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { buildCatalogBike } from '@test/build-catalog-bike';
+
+import { compareBuilds } from './compare-builds';
 
 it('groups the classes that a big-bore kit changes by their new status', () => {
   const classIds = new Set([

@@ -1,6 +1,6 @@
-import type { DisplacementLimit, RaceBike } from './race-class';
-
 import { DISPLACEMENT_RANGE_CC } from '@/domain/garage/bike';
+
+import type { DisplacementLimit, RaceBike } from './race-class';
 
 /** Returns the limits for the bike's kind of engine. A missing figure matches every limit. */
 export function getEngineLimits(

@@ -1,10 +1,10 @@
-import { getEngineLimits, mergeRanges } from './displacement-limits';
-import { isFigureLimited } from './missing-figures';
-import type { DisplacementLimit, RaceBike } from './race-class';
-
 import { CYLINDER_COUNTS, getCylinderNoun } from '@/domain/garage/engine';
 import { capitalizeText } from '@/utils/capitalize-text';
 import { formatList } from '@/utils/format-list';
+
+import { getEngineLimits, mergeRanges } from './displacement-limits';
+import { isFigureLimited } from './missing-figures';
+import type { DisplacementLimit, RaceBike } from './race-class';
 
 const STROKE_ADJECTIVES = { 2: 'two-stroke', 4: 'four-stroke' };
 

@@ -1,9 +1,9 @@
-import type { LimitingMod } from './limiting-mods';
-import type { RaceClass } from './race-class';
-
 import { formatMods } from '@/domain/garage/mods';
 import { formatCount } from '@/utils/format-count';
 import { formatList } from '@/utils/format-list';
+
+import type { LimitingMod } from './limiting-mods';
+import type { RaceClass } from './race-class';
 
 const PREVIEW_CLASS_COUNT = 2;
 

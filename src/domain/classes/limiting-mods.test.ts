@@ -1,9 +1,9 @@
+import { RACE_CLASS_CATALOG } from '@/data/race-classes';
+import { buildCatalogBike } from '@test/build-catalog-bike';
+
 import { describeLimitingMod } from './limiting-mod-text';
 import { findLimitingMods } from './limiting-mods';
 import { filterByState } from './race-class';
-
-import { RACE_CLASS_CATALOG } from '@/data/race-classes';
-import { buildCatalogBike } from '@test/build-catalog-bike';
 
 function findInWashington(catalogId, overrides) {
   const classes = filterByState(RACE_CLASS_CATALOG.classes, 'WA');

@@ -1,8 +1,8 @@
-import { checkEligibility, getForbiddenMods } from './check-eligibility';
-import type { RaceBike, RaceClass } from './race-class';
-
 import type { Bike } from '@/domain/garage/bike';
 import { type Mod, MODS } from '@/domain/garage/mods';
+
+import { checkEligibility, getForbiddenMods } from './check-eligibility';
+import type { RaceBike, RaceClass } from './race-class';
 
 export interface LimitingMod {
   mod: Mod;

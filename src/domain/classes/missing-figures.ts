@@ -1,6 +1,6 @@
-import type { DisplacementLimit, RaceBike } from './race-class';
-
 import { CYLINDER_COUNTS } from '@/domain/garage/engine';
+
+import type { DisplacementLimit, RaceBike } from './race-class';
 
 const ENGINE_FIGURES = ['displacementCc', 'cylinders', 'strokes', 'cooling'] as const;
 

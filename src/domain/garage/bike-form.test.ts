@@ -1,6 +1,6 @@
-import { bikeFormSchema, getBikeFormValues } from './bike-form';
-
 import { buildBike } from '@test/build-records';
+
+import { bikeFormSchema, getBikeFormValues } from './bike-form';
 
 function parseForm(overrides) {
   return bikeFormSchema.safeParse({ ...getBikeFormValues(buildBike()), ...overrides });

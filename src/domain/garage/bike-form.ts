@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import { type BikeDetails, bikeSchema, DISPLACEMENT_RANGE_CC, MODEL_YEAR_RANGE } from './bike';
-import type { Mod } from './mods';
-import { parseTireSize } from './tire-size';
-
 import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/records/record-fields';
 import { createPlainUnit } from '@/utils/units';
+
+import { type BikeDetails, bikeSchema, DISPLACEMENT_RANGE_CC, MODEL_YEAR_RANGE } from './bike';
+import type { Mod } from './mods';
+import { parseTireSize } from './tire-size';
 
 export const DISPLACEMENT_UNIT = createPlainUnit('cc');
 export const YEAR_UNIT = createPlainUnit('');

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { MODS } from './mods';
-
 import { type NumberRange, psiSchema } from '@/domain/records/measurements';
 import {
   instantSchema,
@@ -11,6 +9,8 @@ import {
   referenceIdSchema,
 } from '@/domain/records/record-fields';
 import { AXLES } from '@/domain/tires/axle';
+
+import { MODS } from './mods';
 
 export const BIKE_COLORS = [
   'blue',

@@ -1,6 +1,6 @@
-import { findCatalogBike, formatModelYears, getCatalogBike } from './catalog-bike';
-
 import { CATALOG_BIKES } from '@/data/bikes';
+
+import { findCatalogBike, formatModelYears, getCatalogBike } from './catalog-bike';
 
 it.each([
   [2002, 599],

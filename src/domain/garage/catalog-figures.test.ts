@@ -1,7 +1,7 @@
+import { CATALOG_BIKES } from '@/data/bikes';
+
 import { getCatalogBike } from './catalog-bike';
 import { getCatalogFigures, getFigureChanges } from './catalog-figures';
-
-import { CATALOG_BIKES } from '@/data/bikes';
 
 const ZX6R_636 = getCatalogBike(CATALOG_BIKES, 'kawasaki-zx-6r-2013');
 const ZX6R_599 = getCatalogBike(CATALOG_BIKES, 'kawasaki-zx-6r-2007');

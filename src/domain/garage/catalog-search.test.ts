@@ -1,6 +1,6 @@
-import { createCatalogSearch } from './catalog-search';
-
 import { CATALOG_BIKES } from '@/data/bikes';
+
+import { createCatalogSearch } from './catalog-search';
 
 const searchCatalog = createCatalogSearch(CATALOG_BIKES);
 

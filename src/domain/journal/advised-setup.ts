@@ -1,10 +1,10 @@
 import type { z } from 'zod';
 
-import { sessionSchema } from './session';
-
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import type { TireSet } from '@/domain/tires/tire-set';
 import { parseJson } from '@/utils/parse-json';
+
+import { sessionSchema } from './session';
 
 const advisedSetupSchema = sessionSchema.pick({
   tireFrontId: true,

@@ -1,8 +1,8 @@
+import type { RecordTables } from '@/domain/records/record-table';
+
 import type { Lap } from './lap-list';
 import type { Session } from './session';
 import type { TrackDay } from './track-day';
-
-import type { RecordTables } from '@/domain/records/record-table';
 
 export type JournalTables = Pick<RecordTables, 'trackDay' | 'session' | 'lapList'>;
 

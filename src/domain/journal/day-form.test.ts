@@ -1,3 +1,5 @@
+import { buildTrackDay } from '@test/build-records';
+
 import {
   BLANK_WEATHER,
   changeAmbientC,
@@ -5,8 +7,6 @@ import {
   getDayFormValues,
   mergeFetchedWeather,
 } from './day-form';
-
-import { buildTrackDay } from '@test/build-records';
 
 const ESTIMATED = { ...BLANK_WEATHER, ambientC: 20, trackC: 35, estimateOffsetC: 15 };
 const MEASURED = { ...ESTIMATED, trackC: 41, estimateOffsetC: null };

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import type { TrackDay } from './track-day';
-
 import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
 import { AMBIENT_RANGE_C, TRACK_RANGE_C } from '@/domain/records/measurements';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/records/record-fields';
@@ -10,6 +8,8 @@ import { DIRECTIONS } from '@/domain/tracks/custom-track';
 import { getSky, SKY_LABELS } from '@/domain/weather/sky';
 import type { TrackWeather } from '@/domain/weather/track-weather';
 import type { Units } from '@/utils/units';
+
+import type { TrackDay } from './track-day';
 
 export type DayFields = Omit<RecordInput<'trackDay'>, 'id'>;
 

@@ -1,7 +1,7 @@
+import { type DisplayUnit, formatDegrees } from '@/utils/units';
+
 import type { Session } from './session';
 import type { TrackDay } from './track-day';
-
-import { type DisplayUnit, formatDegrees } from '@/utils/units';
 
 /** Returns "99° track · 72° air · Warmers". The session's own track temperature comes first. */
 export function describeSessionConditions(

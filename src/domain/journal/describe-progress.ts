@@ -1,8 +1,8 @@
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+
 import { type BestLap, findFastest } from './best-lap';
 import { formatLapGain } from './lap-time';
 import type { PersonalBest } from './personal-bests';
-
-import { formatCalendarDate } from '@/domain/tracks/local-time';
 
 const FIRST_TIME_TEXT = 'The time to beat';
 

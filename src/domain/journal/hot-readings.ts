@@ -1,11 +1,11 @@
-import { AXLE_FIELDS, getSessionTire, type SessionSettings } from './session-changes';
-import type { TrackDay } from './track-day';
-
 import type { Bike } from '@/domain/garage/bike';
 import type { PressureReadings } from '@/domain/pressure-check/check-pressure';
 import { psiSchema } from '@/domain/records/measurements';
 import { AXLES } from '@/domain/tires/axle';
 import type { TireSetup } from '@/domain/tires/calculate-pressures';
+
+import { AXLE_FIELDS, getSessionTire, type SessionSettings } from './session-changes';
+import type { TrackDay } from './track-day';
 
 export interface HotReading {
   setup: TireSetup;

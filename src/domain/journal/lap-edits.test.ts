@@ -1,7 +1,7 @@
+import { buildLapList } from '@test/build-records';
+
 import { findBestLap } from './best-lap';
 import { appendTypedLaps, toggleLap } from './lap-edits';
-
-import { buildLapList } from '@test/build-records';
 
 const { laps } = buildLapList('session', [112_300, 110_100, 48_000]);
 

@@ -1,8 +1,8 @@
-import { findPreviousSession } from './journal-order';
-import { buildNewSession } from './new-session';
-
 import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
 import { buildTables } from '@test/build-tables';
+
+import { findPreviousSession } from './journal-order';
+import { buildNewSession } from './new-session';
 
 const bike = buildBike({ fittedTireRearId: 'pirelli-superbike-sc2-rear' });
 const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });

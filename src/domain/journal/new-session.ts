@@ -1,10 +1,10 @@
-import { findLastSessionBeforeDay, getDaySessions } from './journal-order';
-import { type Session, SESSION_NUMBER_RANGE, type Suspension } from './session';
-import type { TrackDay } from './track-day';
-
 import type { Bike } from '@/domain/garage/bike';
 import type { RecordInput } from '@/domain/records/record-kinds';
 import type { RecordTables } from '@/domain/records/record-table';
+
+import { findLastSessionBeforeDay, getDaySessions } from './journal-order';
+import { type Session, SESSION_NUMBER_RANGE, type Suspension } from './session';
+import type { TrackDay } from './track-day';
 
 /** What a session takes over from the one before it. Hot pressures are readings, so they do not. */
 type SessionSetup = Pick<

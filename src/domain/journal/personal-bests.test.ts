@@ -1,3 +1,6 @@
+import { buildLapList, buildSession, buildTrackDay } from '@test/build-records';
+import { buildTables } from '@test/build-tables';
+
 import { compareWithPersonalBest, describeProgress } from './describe-progress';
 import {
   calculatePersonalBests,
@@ -5,9 +8,6 @@ import {
   findNewBest,
   findPersonalBest,
 } from './personal-bests';
-
-import { buildLapList, buildSession, buildTrackDay } from '@test/build-records';
-import { buildTables } from '@test/build-tables';
 
 const SCOPE = { trackId: 'chuckwalla', bikeId: 'r6', direction: 'cw' };
 

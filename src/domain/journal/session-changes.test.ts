@@ -1,8 +1,8 @@
-import { describeSessionConditions } from './describe-conditions';
-import { listSettingChanges } from './session-changes';
-
 import { PRESSURE_UNITS, TEMPERATURE_UNITS } from '@/utils/units';
 import { buildSession, buildTrackDay } from '@test/build-records';
+
+import { describeSessionConditions } from './describe-conditions';
+import { listSettingChanges } from './session-changes';
 
 function listChanges(previous, current, pressureUnit = PRESSURE_UNITS.psi) {
   return listSettingChanges(buildSession(previous), buildSession(current), {

@@ -1,10 +1,10 @@
-import type { Session } from './session';
-import { ADJUSTERS, formatSuspensionSetting, getAdjusterLabel } from './suspension';
-
 import { AXLE_LABELS, AXLES, type Axle } from '@/domain/tires/axle';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { getTireLabel, type TireSelection } from '@/domain/tires/tire-selection';
 import { type DisplayUnit, formatMeasurement } from '@/utils/units';
+
+import type { Session } from './session';
+import { ADJUSTERS, formatSuspensionSetting, getAdjusterLabel } from './suspension';
 
 export const AXLE_FIELDS = {
   front: {

@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
+import { PRESSURE_RANGE_PSI, TRACK_RANGE_C } from '@/domain/records/measurements';
+import { MAX_NOTES_LENGTH } from '@/domain/records/record-fields';
+import type { RecordInput } from '@/domain/records/record-kinds';
+import { createPlainUnit, type Units } from '@/utils/units';
+
 import { parseLapEntry } from './lap-entry';
 import { type Lap, lapSchema } from './lap-list';
 import {
@@ -17,12 +23,6 @@ import {
   type ZonedDate,
 } from './session-time';
 import { mapSuspension, type SuspensionKey, type SuspensionUnit } from './suspension';
-
-import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
-import { PRESSURE_RANGE_PSI, TRACK_RANGE_C } from '@/domain/records/measurements';
-import { MAX_NOTES_LENGTH } from '@/domain/records/record-fields';
-import type { RecordInput } from '@/domain/records/record-kinds';
-import { createPlainUnit, type Units } from '@/utils/units';
 
 export const SESSION_NUMBER_UNIT = createPlainUnit('');
 /** Two decimals hold a quarter turn. */

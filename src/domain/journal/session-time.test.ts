@@ -1,6 +1,6 @@
-import { formatStartTime, getNextStartTime, moveStartTime, parseTimeOfDay } from './session-time';
-
 import { buildSession } from '@test/build-records';
+
+import { formatStartTime, getNextStartTime, moveStartTime, parseTimeOfDay } from './session-time';
 
 const PACIFIC = 'America/Los_Angeles';
 const SATURDAY = { date: '2026-05-09', timeZone: PACIFIC };

@@ -1,5 +1,3 @@
-import type { Session } from './session';
-
 import {
   formatTimeOfDay,
   getInstantMs,
@@ -7,6 +5,8 @@ import {
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
 } from '@/domain/tracks/local-time';
+
+import type { Session } from './session';
 
 export const DAY_PERIODS = ['AM', 'PM'] as const;
 

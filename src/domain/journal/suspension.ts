@@ -1,7 +1,7 @@
-import type { Suspension } from './session';
-
 import { AXLE_LABELS, type Axle } from '@/domain/tires/axle';
 import { formatCount } from '@/utils/format-count';
+
+import type { Suspension } from './session';
 
 export type SuspensionKey = keyof Suspension;
 export type SuspensionSetting = NonNullable<Suspension[SuspensionKey]>;

@@ -1,7 +1,5 @@
 import * as fc from 'fast-check';
 
-import { detectLaps } from './detect-laps';
-
 import {
   buildLaps,
   buildRide,
@@ -9,6 +7,8 @@ import {
   offsetPosition,
   removeFixes,
 } from '@test/build-trace-points';
+
+import { detectLaps } from './detect-laps';
 
 const MARGIN = { laps: 0.1, lapSeconds: 60 };
 

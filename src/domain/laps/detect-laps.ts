@@ -1,9 +1,9 @@
-import { type Crossing, findCrossings, type Gate } from './find-crossings';
-import { findIdleSteps, isGap, type Step } from './find-idle-steps';
-
 import { isLapTimeInRange } from '@/domain/journal/lap-time';
 import { removeOutliers } from '@/domain/traces/remove-outliers';
 import { findLowerBound, type TracePoint } from '@/domain/traces/trace-point';
+
+import { type Crossing, findCrossings, type Gate } from './find-crossings';
+import { findIdleSteps, isGap, type Step } from './find-idle-steps';
 
 export interface DetectedLap {
   /** The time `t` of the crossing that starts the lap. */

@@ -1,10 +1,10 @@
-import type { DetectedLap } from './detect-laps';
-import { type GatedTrack, timeSession } from './time-session';
-
 import { MAX_LAP_COUNT } from '@/domain/journal/lap-list';
 import type { Session } from '@/domain/journal/session';
 import type { GpsFix } from '@/domain/traces/trace-point';
 import type { Coordinates } from '@/domain/tracks/track';
+
+import type { DetectedLap } from './detect-laps';
+import { type GatedTrack, timeSession } from './time-session';
 
 /** A session in a lap timer's memory. */
 export interface DeviceSession {

@@ -1,5 +1,3 @@
-import { isGap, type Step } from './find-idle-steps';
-
 import {
   getDistanceM,
   getMetersPerLonDegree,
@@ -9,6 +7,8 @@ import {
 } from '@/domain/traces/geometry';
 import { slicePoints, type TracePoint } from '@/domain/traces/trace-point';
 import type { Coordinates, StartFinish } from '@/domain/tracks/track';
+
+import { isGap, type Step } from './find-idle-steps';
 
 /** A line through a position, perpendicular to the direction of travel `headingDeg`. */
 export type Gate = StartFinish;

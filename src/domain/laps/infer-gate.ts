@@ -1,8 +1,8 @@
-import { countValidLaps, splitIntoLaps } from './detect-laps';
-import { type Gate, MIN_CROSSING_SPEED_KMH } from './find-crossings';
-
 import { getBearingDeg } from '@/domain/traces/geometry';
 import { downsamplePoints, type TracePoint } from '@/domain/traces/trace-point';
+
+import { countValidLaps, splitIntoLaps } from './detect-laps';
+import { type Gate, MIN_CROSSING_SPEED_KMH } from './find-crossings';
 
 const CANDIDATE_COUNT = 6;
 const SAMPLE_INTERVAL_MS = 500;

@@ -1,10 +1,10 @@
-import { isPreselected, planImport } from './plan-import';
-
 import { PRESET_TRACKS } from '@/data/tracks';
 import { convertCustomTrack } from '@/domain/tracks/track';
 import { buildRecording } from '@test/build-recording';
 import { buildCustomTrack, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { buildTables } from '@test/build-tables';
+
+import { isPreselected, planImport } from './plan-import';
 
 const day = buildTrackDay({ date: '2026-05-09' });
 const dayTrack = PRESET_TRACKS.find(({ id }) => id === day.trackId);

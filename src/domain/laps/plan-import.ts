@@ -1,6 +1,3 @@
-import { countValidLaps } from './detect-laps';
-import { type DeviceSession, getRecordingId } from './device-session';
-
 import { getSessionLaps, type JournalTables } from '@/domain/journal/best-lap';
 import { getDaySessions } from '@/domain/journal/journal-order';
 import type { Session } from '@/domain/journal/session';
@@ -8,6 +5,9 @@ import type { TrackDay } from '@/domain/journal/track-day';
 import { getDistanceM } from '@/domain/traces/geometry';
 import { getLocalTime, type LocalTime, MS_PER_MINUTE } from '@/domain/tracks/local-time';
 import { getTrackCoordinates, type Track } from '@/domain/tracks/track';
+
+import { countValidLaps } from './detect-laps';
+import { type DeviceSession, getRecordingId } from './device-session';
 
 /** A recording, and how it relates to the track day that it would be imported into. */
 export interface ImportCandidate {

@@ -1,6 +1,6 @@
-import { SessionSplitter } from './session-splitter';
-
 import { buildRide } from '@test/build-trace-points';
+
+import { SessionSplitter } from './session-splitter';
 
 const STINT = { laps: 2, lapSeconds: 60 };
 

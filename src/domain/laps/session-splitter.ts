@@ -1,6 +1,6 @@
-import { MIN_CROSSING_SPEED_KMH } from './find-crossings';
-
 import type { GpsFix } from '@/domain/traces/trace-point';
+
+import { MIN_CROSSING_SPEED_KMH } from './find-crossings';
 
 /** A session ends after this long without riding, whether or not the logger kept recording. */
 const SESSION_BREAK_MS = 300_000;

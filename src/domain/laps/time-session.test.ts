@@ -1,6 +1,6 @@
-import { timeSession } from './time-session';
-
 import { buildLaps, buildRide, CIRCLE_GATE, offsetPosition } from '@test/build-trace-points';
+
+import { timeSession } from './time-session';
 
 const points = buildLaps([60, 60, 60]);
 const shortLayout = { id: 'short', startFinish: CIRCLE_GATE, outlineLengthKm: 1.9 };

@@ -1,10 +1,10 @@
-import { countValidLaps, type DetectedLap, splitIntoLaps } from './detect-laps';
-import { inferGate } from './infer-gate';
-
 import { getDistanceM } from '@/domain/traces/geometry';
 import { downsamplePoints, slicePoints, type TracePoint } from '@/domain/traces/trace-point';
 import { MS_PER_HOUR } from '@/domain/tracks/local-time';
 import type { Track } from '@/domain/tracks/track';
+
+import { countValidLaps, type DetectedLap, splitIntoLaps } from './detect-laps';
+import { inferGate } from './infer-gate';
 
 export type GatedTrack = Pick<Track, 'id' | 'outlineLengthKm' | 'startFinish'>;
 

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { checkPressure } from './check-pressure';
-
 import { TIRE_CATALOG } from '@/data/tires';
 import { calculatePressures } from '@/domain/tires/calculate-pressures';
 import { getCompoundAxles } from '@/domain/tires/tire-catalog';
 import { formatValue, PRESSURE_UNITS, roundToDecimals } from '@/utils/units';
+
+import { checkPressure } from './check-pressure';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 100 };
 const TOLERANCE_PSI = 0.1;

@@ -1,9 +1,9 @@
-import { checkPressure } from './check-pressure';
-import { describePressureCheck, describeTargetOrigin } from './describe-pressure-check';
-
 import { calculatePressures } from '@/domain/tires/calculate-pressures';
 import { PRESSURE_UNITS } from '@/utils/units';
 import { buildCompound, buildConditions, buildVendorTarget } from '@test/build-tires';
+
+import { checkPressure } from './check-pressure';
+import { describePressureCheck, describeTargetOrigin } from './describe-pressure-check';
 
 const { psi, bar } = PRESSURE_UNITS;
 

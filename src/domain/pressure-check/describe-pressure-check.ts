@@ -1,3 +1,8 @@
+import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
+import { type PressureTarget, TARGET_TOLERANCE_PSI } from '@/domain/tires/calculate-pressures';
+import { describeTargetScope, HOT_REFERENCE_TEXTS } from '@/domain/tires/describe-pressures';
+import { type DisplayUnit, formatMeasurement, formatRange } from '@/utils/units';
+
 import {
   MAX_ADJUSTMENT_PSI,
   type PressureAdvice,
@@ -5,11 +10,6 @@ import {
   type PressureQuery,
   type PressureReadings,
 } from './check-pressure';
-
-import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
-import { type PressureTarget, TARGET_TOLERANCE_PSI } from '@/domain/tires/calculate-pressures';
-import { describeTargetScope, HOT_REFERENCE_TEXTS } from '@/domain/tires/describe-pressures';
-import { type DisplayUnit, formatMeasurement, formatRange } from '@/utils/units';
 
 interface PressureCheckTexts {
   headline: string;

@@ -1,6 +1,6 @@
-import { RECORD_KINDS, type RecordKind } from './record-kinds';
-
 import { formatCount } from '@/utils/format-count';
+
+import { RECORD_KINDS, type RecordKind } from './record-kinds';
 
 /** The kinds that riders count. The others, such as laps, are parts of a session to them. */
 const KIND_NOUNS: Partial<Record<RecordKind, string>> = {

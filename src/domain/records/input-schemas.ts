@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { NumberRange } from './measurements';
-
 import { appendSymbol, type DisplayUnit } from '@/utils/units';
+
+import type { NumberRange } from './measurements';
 
 /** Names the limits in `unit`, rounded inward so that both of them are accepted when typed. */
 function getRangeMessage(range: NumberRange, unit: DisplayUnit): string {

@@ -1,3 +1,5 @@
+import { STORED_UNITS, type Units } from '@/utils/units';
+
 import type { Axle } from './axle';
 import { calculatePressures, type TirePressures } from './calculate-pressures';
 import { describeMissingPressures } from './describe-pressures';
@@ -6,8 +8,6 @@ import type { RidingConditions, VendorTargets } from './riding-conditions';
 import type { TireCompound } from './tire-catalog';
 import { findVendorTarget } from './vendor-targets';
 import { calculateScore, getVerdict, type Verdict } from './verdict';
-
-import { STORED_UNITS, type Units } from '@/utils/units';
 
 export interface AdviceOptions {
   /** The units of the texts. Figures are always in °C and psi. */

@@ -1,9 +1,9 @@
-import { adviseFittedTires } from './advise-fitted-tires';
-
 import { TIRE_CATALOG } from '@/data/tires';
 import { TEMPERATURE_UNITS } from '@/utils/units';
 import { buildBike } from '@test/build-records';
 import { buildConditions } from '@test/build-tires';
+
+import { adviseFittedTires } from './advise-fitted-tires';
 
 function adviseBike(bikeOverrides, conditionOverrides = {}) {
   return adviseFittedTires(

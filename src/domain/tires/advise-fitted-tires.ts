@@ -1,3 +1,6 @@
+import type { Bike } from '@/domain/garage/bike';
+import type { DisplayUnit } from '@/utils/units';
+
 import { AXLES } from './axle';
 import { getTirePressures } from './calculate-pressures';
 import type { AxlePressures } from './describe-pressures';
@@ -6,9 +9,6 @@ import type { RidingConditions } from './riding-conditions';
 import { findCompound, type TireCompound } from './tire-catalog';
 import { getFittedTire, getTireLabel, type TireSelection } from './tire-selection';
 import { getVerdict, getWorseVerdict, type Verdict } from './verdict';
-
-import type { Bike } from '@/domain/garage/bike';
-import type { DisplayUnit } from '@/utils/units';
 
 export interface FittedTire extends AxlePressures {
   tire: TireSelection;

@@ -1,6 +1,3 @@
-import { calculatePressures, getTirePressures } from './calculate-pressures';
-import { describeMissingPressures, describeTargetScope } from './describe-pressures';
-
 import { PRESSURE_UNITS } from '@/utils/units';
 import { buildBike } from '@test/build-records';
 import {
@@ -9,6 +6,9 @@ import {
   buildSizeVariant,
   buildVendorTarget,
 } from '@test/build-tires';
+
+import { calculatePressures, getTirePressures } from './calculate-pressures';
+import { describeMissingPressures, describeTargetScope } from './describe-pressures';
 
 function calculateRear(compoundOverrides, conditionOverrides = {}, vendorTarget) {
   const conditions = buildConditions(conditionOverrides);

@@ -1,3 +1,6 @@
+import type { Bike, VendorTarget } from '@/domain/garage/bike';
+import type { NumberRange } from '@/domain/records/measurements';
+
 import type { Axle } from './axle';
 import type { BikeSizes, RidingConditions, VendorTargets } from './riding-conditions';
 import {
@@ -10,9 +13,6 @@ import {
 import { findCompound, type PressureBasis, type TireCompound } from './tire-catalog';
 import type { TireSelection } from './tire-selection';
 import { findVendorTarget } from './vendor-targets';
-
-import type { Bike, VendorTarget } from '@/domain/garage/bike';
-import type { NumberRange } from '@/domain/records/measurements';
 
 export const NO_WARMERS_ALLOWANCE_PSI = 1;
 export const TARGET_TOLERANCE_PSI = 1;

@@ -1,8 +1,8 @@
-import { countSources, getBasisLabel, getSourceKindLabel, listCitations } from './citations';
-import { findCompound } from './tire-catalog';
-
 import { TIRE_CATALOG } from '@/data/tires';
 import { buildBasis, buildCompound } from '@test/build-tires';
+
+import { countSources, getBasisLabel, getSourceKindLabel, listCitations } from './citations';
+import { findCompound } from './tire-catalog';
 
 function listFigureLabels(compoundId, displacementCc) {
   const compound = findCompound(TIRE_CATALOG.compounds, compoundId);

@@ -1,3 +1,6 @@
+import { PRESSURE_UNITS, TEMPERATURE_UNITS } from '@/utils/units';
+import { buildBasis, buildCompound, buildConditions } from '@test/build-tires';
+
 import { calculatePressures } from './calculate-pressures';
 import {
   describeColdDay,
@@ -7,9 +10,6 @@ import {
   joinAxleTexts,
 } from './describe-pressures';
 import { describeWarmerUse } from './describe-warmers';
-
-import { PRESSURE_UNITS, TEMPERATURE_UNITS } from '@/utils/units';
-import { buildBasis, buildCompound, buildConditions } from '@test/build-tires';
 
 function calculateRear(compoundOverrides, conditionOverrides) {
   const conditions = buildConditions(conditionOverrides);

@@ -1,3 +1,5 @@
+import { type DisplayUnit, formatMeasurement, formatRange } from '@/utils/units';
+
 import { type Axle, AXLE_LABELS } from './axle';
 import {
   type CatalogPressures,
@@ -9,8 +11,6 @@ import {
 import { GENERIC_START } from './guidance';
 import { isColdDay, type RidingConditions } from './riding-conditions';
 import type { TireCompound } from './tire-catalog';
-
-import { type DisplayUnit, formatMeasurement, formatRange } from '@/utils/units';
 
 export interface AxlePressures {
   axle: Axle;

@@ -1,7 +1,7 @@
-import { describeVerdict } from './describe-verdict';
-
 import { TEMPERATURE_UNITS } from '@/utils/units';
 import { buildBasis, buildCompound, buildConditions } from '@test/build-tires';
+
+import { describeVerdict } from './describe-verdict';
 
 const { celsius, fahrenheit } = TEMPERATURE_UNITS;
 

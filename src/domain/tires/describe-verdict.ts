@@ -1,3 +1,12 @@
+import { capitalizeText } from '@/utils/capitalize-text';
+import {
+  type DisplayUnit,
+  formatDegreeDifference,
+  formatDegrees,
+  formatMeasurement,
+  formatRange,
+} from '@/utils/units';
+
 import type { Axle } from './axle';
 import { PACES } from './pace';
 import type { TireCompound, TrackWindow } from './tire-catalog';
@@ -9,15 +18,6 @@ import {
   lacksWarmers,
   type VerdictConditions,
 } from './verdict';
-
-import { capitalizeText } from '@/utils/capitalize-text';
-import {
-  type DisplayUnit,
-  formatDegreeDifference,
-  formatDegrees,
-  formatMeasurement,
-  formatRange,
-} from '@/utils/units';
 
 export interface AxleCompound {
   axle: Axle;

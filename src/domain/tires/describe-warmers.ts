@@ -1,7 +1,7 @@
+import { type DisplayUnit, formatMeasurement } from '@/utils/units';
+
 import type { TirePressures } from './calculate-pressures';
 import type { TireCompound } from './tire-catalog';
-
-import { type DisplayUnit, formatMeasurement } from '@/utils/units';
 
 /** Returns "80°C for 50 min", or null when no setting is known. */
 export function formatWarmerSetting(

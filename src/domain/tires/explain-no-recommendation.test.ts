@@ -1,8 +1,8 @@
-import { explainNoRecommendation } from './explain-no-recommendation';
-
 import { TIRE_CATALOG } from '@/data/tires';
 import { TEMPERATURE_UNITS } from '@/utils/units';
 import { buildCompound, buildConditions } from '@test/build-tires';
+
+import { explainNoRecommendation } from './explain-no-recommendation';
 
 function explainConditions(overrides, compounds = TIRE_CATALOG.compounds) {
   return explainNoRecommendation(buildConditions(overrides), compounds, TEMPERATURE_UNITS.celsius);

@@ -1,11 +1,11 @@
+import { type DisplayUnit, formatMeasurement } from '@/utils/units';
+
 import { AXLES } from './axle';
 import { PACES } from './pace';
 import type { RidingConditions } from './riding-conditions';
 import { fitsAxle, type TireCompound } from './tire-catalog';
 import { groupCompoundsBySet } from './tire-set';
 import { getVerdict, getWindowDistanceC } from './verdict';
-
-import { type DisplayUnit, formatMeasurement } from '@/utils/units';
 
 interface NoRecommendation {
   cause: string;

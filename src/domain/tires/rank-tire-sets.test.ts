@@ -1,7 +1,7 @@
-import { rankTireSets } from './rank-tire-sets';
-
 import tireData from '@/data/tires.json';
 import { buildCompound, buildConditions, buildVendorTarget } from '@test/build-tires';
+
+import { rankTireSets } from './rank-tire-sets';
 
 function rankIds(conditionOverrides, ...compoundOverrides) {
   const compounds = compoundOverrides.map((overrides) => buildCompound(overrides));

@@ -1,11 +1,11 @@
+import { STORED_UNITS } from '@/utils/units';
+
 import { type AdviceOptions, adviseCompound, type CompoundAdvice } from './advise-compound';
 import type { Axle } from './axle';
 import { isColdDay, type RidingConditions } from './riding-conditions';
 import { fitsAxle, type TireCompound, type TireType } from './tire-catalog';
 import { createTireSet, groupCompoundsBySet, type TireSet } from './tire-set';
 import { lacksWarmers, VERDICTS } from './verdict';
-
-import { STORED_UNITS } from '@/utils/units';
 
 /** Criteria in order of precedence. The lower value ranks first. */
 type SortKey = readonly number[];

@@ -1,7 +1,7 @@
+import type { Bike } from '@/domain/garage/bike';
+
 import type { Pace } from './pace';
 import type { TireType } from './tire-catalog';
-
-import type { Bike } from '@/domain/garage/bike';
 
 /** The facts about a bike that select a size variant. A size has the form `120/70-17`. */
 export interface BikeSizes {

@@ -1,6 +1,6 @@
-import { searchCompounds } from './search-compounds';
-
 import { TIRE_CATALOG } from '@/data/tires';
+
+import { searchCompounds } from './search-compounds';
 
 it.each([
   ['  KR451 ', 'rear', ['dunlop-kr451-rear']],

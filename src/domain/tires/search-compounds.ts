@@ -1,7 +1,7 @@
+import { filterByQuery } from '@/utils/filter-by-query';
+
 import type { Axle } from './axle';
 import { fitsAxle, type TireCompound } from './tire-catalog';
-
-import { filterByQuery } from '@/utils/filter-by-query';
 
 /** Includes the name without spaces, so that "powercup2" matches as "power cup 2" does. */
 function getSearchText({ maker, name, aliases, type }: TireCompound): string {

@@ -1,7 +1,7 @@
+import { buildCompound, buildConditions } from '@test/build-tires';
+
 import { rankTireSets } from './rank-tire-sets';
 import { selectComparedIds } from './select-comparison';
-
-import { buildCompound, buildConditions } from '@test/build-tires';
 
 const COMPOUNDS = [
   ...[...'abcdef'].map((id, index) => buildCompound({ id, displayOrder: index })),

@@ -1,8 +1,8 @@
-import { rankTireSets } from './rank-tire-sets';
-import { describeConditions, summarizeRanking } from './summarize-ranking';
-
 import { TEMPERATURE_UNITS } from '@/utils/units';
 import { buildCompound, buildConditions } from '@test/build-tires';
+
+import { rankTireSets } from './rank-tire-sets';
+import { describeConditions, summarizeRanking } from './summarize-ranking';
 
 function summarizeCompounds(compoundOverrides, conditionOverrides = {}) {
   const conditions = buildConditions(conditionOverrides);

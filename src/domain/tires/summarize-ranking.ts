@@ -1,8 +1,8 @@
+import { type DisplayUnit, formatDegrees } from '@/utils/units';
+
 import { isEquallySuitable } from './rank-tire-sets';
 import type { RidingConditions } from './riding-conditions';
 import type { TireSet } from './tire-set';
-
-import { type DisplayUnit, formatDegrees } from '@/utils/units';
 
 const MAX_NAMED_SET_COUNT = 4;
 

@@ -1,7 +1,7 @@
+import type { Bike } from '@/domain/garage/bike';
+
 import { type Axle, AXLES } from './axle';
 import { findCompound, getCompoundName, type TireCompound } from './tire-catalog';
-
-import type { Bike } from '@/domain/garage/bike';
 
 /** A catalog tire has an id and an empty name; a typed tire has a name and a null id. */
 export interface TireSelection {

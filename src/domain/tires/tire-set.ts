@@ -1,11 +1,11 @@
+import type { Bike } from '@/domain/garage/bike';
+import type { DisplayUnit } from '@/utils/units';
+
 import type { CompoundAdvice } from './advise-compound';
 import { describeVerdict } from './describe-verdict';
 import type { RidingConditions } from './riding-conditions';
 import type { TireCompound, TireType, TrackWindow } from './tire-catalog';
 import { getWorseVerdict, intersectWindows, lacksWarmers, type Verdict } from './verdict';
-
-import type { Bike } from '@/domain/garage/bike';
-import type { DisplayUnit } from '@/utils/units';
 
 export interface TireSet {
   /** Stays the same when other conditions pick other compounds of the line. */

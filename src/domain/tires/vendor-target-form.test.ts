@@ -1,12 +1,12 @@
+import { PRESSURE_UNITS } from '@/utils/units';
+import { buildVendorTarget } from '@test/build-tires';
+
 import { NO_TIRE } from './tire-selection';
 import {
   applyVendorTargetForm,
   createVendorTargetFormSchema,
   getVendorTargetForm,
 } from './vendor-target-form';
-
-import { PRESSURE_UNITS } from '@/utils/units';
-import { buildVendorTarget } from '@test/build-tires';
 
 const BLANK = { hotPsi: null, coldPsi: null };
 const TIRES = { front: NO_TIRE, rear: { compoundId: 'test-tire', name: '' } };

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { type Axle, AXLES } from './axle';
-import type { VendorTargets } from './riding-conditions';
-import type { TireSelection } from './tire-selection';
-import { findVendorTarget, replaceVendorTarget } from './vendor-targets';
-
 import type { VendorTarget } from '@/domain/garage/bike';
 import { createNumberInputSchema } from '@/domain/records/input-schemas';
 import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
 import type { DisplayUnit } from '@/utils/units';
+
+import { type Axle, AXLES } from './axle';
+import type { VendorTargets } from './riding-conditions';
+import type { TireSelection } from './tire-selection';
+import { findVendorTarget, replaceVendorTarget } from './vendor-targets';
 
 interface TargetValues {
   hotPsi: number | null;

@@ -1,8 +1,8 @@
+import { MAX_VENDOR_TARGET_COUNT, type VendorTarget } from '@/domain/garage/bike';
+
 import type { Axle } from './axle';
 import type { VendorTargets } from './riding-conditions';
 import { isSameTire, type TireSelection } from './tire-selection';
-
-import { MAX_VENDOR_TARGET_COUNT, type VendorTarget } from '@/domain/garage/bike';
 
 function isTargetFor(target: VendorTarget, axle: Axle, tire: TireSelection): boolean {
   return (

@@ -1,7 +1,7 @@
-import { calculateScore, getVerdict } from './verdict';
-
 import { TEMPERATURE_UNITS } from '@/utils/units';
 import { buildCompound, buildConditions } from '@test/build-tires';
+
+import { calculateScore, getVerdict } from './verdict';
 
 const STREET_TIRE = buildCompound({ minTrackC: 20, maxTrackC: 50 });
 const SOFT_TIRE = buildCompound({ softness: 'soft' });

@@ -1,8 +1,8 @@
+import { roundToDecimals } from '@/utils/units';
+
 import { PACES } from './pace';
 import type { RidingConditions } from './riding-conditions';
 import type { TireCompound, TrackWindow } from './tire-catalog';
-
-import { roundToDecimals } from '@/utils/units';
 
 /** Ordered from best to worst. Cold is worst because an underheated tire loses grip abruptly. */
 export const VERDICTS = [

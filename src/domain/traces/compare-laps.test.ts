@@ -1,7 +1,7 @@
+import { buildLaps, buildRide, buildTrace } from '@test/build-trace-points';
+
 import { compareLaps, findDecisiveSection } from './compare-laps';
 import { createEmptyTrace } from './trace';
-
-import { buildLaps, buildRide, buildTrace } from '@test/build-trace-points';
 
 const MARGIN = { laps: 0.1, lapSeconds: 60 };
 

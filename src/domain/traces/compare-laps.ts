@@ -1,8 +1,8 @@
+import type { Coordinates } from '@/domain/tracks/track';
+
 import { createProjection, interpolate, type PlanePoint } from './geometry';
 import { getTracePoints, type Trace, type TraceSpan } from './trace';
 import { findLowerBound } from './trace-point';
-
-import type { Coordinates } from '@/domain/tracks/track';
 
 interface TracedLap extends TraceSpan {
   trace: Trace;

@@ -1,8 +1,8 @@
+import { roundToDecimals } from '@/utils/units';
+
 import { getTurnDeg, RADIANS_PER_DEGREE } from './geometry';
 import type { Trace } from './trace';
 import { type GpsFix, KMH_PER_METER_PER_SECOND, MAX_SAMPLE_INTERVAL_MS } from './trace-point';
-
-import { roundToDecimals } from '@/utils/units';
 
 const GRAVITY_MPS2 = 9.81;
 const SMOOTHING_WINDOW_MS = 500;

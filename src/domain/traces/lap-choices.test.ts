@@ -1,7 +1,7 @@
-import { listLapChoices, selectLapPair } from './lap-choices';
-
 import { buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { buildTables } from '@test/build-tables';
+
+import { listLapChoices, selectLapPair } from './lap-choices';
 
 const day = buildTrackDay();
 const session = buildSession({ trackDayId: day.id, traceOutline: 'M0 0' });

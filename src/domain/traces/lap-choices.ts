@@ -1,9 +1,9 @@
-import type { TraceSpan } from './trace';
-
 import { findBestLap, getSessionLaps, type JournalTables } from '@/domain/journal/best-lap';
 import { findPersonalBest } from '@/domain/journal/personal-bests';
 import type { Session } from '@/domain/journal/session';
 import type { TrackDay } from '@/domain/journal/track-day';
+
+import type { TraceSpan } from './trace';
 
 /** A lap that can be compared, because it is valid and has a trace. */
 export interface LapChoice extends TraceSpan {

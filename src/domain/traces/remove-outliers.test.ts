@@ -1,6 +1,6 @@
-import { removeOutliers } from './remove-outliers';
-
 import { buildLaps, offsetPosition, removeFixes } from '@test/build-trace-points';
+
+import { removeOutliers } from './remove-outliers';
 
 const points = buildLaps([60]);
 const moveRange = (startIndex, endIndex, getPosition) =>

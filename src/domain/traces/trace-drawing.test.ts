@@ -1,8 +1,8 @@
+import { buildLaps, buildTrace, offsetPosition, removeFixes } from '@test/build-trace-points';
+
 import { removeOutliers } from './remove-outliers';
 import { getTracePoints } from './trace';
 import { buildTraceDrawing, buildTraceOutline } from './trace-drawing';
-
-import { buildLaps, buildTrace, offsetPosition, removeFixes } from '@test/build-trace-points';
 
 const BOX = { width: 300, height: 200, padding: 10 };
 

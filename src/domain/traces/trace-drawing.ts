@@ -1,11 +1,11 @@
+import { MAX_TRACE_OUTLINE_LENGTH } from '@/domain/journal/session';
+import type { Coordinates } from '@/domain/tracks/track';
+import { roundToDecimals } from '@/utils/units';
+
 import { createProjection, type PlanePoint } from './geometry';
 import { simplifyPath } from './simplify-path';
 import { getTraceExtremes, type LeanPoint, type TraceExtremes } from './trace';
 import { downsamplePoints, MAX_SAMPLE_INTERVAL_MS, type TracePoint } from './trace-point';
-
-import { MAX_TRACE_OUTLINE_LENGTH } from '@/domain/journal/session';
-import type { Coordinates } from '@/domain/tracks/track';
-import { roundToDecimals } from '@/utils/units';
 
 export interface DrawingBox {
   width: number;

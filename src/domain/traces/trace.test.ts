@@ -1,6 +1,6 @@
-import { createEmptyTrace, getTracePoints, traceSchema } from './trace';
-
 import { buildLaps, buildTrace } from '@test/build-trace-points';
+
+import { createEmptyTrace, getTracePoints, traceSchema } from './trace';
 
 const trace = buildTrace(buildLaps([60], { rateHz: 1 }));
 

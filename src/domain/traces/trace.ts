@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { findLowerBound, type TracePoint } from './trace-point';
-
 import type { Lap } from '@/domain/journal/lap-list';
+
+import { findLowerBound, type TracePoint } from './trace-point';
 
 // One loop for a column is several times faster than a schema for each of its elements.
 const columnSchema = z.custom<number[]>(

@@ -1,8 +1,8 @@
-import type { Direction } from './custom-track';
-import { DIRECTION_LABELS, type Track, type TrackFact } from './track';
-
 import { formatCount } from '@/utils/format-count';
 import { type DisplayUnit, formatMeasurement } from '@/utils/units';
+
+import type { Direction } from './custom-track';
+import { DIRECTION_LABELS, type Track, type TrackFact } from './track';
 
 const LENGTH_DECIMAL_COUNT = 2;
 

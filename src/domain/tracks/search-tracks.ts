@@ -1,6 +1,6 @@
-import type { Track } from './track';
-
 import { filterByQuery } from '@/utils/filter-by-query';
+
+import type { Track } from './track';
 
 const STATE_NAMES: Record<string, string> = {
   AZ: 'Arizona',

@@ -1,7 +1,7 @@
+import { TIME_ZONE_COUNTRIES } from '@/data/time-zones';
+
 import { isTimeZoneSupported } from './local-time';
 import { getTimeZoneLabel, searchTimeZones } from './time-zones';
-
-import { TIME_ZONE_COUNTRIES } from '@/data/time-zones';
 
 it('lists the current time zone first, then the US ones', () => {
   expect(searchTimeZones(TIME_ZONE_COUNTRIES, 'Europe/Rome', '').slice(0, 3)).toEqual([

@@ -1,3 +1,5 @@
+import { DISTANCE_UNITS } from '@/utils/units';
+
 import {
   createTrackFormSchema,
   getNewTrackFields,
@@ -5,8 +7,6 @@ import {
   getTrackFormValues,
   parseCoordinates,
 } from './track-form';
-
-import { DISTANCE_UNITS } from '@/utils/units';
 
 const NEW_FIELDS = getNewTrackFields('Barber', 'America/Chicago');
 

@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
-import { DIRECTIONS, TRACK_LENGTH_RANGE_KM, TURN_COUNT_RANGE } from './custom-track';
-import { isTimeZoneSupported } from './local-time';
-import type { Coordinates } from './track';
-
 import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
 import { MAX_NAME_LENGTH } from '@/domain/records/record-fields';
 import type { RecordInput } from '@/domain/records/record-kinds';
 import { parseDecimal } from '@/utils/parse-decimal';
 import { createPlainUnit, type DisplayUnit } from '@/utils/units';
+
+import { DIRECTIONS, TRACK_LENGTH_RANGE_KM, TURN_COUNT_RANGE } from './custom-track';
+import { isTimeZoneSupported } from './local-time';
+import type { Coordinates } from './track';
 
 export const TURN_UNIT = createPlainUnit('');
 

@@ -1,11 +1,11 @@
+import { PRESET_TRACKS } from '@/data/tracks';
+import { DISTANCE_UNITS } from '@/utils/units';
+import { buildCustomTrack, buildSession, buildTrackDay } from '@test/build-records';
+
 import { describeTrack } from './describe-track';
 import { getTrackOutlines } from './get-track-outlines';
 import { searchTracks } from './search-tracks';
 import { convertCustomTrack, getTrackName } from './track';
-
-import { PRESET_TRACKS } from '@/data/tracks';
-import { DISTANCE_UNITS } from '@/utils/units';
-import { buildCustomTrack, buildSession, buildTrackDay } from '@test/build-records';
 
 const buildTrack = (overrides) => convertCustomTrack(buildCustomTrack(overrides));
 const findPreset = (id) => PRESET_TRACKS.find((track) => track.id === id);

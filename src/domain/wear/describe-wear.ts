@@ -1,9 +1,9 @@
+import { formatList } from '@/utils/format-list';
+
 import { getZoneCondition, type TireWear, type WearStatus, type ZoneWear } from './tire-wear';
 import type { WearFinding, WearPattern } from './wear-analysis';
 import { PATTERN_GUIDES } from './wear-guide';
 import { mapZones, type Zone, ZONES } from './wear-photo';
-
-import { formatList } from '@/utils/format-list';
 
 type WearSeverity = 'success' | 'warning' | 'danger' | 'neutral';
 

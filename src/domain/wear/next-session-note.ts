@@ -1,9 +1,9 @@
-import type { WearSuggestion } from './wear-analysis';
-
 import type { JournalTables } from '@/domain/journal/best-lap';
 import { getDaySessions, sortDays } from '@/domain/journal/journal-order';
 import type { Session } from '@/domain/journal/session';
 import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
+
+import type { WearSuggestion } from './wear-analysis';
 
 /** Returns the session after `session` on its day, or else the bike's first one on a later day. */
 export function findNextSession(tables: JournalTables, session: Session): Session | undefined {

@@ -1,6 +1,3 @@
-import { describeZone, summarizeWear } from './describe-wear';
-import { getRefreshRequest, getTireWear } from './tire-wear';
-
 import { buildSession } from '@test/build-records';
 import { buildTables } from '@test/build-tables';
 import {
@@ -10,6 +7,9 @@ import {
   buildWearAnalysis,
   buildWearPhotos,
 } from '@test/build-wear';
+
+import { describeZone, summarizeWear } from './describe-wear';
+import { getRefreshRequest, getTireWear } from './tire-wear';
 
 const sessionId = buildSession().id;
 const photos = buildWearPhotos(sessionId);

@@ -1,3 +1,6 @@
+import type { RecordTables } from '@/domain/records/record-table';
+import type { Axle } from '@/domain/tires/axle';
+
 import type {
   AnalysisRequest,
   WearAnalysis,
@@ -8,9 +11,6 @@ import type {
 } from './wear-analysis';
 import { getAdviceKey } from './wear-context';
 import { mapZones, type WearPhoto, type Zone, ZONES } from './wear-photo';
-
-import type { RecordTables } from '@/domain/records/record-table';
-import type { Axle } from '@/domain/tires/axle';
 
 export type WearStatus =
   'incomplete' | 'unanalyzed' | 'uploadFailed' | 'pending' | 'failed' | 'done';

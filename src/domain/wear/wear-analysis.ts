@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { ZONES } from './wear-photo';
-
 import { instantSchema, recordFieldsSchema } from '@/domain/records/record-fields';
 import { AXLES } from '@/domain/tires/axle';
 import { VERDICTS } from '@/domain/tires/verdict';
+
+import { ZONES } from './wear-photo';
 
 /** A photo can show the first five. The rider finds the others by hand. */
 export const WEAR_PATTERNS = [

@@ -1,7 +1,7 @@
-import { getWearContext } from './wear-context';
-
 import { TIRE_CATALOG } from '@/data/tires';
 import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
+
+import { getWearContext } from './wear-context';
 
 /** This rear slick needs warmers, suits a track of 15 to 50 °C and runs 25 to 28 psi hot. */
 function getRearContext(sessionFields, dayFields = {}) {

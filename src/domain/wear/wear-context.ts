@@ -1,5 +1,3 @@
-import type { WearContext } from './wear-analysis';
-
 import type { Bike } from '@/domain/garage/bike';
 import type { Session } from '@/domain/journal/session';
 import { AXLE_FIELDS, getSessionTire } from '@/domain/journal/session-changes';
@@ -9,6 +7,8 @@ import type { Axle } from '@/domain/tires/axle';
 import { getTirePressures, type TirePressures } from '@/domain/tires/calculate-pressures';
 import { findCompound, type TireCompound } from '@/domain/tires/tire-catalog';
 import { getVerdict } from '@/domain/tires/verdict';
+
+import type { WearContext } from './wear-analysis';
 
 type WearPressureCheck = WearContext['pressureCheck'];
 

@@ -1,6 +1,6 @@
-import { DEFAULT_ADVICE_INPUTS, getRidingDate, getSelectedBike } from './advice-inputs';
-
 import { buildBike } from '@test/build-records';
+
+import { DEFAULT_ADVICE_INPUTS, getRidingDate, getSelectedBike } from './advice-inputs';
 
 const BIKES = ['SV650', 'YZF-R6', 'ZX-10R'].map((model, index) =>
   buildBike({ id: model, model, createdAt: `2026-0${index + 1}-01T00:00:00.000Z` }),

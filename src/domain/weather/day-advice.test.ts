@@ -1,9 +1,9 @@
+import { rankTireSets } from '@/domain/tires/rank-tire-sets';
+import { buildCompound, buildConditions } from '@test/build-tires';
+
 import { describeDay, getHourAdvice } from './day-advice';
 import { describeCoverage, getSetPairName } from './describe-day-set';
 import { findDaySet, getSetVerdict } from './find-day-set';
-
-import { rankTireSets } from '@/domain/tires/rank-tire-sets';
-import { buildCompound, buildConditions } from '@test/build-tires';
 
 const WINDOW = { minTrackC: 20, maxTrackC: 50 };
 const COOL_TO_WARM_C = [10, 12, 24, 28, 32, 36, 38, 38, 36, 24];

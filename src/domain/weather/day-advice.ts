@@ -1,5 +1,3 @@
-import { describeHours, type RidingHour } from './riding-hours';
-
 import { type AdviceOptions, adviseCompound } from '@/domain/tires/advise-compound';
 import { rankTireSets } from '@/domain/tires/rank-tire-sets';
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
@@ -7,6 +5,8 @@ import type { TireCompound, TrackWindow } from '@/domain/tires/tire-catalog';
 import { createTireSet, type TireSet } from '@/domain/tires/tire-set';
 import { FAILURE_MARGIN_C, getWindowDistanceC, VERDICTS } from '@/domain/tires/verdict';
 import { STORED_UNITS } from '@/utils/units';
+
+import { describeHours, type RidingHour } from './riding-hours';
 
 const CONCERNS = ['Wet', 'Too cold', 'On the cold side', 'Too hot', 'On the hot side'] as const;
 

@@ -1,7 +1,7 @@
+import { type DisplayUnit, formatRange } from '@/utils/units';
+
 import { describeHours, type RidingHour } from './riding-hours';
 import { getSky, type Sky, SKY_LABELS } from './sky';
-
-import { type DisplayUnit, formatRange } from '@/utils/units';
 
 export interface DayOutlook {
   sky: Sky;

@@ -1,7 +1,7 @@
-import type { DaySet } from './find-day-set';
-
 import type { TireSet } from '@/domain/tires/tire-set';
 import { formatCount } from '@/utils/format-count';
+
+import type { DaySet } from './find-day-set';
 
 /** Names a set with the compounds that it uses: "Pirelli Diablo Superbike SC1/SC2". */
 export function getSetPairName({ maker, name, front, rear }: TireSet): string {

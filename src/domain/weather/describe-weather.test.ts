@@ -1,12 +1,12 @@
+import { TEMPERATURE_UNITS } from '@/utils/units';
+import { buildForecast } from '@test/build-forecast';
+
 import {
   describeEstimate,
   describeForecastAge,
   describeReadingOrigin,
   getClampedNote,
 } from './describe-weather';
-
-import { TEMPERATURE_UNITS } from '@/utils/units';
-import { buildForecast } from '@test/build-forecast';
 
 const { fahrenheit } = TEMPERATURE_UNITS;
 

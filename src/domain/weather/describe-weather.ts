@@ -1,8 +1,3 @@
-import type { EntryScope } from './advice-inputs';
-import { isColdMorning, isSunOnTrack, SHADE_OFFSET_C } from './estimate-track-temperature';
-import { type Forecast, isForDeviceLocation } from './forecast';
-import type { ForecastWeather, TrackWeather } from './track-weather';
-
 import { formatCalendarDate, MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/tracks/local-time';
 import { formatCount } from '@/utils/format-count';
 import {
@@ -11,6 +6,11 @@ import {
   formatDegrees,
   formatMeasurement,
 } from '@/utils/units';
+
+import type { EntryScope } from './advice-inputs';
+import { isColdMorning, isSunOnTrack, SHADE_OFFSET_C } from './estimate-track-temperature';
+import { type Forecast, isForDeviceLocation } from './forecast';
+import type { ForecastWeather, TrackWeather } from './track-weather';
 
 const HOURS_PER_DAY = 24;
 

@@ -1,12 +1,12 @@
-import { getHourConditions } from './day-advice';
-import type { RidingHour } from './riding-hours';
-
 import type { AdviceOptions } from '@/domain/tires/advise-compound';
 import { rankTireSets } from '@/domain/tires/rank-tire-sets';
 import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import { fitsAxle, type TireCompound } from '@/domain/tires/tire-catalog';
 import { groupCompoundsBySet, type TireSet } from '@/domain/tires/tire-set';
 import { getVerdict, getWorseVerdict, lacksWarmers, type Verdict } from '@/domain/tires/verdict';
+
+import { getHourConditions } from './day-advice';
+import type { RidingHour } from './riding-hours';
 
 interface CompoundPair {
   front: TireCompound;

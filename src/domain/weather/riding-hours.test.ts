@@ -1,8 +1,8 @@
-import { getDayOutlook } from './day-outlook';
-import { describeHours, getRidingHours, isRidingTime } from './riding-hours';
-
 import { TEMPERATURE_UNITS } from '@/utils/units';
 import { buildForecastContext } from '@test/build-forecast';
+
+import { getDayOutlook } from './day-outlook';
+import { describeHours, getRidingHours, isRidingTime } from './riding-hours';
 
 it('estimates the track for each hour from 8 AM to 5 PM', () => {
   const hours = getRidingHours(buildForecastContext(), '2027-05-09');

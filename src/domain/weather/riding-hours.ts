@@ -1,6 +1,6 @@
-import { type ForecastContext, type ForecastWeather, getForecastWeather } from './track-weather';
-
 import { formatHour, MINUTES_PER_HOUR } from '@/domain/tracks/local-time';
+
+import { type ForecastContext, type ForecastWeather, getForecastWeather } from './track-weather';
 
 export const FIRST_RIDING_HOUR = 8;
 export const LAST_RIDING_HOUR = 17;

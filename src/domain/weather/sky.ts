@@ -1,6 +1,6 @@
-import type { TrackWeather } from './track-weather';
-
 import { isColdDay } from '@/domain/tires/riding-conditions';
+
+import type { TrackWeather } from './track-weather';
 
 const HOT_AMBIENT_C = 32;
 

@@ -1,10 +1,10 @@
-import { getLocationKey } from './forecast';
-import { getAdviceTime, getForecastWeather } from './track-weather';
-
 import { convertCustomTrack } from '@/domain/tracks/track';
 import { TEMPERATURE_UNITS } from '@/utils/units';
 import { buildForecast, buildForecastContext } from '@test/build-forecast';
 import { buildCustomTrack } from '@test/build-records';
+
+import { getLocationKey } from './forecast';
+import { getAdviceTime, getForecastWeather } from './track-weather';
 
 const SATURDAY_NOON = { date: '2027-05-08', minuteOfDay: 720 };
 

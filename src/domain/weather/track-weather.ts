@@ -1,9 +1,9 @@
-import { estimateTrackC } from './estimate-track-temperature';
-import { findWeather, type Forecast } from './forecast';
-
 import { AMBIENT_RANGE_C } from '@/domain/records/measurements';
 import { getInstantMs, type LocalTime, MS_PER_HOUR, NOON_MINUTE } from '@/domain/tracks/local-time';
 import type { DisplayUnit } from '@/utils/units';
+
+import { estimateTrackC } from './estimate-track-temperature';
+import { findWeather, type Forecast } from './forecast';
 
 const DRYING_OFFSETS_MS = [MS_PER_HOUR, 2 * MS_PER_HOUR];
 

@@ -1,11 +1,11 @@
-import type { AccountStore } from './account-store';
-import { decodeAccessToken } from './login';
-
 import { RECORD_KINDS } from '@/domain/records/record-kinds';
 import type { ApiClient } from '@/services/api/api-client';
 import type { ApiSchemas } from '@/services/api/api-types';
 import type { JournalStore } from '@/services/journal/journal-store';
 import type { SyncEngine } from '@/services/sync/sync-engine';
+
+import type { AccountStore } from './account-store';
+import { decodeAccessToken } from './login';
 
 /** A verified sign-in that waits for the rider's consent to replace another account's journal. */
 export interface AccountSwitch {

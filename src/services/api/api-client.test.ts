@@ -1,7 +1,7 @@
-import { createApiClient } from './api-client';
-
 import { FakeConnection } from '@test/fake-server/fake-connection';
 import { FakeHttpError } from '@test/fake-server/fake-route';
+
+import { createApiClient } from './api-client';
 
 const QUERY = { lat: 39.54, lon: -122.33 };
 

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { EXPORT_FORMAT, EXPORT_VERSION } from './journal-export';
-
 import {
   RECORD_KINDS,
   RECORD_SCHEMAS,
@@ -9,6 +7,8 @@ import {
   type RecordsByKind,
 } from '@/domain/records/record-kinds';
 import { parseJson } from '@/utils/parse-json';
+
+import { EXPORT_FORMAT, EXPORT_VERSION } from './journal-export';
 
 /** An edit must be later than the version it replaces, and instants end with the year 9999. */
 const MAX_UPDATED_AT = '9000';

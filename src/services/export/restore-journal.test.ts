@@ -1,10 +1,10 @@
-import { serializeJournal } from './journal-export';
-import { restoreJournal } from './restore-journal';
-
 import { JournalStore } from '@/services/journal/journal-store';
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { buildServices } from '@test/build-services';
 import { getSeedEntries } from '@test/seed';
+
+import { serializeJournal } from './journal-export';
+import { restoreJournal } from './restore-journal';
 
 const EARLIER = '2026-06-01T10:00:00.000Z';
 const LATER = '2026-06-01T11:00:00.000Z';

@@ -1,11 +1,11 @@
-import { type ExportedRecord, parseExport, type RestoreRefusal } from './parse-export';
-
 import type { RecordKind } from '@/domain/records/record-kinds';
 import { type MutableRecordSet, resolveOrphans } from '@/domain/records/resolve-orphans';
 import type { PickedFile } from '@/services/documents';
 import type { JournalStore } from '@/services/journal/journal-store';
 import { getRecordKey, type StoredRecord } from '@/services/journal/stored-record';
 import { PUSHED_KINDS } from '@/services/sync/pushed-kinds';
+
+import { type ExportedRecord, parseExport, type RestoreRefusal } from './parse-export';
 
 export const MAX_RESTORE_MEGABYTES = 100;
 

@@ -1,8 +1,8 @@
-import { JournalStore } from './journal-store';
-
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { buildServices } from '@test/build-services';
 import { getSeedEntries } from '@test/seed';
+
+import { JournalStore } from './journal-store';
 
 const getTables = (journal) => journal.state.getState().tables;
 

@@ -1,7 +1,7 @@
-import type { StoredRecord } from './stored-record';
-
 import { PARENT_LINKS, type RecordKind, type RecordsByKind } from '@/domain/records/record-kinds';
 import type { RecordTable } from '@/domain/records/record-table';
+
+import type { StoredRecord } from './stored-record';
 
 /** The records of one kind in memory. It changes in place, so a write costs the same at any size. */
 export class RecordIndex<Kind extends RecordKind> {

@@ -1,11 +1,11 @@
+import type { KeyValueStorage, StorageEntry } from '@/services/key-value-storage';
+
 import {
   decodeStoredRecord,
   encodeStoredRecord,
   RECORD_KEY_PREFIX,
   type StoredRecord,
 } from './stored-record';
-
-import type { KeyValueStorage, StorageEntry } from '@/services/key-value-storage';
 
 /** Holds the value of an unreadable record after a valid record has taken its key. */
 const QUARANTINE_KEY_PREFIX = 'unreadable/';

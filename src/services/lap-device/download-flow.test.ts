@@ -1,10 +1,10 @@
-import { DownloadFlow } from './download-flow';
-import { LapDeviceError } from './lap-device-error';
-import { RaceBoxClient } from './racebox-client';
-
 import { PRESET_TRACKS } from '@/data/tracks';
 import { createSimulatedTransport } from '@dev/racebox/simulated-transport';
 import { buildServices } from '@test/build-services';
+
+import { DownloadFlow } from './download-flow';
+import { LapDeviceError } from './lap-device-error';
+import { RaceBoxClient } from './racebox-client';
 
 async function startScan(settings = {}) {
   const transport = createSimulatedTransport(() => ({ recordsPerSecond: 50_000, ...settings }));

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Services } from '@/services/services';
+
 import type {
   DownloadProgress,
   LapDevice,
@@ -9,8 +11,6 @@ import type {
   SessionListing,
 } from './lap-device';
 import { getLapDeviceFailure, LapDeviceError, type LapDeviceFailure } from './lap-device-error';
-
-import type { Services } from '@/services/services';
 
 export type UnlockAttempt = 'none' | 'pending' | 'rejected';
 

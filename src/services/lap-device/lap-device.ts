@@ -1,8 +1,8 @@
-import type { LapDeviceFailure } from './lap-device-error';
-
 import type { DeviceSession } from '@/domain/laps/device-session';
 import type { GatedTrack } from '@/domain/laps/time-session';
 import type { Trace } from '@/domain/traces/trace';
+
+import type { LapDeviceFailure } from './lap-device-error';
 
 export interface NearbyDevice {
   id: string;

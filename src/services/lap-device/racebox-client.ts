@@ -1,3 +1,9 @@
+import { type DeviceSession, summarizeSession } from '@/domain/laps/device-session';
+import { extendTrace } from '@/domain/traces/derive-motion';
+import { removeOutliers } from '@/domain/traces/remove-outliers';
+import { createEmptyTrace, type Trace } from '@/domain/traces/trace';
+import type { GpsFix } from '@/domain/traces/trace-point';
+
 import type { Advertisement, BluetoothTransport } from './bluetooth-transport';
 import type {
   LapDevice,
@@ -10,12 +16,6 @@ import { LapDeviceError } from './lap-device-error';
 import { RACEBOX_UART, RaceBoxConnection } from './racebox-connection';
 import { downloadMemory } from './racebox-download';
 import { MESSAGE_IDS } from './racebox-messages';
-
-import { type DeviceSession, summarizeSession } from '@/domain/laps/device-session';
-import { extendTrace } from '@/domain/traces/derive-motion';
-import { removeOutliers } from '@/domain/traces/remove-outliers';
-import { createEmptyTrace, type Trace } from '@/domain/traces/trace';
-import type { GpsFix } from '@/domain/traces/trace-point';
 
 const SCAN_TIMEOUT_MS = 15_000;
 const REPLY_TIMEOUT_MS = 10_000;

@@ -1,10 +1,10 @@
+import { SessionSplitter } from '@/domain/laps/session-splitter';
+import type { GpsFix } from '@/domain/traces/trace-point';
+
 import type { DownloadProgress } from './lap-device';
 import { getLapDeviceFailure, type LapDeviceFailure } from './lap-device-error';
 import type { RaceBoxConnection } from './racebox-connection';
 import { type Message, MESSAGE_IDS } from './racebox-messages';
-
-import { SessionSplitter } from '@/domain/laps/session-splitter';
-import type { GpsFix } from '@/domain/traces/trace-point';
 
 export interface Download {
   sessions: GpsFix[][];

@@ -1,7 +1,7 @@
+import type { GpsFix } from '@/domain/traces/trace-point';
+
 import type { MemoryStatus } from './lap-device';
 import { encodeFrame, type Frame, RACEBOX_CLASS } from './racebox-frames';
-
-import type { GpsFix } from '@/domain/traces/trace-point';
 
 export const MESSAGE_IDS = {
   liveData: 0x01,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { getBackoffDelayMs } from './backoff';
-
 import type { Login } from '@/services/account/login';
 import type { ServerConnection, Socket } from '@/services/api/server-connection';
 import { parseJson } from '@/utils/parse-json';
+
+import { getBackoffDelayMs } from './backoff';
 
 const TOKEN_REFUSED_CLOSE_CODE = 4401;
 

@@ -1,8 +1,8 @@
-import { PUSHED_KINDS } from './pushed-kinds';
-
 import { RECORD_KINDS, RECORD_SCHEMAS } from '@/domain/records/record-kinds';
 import type { JournalStore } from '@/services/journal/journal-store';
 import { getRecordKey, type StoredRecord } from '@/services/journal/stored-record';
+
+import { PUSHED_KINDS } from './pushed-kinds';
 
 interface PulledRecords {
   records: StoredRecord[];

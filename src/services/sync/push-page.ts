@@ -1,7 +1,7 @@
-import { PUSHED_KINDS } from './pushed-kinds';
-
 import type { JournalStore } from '@/services/journal/journal-store';
 import type { StoredRecord } from '@/services/journal/stored-record';
+
+import { PUSHED_KINDS } from './pushed-kinds';
 
 const MAX_PAGE_RECORD_COUNT = 500;
 /** Far below the server's limit, so that a page also fits the request timeout on a weak signal. */

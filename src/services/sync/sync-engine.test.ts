@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import { SyncEngine } from './sync-engine';
-
 import { ApiError } from '@/services/api/api-error';
 import { buildBike } from '@test/build-records';
 import { FakeHttpError } from '@test/fake-server/fake-route';
 import { loadSignedInPhone } from '@test/load-phone';
+
+import { SyncEngine } from './sync-engine';
 
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const countSyncs = ({ server }) => server.requests.filter(({ path }) => path === '/sync').length;

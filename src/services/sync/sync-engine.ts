@@ -1,16 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AccountStore } from '@/services/account/account-store';
+import { ApiError } from '@/services/api/api-error';
+import type { JournalStore } from '@/services/journal/journal-store';
+import type { Services } from '@/services/services';
+
 import { getBackoffDelayMs } from './backoff';
 import { openEventSocket } from './event-socket';
 import type { FileSync } from './file-sync';
 import { PUSHED_KINDS } from './pushed-kinds';
 import { classifyError, classifyOutcome, type SyncFailure } from './sync-failure';
 import { syncRecords } from './sync-records';
-
-import type { AccountStore } from '@/services/account/account-store';
-import { ApiError } from '@/services/api/api-error';
-import type { JournalStore } from '@/services/journal/journal-store';
-import type { Services } from '@/services/services';
 
 /** Lets the writes of one save, such as a session and its laps, share a request. */
 const CHANGE_DELAY_MS = 500;

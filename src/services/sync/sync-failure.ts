@@ -1,6 +1,6 @@
-import type { RejectionCode } from './sync-records';
-
 import { ApiError } from '@/services/api/api-error';
+
+import type { RejectionCode } from './sync-records';
 
 /** Why the last sync did not finish. */
 export type SyncFailure = 'offline' | 'server' | 'storage' | 'quota' | 'rejected' | 'outdatedApp';

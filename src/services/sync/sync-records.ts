@@ -1,12 +1,12 @@
-import { mergeReply, parsePulledRecords } from './merge-reply';
-import { selectPushPage } from './push-page';
-import { PUSHED_KINDS } from './pushed-kinds';
-
 import type { AccountStore } from '@/services/account/account-store';
 import { ApiError, isApiError } from '@/services/api/api-error';
 import type { ApiSchemas } from '@/services/api/api-types';
 import type { JournalStore } from '@/services/journal/journal-store';
 import type { StoredRecord } from '@/services/journal/stored-record';
+
+import { mergeReply, parsePulledRecords } from './merge-reply';
+import { selectPushPage } from './push-page';
+import { PUSHED_KINDS } from './pushed-kinds';
 
 export type RejectionCode = ApiSchemas['RejectedRecord']['code'];
 

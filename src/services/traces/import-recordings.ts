@@ -1,6 +1,6 @@
-import { type RecordingImport, type RecordingStores, saveRecording } from './save-recording';
-
 import type { LapDevice } from '@/services/lap-device/lap-device';
+
+import { type RecordingImport, type RecordingStores, saveRecording } from './save-recording';
 
 /** Saves each of `imports` in turn, and resolves to the number that were not duplicates. */
 export async function importRecordings(

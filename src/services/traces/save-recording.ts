@@ -1,6 +1,3 @@
-import { closeUndoLog, openUndoLog } from './import-undo-log';
-import type { TraceStore } from './trace-store';
-
 import { findBestLap } from '@/domain/journal/best-lap';
 import type { Lap } from '@/domain/journal/lap-list';
 import { buildNewSession } from '@/domain/journal/new-session';
@@ -12,6 +9,9 @@ import { buildTraceOutline } from '@/domain/traces/trace-drawing';
 import type { JournalStore } from '@/services/journal/journal-store';
 import type { StoredRecord } from '@/services/journal/stored-record';
 import type { Services } from '@/services/services';
+
+import { closeUndoLog, openUndoLog } from './import-undo-log';
+import type { TraceStore } from './trace-store';
 
 export interface RecordingStores extends Pick<Services, 'createId' | 'storage'> {
   journal: JournalStore;

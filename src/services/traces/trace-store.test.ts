@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { saveRecording } from './save-recording';
-
 import { loadStores } from '@/services/stores';
 import { buildRecording } from '@test/build-recording';
 import { buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { FakeHttpError } from '@test/fake-server/fake-route';
 import { loadSignedInPhone, reloadPhone } from '@test/load-phone';
+
+import { saveRecording } from './save-recording';
 
 const day = buildTrackDay();
 const { recording, trace } = buildRecording();

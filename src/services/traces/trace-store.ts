@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { type TraceEntry, TraceFiles } from './trace-files';
-
 import { getRecordingId } from '@/domain/laps/device-session';
 import { type Trace, traceSchema } from '@/domain/traces/trace';
 import type { AccountStore } from '@/services/account/account-store';
@@ -10,6 +8,8 @@ import type { JournalStore } from '@/services/journal/journal-store';
 import type { Services } from '@/services/services';
 import type { FileSync } from '@/services/sync/file-sync';
 import { createTaskQueue } from '@/utils/create-task-queue';
+
+import { type TraceEntry, TraceFiles } from './trace-files';
 
 export type TraceFailure = 'offline' | 'signedOut' | 'notUploaded' | 'failed';
 

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { PhotoStore } from './photo-store';
-
 import { getTireKey, type QueuedRequest } from '@/domain/wear/tire-wear';
 import {
   type AnalysisRequest,
@@ -15,6 +13,8 @@ import type { JournalStore } from '@/services/journal/journal-store';
 import { createPersistedStore, type PersistedStore } from '@/services/persisted-store';
 import type { Services } from '@/services/services';
 import type { FileSync } from '@/services/sync/file-sync';
+
+import type { PhotoStore } from './photo-store';
 
 const queueSchema = z.object({
   requestsByTire: z.record(

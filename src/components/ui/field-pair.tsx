@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row } from '@/components/ui/layout';
+import { Row } from './layout';
 
 /** Two fields side by side. */
 export function FieldPair({

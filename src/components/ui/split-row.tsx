@@ -1,10 +1,11 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CardSection } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+
+import { CardSection } from './card';
+import { Row } from './layout';
 
 const STEPPER_CELL_WIDTH = 170;
 

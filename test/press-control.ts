@@ -1,9 +1,0 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
-import { advanceTime } from './render-app';
-
-/** Presses the control and waits for the writes and navigation that it starts. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
