@@ -1,9 +1,11 @@
 // Starts the dev server and the app's dev entry. PORT sets the server's port, and arguments go to
 // `expo start`: npm run dev -- --port 8082
 
-import { concurrently } from 'concurrently';
+import { createConcurrently } from 'concurrently';
 
-const { commands, result } = concurrently(
+// Unlike `concurrently`, this does not repeat the terminal's SIGINT, which would abort the server's
+// shutdown.
+const { commands, result } = createConcurrently(
   [
     { name: 'server', command: 'poetry -C server run python -m dev' },
     {
@@ -24,8 +26,8 @@ server?.close.subscribe(({ exitCode, killed }) => {
       'It needs PostgreSQL, a free port and its packages (poetry -C server install).\n',
   );
 });
-// Expo reads Ctrl+C as a key, so the server receives no signal from the terminal.
-app?.close.subscribe(() => server?.kill('SIGINT'));
+// When Expo reads Ctrl+C as a key, the server receives no signal from the terminal.
+app?.close.subscribe(() => server?.kill('SIGTERM'));
 
 await result.catch(() => {
   process.exitCode = 1;

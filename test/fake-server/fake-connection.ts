@@ -10,7 +10,7 @@ import type { NetworkState } from '@/services/network';
 import type { Services } from '@/services/services';
 
 /** `timeout` loses the request and fails only when the client's timeout has passed. */
-export type Fault = 'dropRequest' | 'dropReply' | 'timeout' | FakeHttpError;
+type Fault = 'dropRequest' | 'dropReply' | 'timeout' | FakeHttpError;
 
 const ABNORMAL_CLOSE_CODE = 1006;
 

@@ -8,7 +8,7 @@ import { createTraceRoutes } from './fake-traces';
 import { FakeWear } from './fake-wear';
 import { FakeWeather } from './fake-weather';
 
-export interface ReceivedRequest extends Omit<FakeRequest, 'pathParams'> {
+interface ReceivedRequest extends Omit<FakeRequest, 'pathParams'> {
   method: string;
   path: string;
 }

@@ -12,7 +12,7 @@ export function UnsyncedBanner(): ReactNode {
     <Banner
       tone="danger"
       title={`${formatCount(pendingCount, 'change')} never synced`}
-      message="What hasn’t synced is lost unless you export it."
+      message="Export a copy to keep what hasn’t synced."
     />
   );
 }

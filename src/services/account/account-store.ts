@@ -12,7 +12,7 @@ import type { Services } from '@/services/services';
 /** `expired` means that the rider did not sign out, but has to sign in again. */
 export type AccountStatus = 'signedOut' | 'signedIn' | 'expired';
 
-export interface AccountState {
+interface AccountState {
   status: AccountStatus;
 }
 

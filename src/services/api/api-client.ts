@@ -12,7 +12,7 @@ import type {
 } from './api-types';
 import type { ServerConnection } from './server-connection';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 interface RequestOptions<Op> extends Pick<
   AxiosRequestConfig,

@@ -15,7 +15,7 @@ const TEMPORARY_STATUSES = new Set<unknown>([408, 429]);
  * - `refused`: any other 4xx status.
  * - `server`: a 5xx status, or a reply that is not the API's.
  */
-export type ApiErrorKind = 'offline' | 'unauthorized' | 'refused' | 'server';
+type ApiErrorKind = 'offline' | 'unauthorized' | 'refused' | 'server';
 
 interface ApiErrorDetails {
   status?: number;

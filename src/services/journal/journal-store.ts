@@ -18,7 +18,7 @@ import type { CrashReporter } from '@/services/crash-reporter';
 import type { Services } from '@/services/services';
 import { createTaskQueue } from '@/utils/create-task-queue';
 
-export interface JournalState {
+interface JournalState {
   tables: RecordTables;
   /** The number of stored values that could not be read. They stay on disk. */
   unreadableCount: number;
