@@ -3,8 +3,18 @@ from functools import cache
 import numpy as np
 import pytest
 from PIL import Image, ImageDraw, ImageEnhance, ImageFilter, ImageOps
+from skimage.filters import gaussian
 
-from dev.tire_textures import SHAPE, create_noise, create_tire_photo, render_height_field
+from dev.tire_textures import (
+    COLUMNS,
+    ROWS,
+    SHAPE,
+    create_noise,
+    create_tire_photo,
+    draw_grooved,
+    draw_smooth,
+    render_height_field,
+)
 from outlap_server.analysis.vision.pipeline import analyze_photo
 
 CONDITIONS = ["even_wear", "cold_tear", "hot_tear", "graining", "blistering"]
@@ -82,6 +92,32 @@ def test_cut_on_a_slick_is_not_even_wear():
     result = analyze_photo(photo)
 
     assert (result.condition, result.problem) == (None, None)
+
+
+def test_finely_jagged_crack_is_not_masked_as_a_groove():
+    photo = get_tire_photo("smooth").copy()
+    random = np.random.default_rng(0)
+    for column in (150, 300, 450):
+        crack = [(column + random.normal(0, 3), row) for row in range(150, 650, 5)]
+        ImageDraw.Draw(photo).line(crack, fill=(20, 20, 20), width=3)
+
+    assert analyze_photo(photo).condition is None
+
+
+def test_dust_in_grooves_keeps_even_wear():
+    random = np.random.default_rng(0)
+    is_groove = draw_grooved(random) < -0.5
+    pixels = np.array(get_tire_photo("grooved"))
+    pixels[is_groove & (random.random(SHAPE) < 0.04)] = 255
+
+    assert analyze_photo(Image.fromarray(pixels)).condition == "even_wear"
+
+
+def test_dense_tread_pattern_is_even_wear():
+    is_groove = (COLUMNS % 100 < 40) | (ROWS % 200 < 25)
+    photo = render_tire(lambda random: gaussian(-8.0 * is_groove, 1) + draw_smooth(random))
+
+    assert analyze_photo(photo).condition == "even_wear"
 
 
 def test_blotchy_rubber_is_unclear():

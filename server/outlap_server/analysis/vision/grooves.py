@@ -7,11 +7,13 @@ and a ridge of torn rubber lies among others that are as strong.
 from dataclasses import dataclass
 
 import numpy as np
-from skimage.measure import label, regionprops
+from skimage.filters import median
+from skimage.measure import label
 from skimage.morphology import closing, dilation, opening
 from skimage.segmentation import find_boundaries
 
-from outlap_server.analysis.vision.orientation import EPSILON, measure_orientation
+from outlap_server.analysis.vision.orientation import EPSILON, measure_energy, measure_orientation
+from outlap_server.analysis.vision.regions import measure_region_axes, measure_region_means
 from outlap_server.analysis.vision.surface import (
     FRAME_SIZE,
     FloatImage,
@@ -25,6 +27,7 @@ MAX_GROOVE_WIDTH = 45
 # An area this wide with no plain rubber in it is a field of ridges, never a groove.
 MIN_RIDGE_FIELD_SIZE = 71
 RIDGE_GAP_SIZE = 11
+SPECKLE_FILTER_SIZE = 5
 EDGE_WINDOW_SIGMA = 2
 MIN_EDGE_COHERENCE = 0.8
 STRAIGHTNESS_WINDOW_SIGMA = 10
@@ -62,44 +65,50 @@ def measure_background_gradient(gradient: FloatImage) -> FloatImage:
     return background
 
 
+def remove_speckle(image: FloatImage) -> FloatImage:
+    """Removes dust and glints, whose gradients point every way and so fragment a groove's edge.
+
+    A wider Gaussian blur would do that too, but it smooths a jagged crack into a clean line.
+    """
+    # One pass per axis approximates the square median filter at a fifth of its cost.
+    row_footprint = np.ones((1, SPECKLE_FILTER_SIZE), dtype=np.uint8)
+    return blur_image(median(median(image, row_footprint), row_footprint.T), 1)
+
+
 def find_molded_edges(image: FloatImage) -> Mask:
     orientation = measure_orientation(image, EDGE_WINDOW_SIGMA)
     gradient = np.sqrt(orientation.energy)
     min_gradient = np.maximum(
         MIN_EDGE_GRADIENT, MIN_EDGE_TO_BACKGROUND_RATIO * measure_background_gradient(gradient)
     )
-    labels = label((orientation.coherence > MIN_EDGE_COHERENCE) & (gradient > min_gradient))
-    straightness = measure_orientation(image, STRAIGHTNESS_WINDOW_SIGMA).coherence
-    molded_labels = [
-        edge.label
-        for edge in regionprops(labels, intensity_image=straightness)
-        if edge.intensity_mean > MIN_EDGE_STRAIGHTNESS and edge.axis_major_length > MIN_EDGE_LENGTH
-    ]
-    return np.isin(labels, molded_labels)
+    edges = (orientation.coherence > MIN_EDGE_COHERENCE) & (gradient > min_gradient)
+    labels = label(edges)
+    coherence = measure_orientation(image, STRAIGHTNESS_WINDOW_SIGMA).coherence
+    straightness = measure_region_means(labels, coherence, edges)
+    _, lengths = measure_region_axes(labels)
+    is_molded = (straightness > MIN_EDGE_STRAIGHTNESS) & (lengths > MIN_EDGE_LENGTH)
+    molded_edges: Mask = is_molded[labels]
+    return molded_edges
 
 
 def find_grooves(recesses: Mask, molded_edges: Mask) -> Mask:
     """Returns the recesses that molded edges outline."""
     labels = label(recesses)
-    outline_labels = labels * find_boundaries(recesses, mode="inner")
-    groove_labels = [
-        outline.label
-        for outline in regionprops(outline_labels, intensity_image=molded_edges)
-        if outline.intensity_mean > MIN_MOLDED_OUTLINE_SHARE
-    ]
-    return np.isin(labels, groove_labels)
+    outlines = find_boundaries(recesses, mode="inner")
+    is_groove = measure_region_means(labels, molded_edges, outlines) > MIN_MOLDED_OUTLINE_SHARE
+    grooves: Mask = is_groove[labels]
+    return grooves
 
 
 def measure_contrast_share(surface: Surface, area: Mask) -> float:
     """Returns the share of the gradient energy in `area`, ignoring dust and sensor noise."""
-    energy = measure_orientation(blur_image(surface.log_luminance, 2), EDGE_WINDOW_SIGMA).energy
+    energy = measure_energy(blur_image(surface.log_luminance, 2), EDGE_WINDOW_SIGMA)
     return float(energy[area].sum() / (energy.sum() + EPSILON))
 
 
 def find_tread_layout(surface: Surface) -> TreadLayout:
-    image = blur_image(surface.log_luminance, 1)
-    recesses = find_recesses(image)
-    molded_edges = find_molded_edges(image)
+    recesses = find_recesses(blur_image(surface.log_luminance, 1))
+    molded_edges = find_molded_edges(remove_speckle(surface.log_luminance))
     molded = dilation(
         molded_edges | find_grooves(recesses, molded_edges), create_square_footprint(MARGIN_SIZE)
     )

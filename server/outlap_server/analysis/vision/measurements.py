@@ -10,7 +10,8 @@ from skimage.measure import label, regionprops
 from skimage.morphology import dilation
 
 from outlap_server.analysis.vision.grooves import MAX_GROOVE_WIDTH, TreadLayout
-from outlap_server.analysis.vision.orientation import EPSILON, measure_orientation
+from outlap_server.analysis.vision.orientation import EPSILON, measure_energy, measure_orientation
+from outlap_server.analysis.vision.regions import measure_region_axes
 from outlap_server.analysis.vision.surface import (
     FRAME_SIZE,
     FloatImage,
@@ -26,7 +27,7 @@ MIN_BAND_DENSITY = 0.6
 MIN_BAND_LENGTH = 0.9 * FRAME_SIZE
 MIN_BAND_SOLIDITY = 0.8
 MIN_PIT_DIAMETER = 0.02 * FRAME_SIZE
-MAX_PIT_ECCENTRICITY = 0.8
+MIN_PIT_AXIS_RATIO = 0.6
 MIN_PIT_SOLIDITY = 0.85
 MIN_RIB_COHERENCE = 0.95
 MIN_RIB_GRADIENT = 0.02
@@ -101,7 +102,7 @@ def measure_texture(maps: TextureMaps, area: Mask) -> Texture:
 
 def find_worn_band(surface: Surface, rubber: Mask, maps: TextureMaps) -> WornBand | None:
     """Returns the largest rough area if it crosses the frame unbroken, as track wear does."""
-    energy = measure_orientation(blur_image(surface.log_luminance, 1.5), window_sigma=3).energy
+    energy = measure_energy(blur_image(surface.log_luminance, 1.5), window_sigma=3)
     is_rough = (energy > MIN_ROUGH_GRADIENT**2).astype(np.float32)
     labels = label(blur_within(is_rough, rubber, sigma=10) > MIN_BAND_DENSITY)
     region = max(regionprops(labels), key=lambda candidate: candidate.area, default=None)
@@ -117,14 +118,15 @@ def find_worn_band(surface: Surface, rubber: Mask, maps: TextureMaps) -> WornBan
 
 def find_pits(recesses: Mask) -> Mask:
     labels = label(recesses)
-    pit_labels = [
-        region.label
-        for region in regionprops(labels)
-        if MIN_PIT_DIAMETER < region.equivalent_diameter_area < MAX_GROOVE_WIDTH
-        and region.eccentricity < MAX_PIT_ECCENTRICITY
-        and region.solidity > MIN_PIT_SOLIDITY
-    ]
-    return np.isin(labels, pit_labels)
+    diameters = np.sqrt(4 * np.bincount(labels.ravel()) / np.pi)
+    minor_axes, major_axes = measure_region_axes(labels)
+    is_candidate = (
+        (diameters > MIN_PIT_DIAMETER)
+        & (diameters < MAX_GROOVE_WIDTH)
+        & (minor_axes > MIN_PIT_AXIS_RATIO * major_axes)
+    )
+    candidates = regionprops(labels * is_candidate[labels])
+    return np.isin(labels, [pit.label for pit in candidates if pit.solidity > MIN_PIT_SOLIDITY])
 
 
 def measure_rib_share(maps: TextureMaps) -> float:

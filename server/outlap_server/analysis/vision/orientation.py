@@ -17,6 +17,12 @@ class Orientation:
     """1 where all edges around a pixel are parallel, 0 where they point every way."""
 
 
+def measure_energy(image: FloatImage, window_sigma: float) -> FloatImage:
+    """Returns `Orientation.energy` alone, at a third of the cost."""
+    row_gradient, column_gradient = np.asarray(np.gradient(image))
+    return blur_image(row_gradient**2 + column_gradient**2, window_sigma)
+
+
 def measure_orientation(image: FloatImage, window_sigma: float) -> Orientation:
     row_gradient, column_gradient = np.asarray(np.gradient(image))
     energy = blur_image(row_gradient**2 + column_gradient**2, window_sigma)

@@ -17,7 +17,8 @@ from outlap_server.analysis.vision.quality import find_photo_problem, has_tire_c
 from outlap_server.analysis.vision.surface import create_surface
 
 MIN_SHORT_SIDE_PIXELS = 320
-MIN_RUBBER_SHARE = 1 / 3
+# The grooves of a dense tread pattern, with their margins, mask about 3/4 of the frame.
+MIN_RUBBER_SHARE = 0.2
 
 
 @dataclass(frozen=True)

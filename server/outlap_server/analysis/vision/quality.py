@@ -30,8 +30,10 @@ def measure_gradient(image: FloatImage, percentile: float) -> float:
 
 
 def measure_saturation(surface: Surface) -> float:
-    brightest_channel = np.maximum(surface.rgb.max(axis=2), 1 / 255)
-    return float(np.median(np.ptp(surface.rgb, axis=2) / brightest_channel))
+    # NumPy reduces three contiguous planes much faster than a last axis of length 3.
+    channels = np.ascontiguousarray(np.moveaxis(surface.rgb, 2, 0))
+    brightest_channel = np.maximum(channels.max(axis=0), 1 / 255)
+    return float(np.median(np.ptp(channels, axis=0) / brightest_channel))
 
 
 def is_blurred(surface: Surface) -> bool:
