@@ -1,13 +1,13 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
-import type { FakeSocket } from './fake-events';
-import { FakeHttpError } from './fake-route';
-import { FakeServer } from './fake-server';
-
 import type { SocketHandlers } from '@/services/api/server-connection';
 import type { NetworkState } from '@/services/network';
 import type { Services } from '@/services/services';
+
+import type { FakeSocket } from './fake-events';
+import { FakeHttpError } from './fake-route';
+import { FakeServer } from './fake-server';
 
 /** `timeout` loses the request and fails only when the client's timeout has passed. */
 type Fault = 'dropRequest' | 'dropReply' | 'timeout' | FakeHttpError;

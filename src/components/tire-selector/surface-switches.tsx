@@ -19,15 +19,13 @@ export function SurfaceSwitches({
   );
   if (forecastWeather) return wetSwitch;
   return (
-    <SplitRow
-      first={wetSwitch}
-      second={
-        <SwitchRow
-          label="Sun"
-          value={weather.isClear}
-          onChange={(isClear) => updateInputs({ isClear })}
-        />
-      }
-    />
+    <SplitRow isPadded={false}>
+      {wetSwitch}
+      <SwitchRow
+        label="Sun"
+        value={weather.isClear}
+        onChange={(isClear) => updateInputs({ isClear })}
+      />
+    </SplitRow>
   );
 }

@@ -11,22 +11,18 @@ export function TemperatureSteppers({
   fields,
 }: Readonly<{ fields: TemperatureFields }>): ReactNode {
   return (
-    <SplitRow
-      first={
-        <CardSection style={styles.cell}>
-          <Stepper label="Air" accessibilityLabel="Air temperature" {...fields.air.stepperProps} />
-        </CardSection>
-      }
-      second={
-        <CardSection style={styles.cell}>
-          <Stepper
-            label="Track"
-            accessibilityLabel="Track temperature"
-            {...fields.track.stepperProps}
-          />
-        </CardSection>
-      }
-    />
+    <SplitRow isPadded={false}>
+      <CardSection style={styles.cell}>
+        <Stepper label="Air" accessibilityLabel="Air temperature" {...fields.air.stepperProps} />
+      </CardSection>
+      <CardSection style={styles.cell}>
+        <Stepper
+          label="Track"
+          accessibilityLabel="Track temperature"
+          {...fields.track.stepperProps}
+        />
+      </CardSection>
+    </SplitRow>
   );
 }
 

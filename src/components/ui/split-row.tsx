@@ -1,35 +1,44 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { CardSection } from './card';
-import { Row } from './layout';
 
-const STEPPER_CELL_WIDTH = 170;
+const STEPPER_CELL_WIDTH = 160;
+
+interface SplitRowProps {
+  minCellWidth?: number | 'auto';
+  /** Set to false for children that bring their own padding, such as a ListRow. */
+  isPadded?: boolean;
+  children: ReactNode;
+}
 
 /** A Card section whose children sit side by side, or stack when narrower than `minCellWidth`. */
 export function SplitRow({
   minCellWidth = STEPPER_CELL_WIDTH,
+  isPadded = true,
   children,
-}: Readonly<{ minCellWidth?: number | 'auto'; children: ReactNode }>): ReactNode {
-  const cellStyle = { flexBasis: minCellWidth, borderColor: useColors().divider };
+}: Readonly<SplitRowProps>): ReactNode {
+  const colors = useColors();
+  const cellStyle = { flexBasis: minCellWidth, backgroundColor: colors.surface };
+  // The row's color shows through the gaps as a divider, in either arrangement.
   return (
-    <Row isWrapping align="stretch" style={styles.row}>
+    <View style={[styles.row, { backgroundColor: colors.divider }]}>
       {Children.toArray(children)
         .filter((child) => isValidElement(child))
         .map((child) => (
-          <CardSection key={child.key} style={[styles.cell, cellStyle]}>
-            {child}
-          </CardSection>
+          <View key={child.key} style={[styles.cell, cellStyle]}>
+            {isPadded ? <CardSection style={styles.section}>{child}</CardSection> : child}
+          </View>
         ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The card clips the border of the first cell in each line.
-  row: { gap: 0, marginLeft: -SIZES.divider },
-  cell: { flexGrow: 1, paddingRight: SPACING.sm, borderLeftWidth: SIZES.divider },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.divider },
+  cell: { flexGrow: 1 },
+  section: { paddingRight: SPACING.md },
 });

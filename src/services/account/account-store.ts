@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { decodeAccessToken, Login, type Tokens, tokensSchema } from './login';
-import { createOwnerStore, type JournalOwner } from './owner-store';
-
 import type { ApiClient, SendRequest } from '@/services/api/api-client';
 import { ApiError } from '@/services/api/api-error';
 import type { ApiSchemas } from '@/services/api/api-types';
 import type { PersistedStore } from '@/services/persisted-store';
 import type { Services } from '@/services/services';
+
+import { decodeAccessToken, Login, type Tokens, tokensSchema } from './login';
+import { createOwnerStore, type JournalOwner } from './owner-store';
 
 /** `expired` means that the rider did not sign out, but has to sign in again. */
 export type AccountStatus = 'signedOut' | 'signedIn' | 'expired';

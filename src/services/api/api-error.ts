@@ -1,8 +1,8 @@
 import type { AxiosError } from 'axios';
 
-import type { ApiSchemas } from './api-types';
-
 import { parseJson } from '@/utils/parse-json';
+
+import type { ApiSchemas } from './api-types';
 
 type ErrorBody = Partial<ApiSchemas['ErrorBody']> | null | undefined;
 

@@ -1,9 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { RecordIndex } from './record-index';
-import { RecordStorage } from './record-storage';
-import type { StoredRecord } from './stored-record';
-
 import { getNextUpdatedAt } from '@/domain/records/get-next-updated-at';
 import {
   PARENT_LINKS,
@@ -17,6 +13,10 @@ import type { RecordTables } from '@/domain/records/record-table';
 import type { CrashReporter } from '@/services/crash-reporter';
 import type { Services } from '@/services/services';
 import { createTaskQueue } from '@/utils/create-task-queue';
+
+import { RecordIndex } from './record-index';
+import { RecordStorage } from './record-storage';
+import type { StoredRecord } from './stored-record';
 
 interface JournalState {
   tables: RecordTables;
