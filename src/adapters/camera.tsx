@@ -28,15 +28,19 @@ function CameraPreview({ ref, onReady, onError }: Readonly<CameraPreviewProps>):
   );
 }
 
+let hasRequestedPermission = false;
+
 export const deviceCamera: CameraService = {
   async getPermission() {
     const { status } = await Camera.getCameraPermissionsAsync();
     return status;
   },
   async requestPermission() {
-    // Android would prompt again after a first refusal, on each return to the app.
-    const permission = await deviceCamera.getPermission();
-    if (permission !== 'undetermined') return permission;
+    if ((await deviceCamera.getPermission()) === 'granted') return 'granted';
+    // Android reports an expired "Only this time" grant as denied, so a denial is asked about too.
+    // Each request also pauses the app, and the screen asks again on every return.
+    if (hasRequestedPermission) return 'denied';
+    hasRequestedPermission = true;
     const { granted } = await Camera.requestCameraPermissionsAsync();
     return granted ? 'granted' : 'denied';
   },
