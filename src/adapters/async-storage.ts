@@ -21,11 +21,12 @@ export function createAsyncStorage(namespace: string): KeyValueStorage {
       );
     },
     async setEntries(entries) {
+      // `multiSet` throws for an empty list.
+      if (entries.length === 0) return;
       await AsyncStorage.multiSet(entries.map(([key, value]) => [addPrefix(key), value]));
     },
     async removeKeys(keys) {
-      // Android rejects an empty list of keys.
-      if (keys.length > 0) await AsyncStorage.multiRemove(keys.map(addPrefix));
+      await AsyncStorage.multiRemove(keys.map(addPrefix));
     },
   };
 }
