@@ -163,6 +163,11 @@ describe('files as people save them', () => {
       { cause: 'invalidRecord', kind: 'session', index: 1 },
     ],
     [
+      'has a malformed trace outline',
+      buildFileText({ session: [buildSession({ traceOutline: 'M12.5 40L' })] }),
+      { cause: 'invalidRecord', kind: 'session', index: 0 },
+    ],
+    [
       'has a record that no edit could follow',
       buildFileText({ bike: [buildBike({ updatedAt: '9999-12-31T23:59:59.999Z' })] }),
       { cause: 'invalidRecord', kind: 'bike', index: 0 },
