@@ -2,11 +2,15 @@ import type { ComponentRef, ReactNode, Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
+  Platform,
   StyleSheet,
 } from 'react-native';
 
 import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '@/constants/theme';
 import { useColors, useColorSchemeName } from '@/hooks/use-colors';
+
+/** Android draws the selection in the exact color, which would hide the text. iOS fades it itself. */
+const SELECTION_ALPHA_HEX = Platform.OS === 'android' ? '40' : '';
 
 export type TextInputHandle = ComponentRef<typeof NativeTextInput>;
 
@@ -29,7 +33,9 @@ export function TextInput({
       keyboardAppearance={useColorSchemeName()}
       maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.link}
+      selectionColor={colors.link + SELECTION_ALPHA_HEX}
+      selectionHandleColor={colors.link}
+      cursorColor={colors.link}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
       {...inputProps}
     />

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { type ColorName, getMaxFontScale, TEXT_STYLES, type TextVariant } from '@/constants/theme';
+import {
+  type ColorName,
+  FONTS,
+  getMaxFontScale,
+  TEXT_STYLES,
+  type TextVariant,
+} from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 interface TextProps extends NativeTextProps {
@@ -20,16 +26,30 @@ export function Text({
 }: Readonly<TextProps>): ReactNode {
   const colors = useColors();
   const textStyle = TEXT_STYLES[variant];
+  const isItalic =
+    (StyleSheet.flatten(style)?.fontFamily ?? textStyle.fontFamily) === FONTS.display;
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
-      style={[styles.text, textStyle, { color: colors[color] }, isTabular && styles.tabular, style]}
+      style={[
+        styles.text,
+        textStyle,
+        { color: colors[color] },
+        isItalic && styles.italic,
+        isTabular && styles.tabular,
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
+/** How far the display face's last glyph leans past its advance, at the largest size. */
+const ITALIC_OVERHANG = 4;
+
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  // iOS clips glyphs at the padding's edge, and Android at the content's unless overflow is visible.
+  italic: { paddingRight: ITALIC_OVERHANG, marginRight: -ITALIC_OVERHANG, overflow: 'visible' },
   tabular: { fontVariant: ['tabular-nums'] },
 });
