@@ -1,6 +1,6 @@
 import { type SFSymbol, SymbolView } from 'expo-symbols';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -46,13 +46,12 @@ export function Icon({ name, color = 'text', size = 20 }: Readonly<IconProps>): 
   const { symbol, path } = ICONS[name];
   return (
     <View aria-hidden>
-      <SymbolView
-        name={symbol}
-        size={size}
-        weight="semibold"
-        tintColor={tintColor}
-        fallback={<LineGlyph path={path} size={size} color={tintColor} />}
-      />
+      {/* On Android, SymbolView loads the Material Symbols font even to show a fallback. */}
+      {Platform.OS === 'ios' ? (
+        <SymbolView name={symbol} size={size} weight="semibold" tintColor={tintColor} />
+      ) : (
+        <LineGlyph path={path} size={size} color={tintColor} />
+      )}
     </View>
   );
 }
