@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import { Pressable, StyleSheet } from 'react-native';
+import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,9 +29,14 @@ function Notice({
   const insets = useSafeAreaInsets();
   const texts = description === undefined ? { message } : { title: message, message: description };
   return (
-    <View style={[styles.notice, { marginTop: insets.top }]}>
+    // The notice covers the header's buttons, so a tap removes it.
+    <Pressable
+      accessible={false}
+      onPress={() => hideMessage()}
+      style={[styles.notice, { marginTop: insets.top }]}
+    >
       <Banner tone={type as NoticeTone} {...texts} />
-    </View>
+    </Pressable>
   );
 }
 
