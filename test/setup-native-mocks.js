@@ -21,3 +21,14 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
   __esModule: true,
   default: ({ children }) => children,
 }));
+
+// React Native's mock never calls onDismiss, which iOS does once a Modal is hidden.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const Modal = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default;
+  class DismissingModal extends Modal {
+    componentDidUpdate({ visible }) {
+      if (visible && !this.props.visible) this.props.onDismiss?.();
+    }
+  }
+  return { __esModule: true, default: DismissingModal };
+});

@@ -45,7 +45,7 @@ export function ComparePickerSheet({
     onPress: () => onDone(ids),
   };
   return (
-    <Sheet title={`Choose ${axle}s`} onClose={onClose} action={doneAction}>
+    <Sheet isAboveKeyboard title={`Choose ${axle}s`} onClose={onClose} action={doneAction}>
       <CompoundList
         axle={axle}
         role="checkbox"

@@ -29,6 +29,7 @@ export function TirePickerSheet({
   const clearAction = { label: 'Clear', onPress: () => onSelect(NO_TIRE) };
   return (
     <Sheet
+      isAboveKeyboard
       title={`${AXLE_LABELS[axle]} tire`}
       onClose={onClose}
       action={isTireSelected(value) ? clearAction : undefined}

@@ -22,7 +22,7 @@ export function TimeZoneSheet({
 }: Readonly<TimeZoneSheetProps>): ReactNode {
   const [query, setQuery] = useState('');
   return (
-    <Sheet title="Time zone" onClose={onClose}>
+    <Sheet isAboveKeyboard title="Time zone" onClose={onClose}>
       <ListContent
         data={searchTimeZones(TIME_ZONE_COUNTRIES, selectedTimeZone, query)}
         keyExtractor={(timeZone) => timeZone}

@@ -44,7 +44,11 @@ export function TrackList({
   const [query, setQuery] = useState('');
   const tracks = searchTracks([...customTracks, ...presets], query);
   return (
-    <ModalScreen title="Choose a track" leadingAction={{ label: 'Cancel', onPress: onClose }}>
+    <ModalScreen
+      isAboveKeyboard
+      title="Choose a track"
+      leadingAction={{ label: 'Cancel', onPress: onClose }}
+    >
       <ListContent
         data={tracks}
         keyExtractor={(track) => track.id}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -7,6 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 import { Button } from './button';
 import { Card, CardSection } from './card';
 import { Text } from './text';
+import { useKeyboardDismissal } from './use-keyboard-dismissal';
 
 interface ConfirmDialogProps {
   title: string;
@@ -14,10 +15,9 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Must unmount the dialog. On iOS it is called once the dialog has left the screen. */
   onConfirm: () => void;
   onCancel: () => void;
-  /** Further buttons, shown above the confirming one. */
-  children?: ReactNode;
 }
 
 /** A question over the current screen. It is open for as long as it is rendered. */
@@ -29,12 +29,16 @@ export function ConfirmDialog({
   isDestructive = true,
   onConfirm,
   onCancel,
-  children,
 }: Readonly<ConfirmDialogProps>): ReactNode {
   const colors = useColors();
+  // iOS can ignore the dismissal of a modal route while a Modal above it is being dismissed.
+  const [isDismissing, setIsDismissing] = useState(false);
+  useKeyboardDismissal();
   return (
     <Modal
       transparent
+      visible={!isDismissing}
+      onDismiss={isDismissing ? onConfirm : undefined}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
@@ -47,11 +51,10 @@ export function ConfirmDialog({
               {title}
             </Text>
             <Text color="textMuted">{message}</Text>
-            {children}
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
-              onPress={onConfirm}
+              onPress={Platform.OS === 'ios' ? () => setIsDismissing(true) : onConfirm}
             />
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
           </CardSection>

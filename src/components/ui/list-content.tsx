@@ -8,7 +8,6 @@ import { SPACING } from '@/constants/theme';
 export function ListContent<Item>(listProps: Readonly<FlashListProps<Item>>): ReactNode {
   return (
     <FlashList
-      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // FlashList would otherwise scroll to hide a row that is added at the top.

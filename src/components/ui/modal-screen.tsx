@@ -1,28 +1,37 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
 import { type HeaderAction, HeaderBar } from './header-bar';
+import { useKeyboardDismissal } from './use-keyboard-dismissal';
 
 interface ModalScreenProps extends ComponentProps<typeof HeaderBar> {
+  /** Ends the screen above the keyboard, for a ListContent. ScrollContent makes its own room. */
+  isAboveKeyboard?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a modal route or a Sheet. */
-export function ModalScreen({ children, ...headerProps }: Readonly<ModalScreenProps>): ReactNode {
+export function ModalScreen({
+  isAboveKeyboard = false,
+  children,
+  ...headerProps
+}: Readonly<ModalScreenProps>): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   // An iOS sheet starts below the status bar, and an Android modal covers the whole screen.
   const paddingTop = Platform.OS === 'ios' ? SPACING.sm : insets.top;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isAboveKeyboard && isVisible ? height : 0,
+  );
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight);
   return (
     <View
-      style={[
-        styles.screen,
-        { paddingTop, paddingBottom: insets.bottom, backgroundColor: colors.background },
-      ]}
+      style={[styles.screen, { paddingTop, paddingBottom, backgroundColor: colors.background }]}
     >
       <HeaderBar {...headerProps} />
       {children}
@@ -45,10 +54,13 @@ export function SheetFrame({
   canSwipeAway = true,
   children,
 }: Readonly<SheetFrameProps>): ReactNode {
+  const colors = useColors();
+  useKeyboardDismissal();
   return (
     <Modal
       animationType="slide"
       presentationStyle="pageSheet"
+      backdropColor={colors.background}
       allowSwipeDismissal={canSwipeAway}
       statusBarTranslucent
       navigationBarTranslucent
@@ -60,7 +72,7 @@ export function SheetFrame({
   );
 }
 
-interface SheetProps {
+interface SheetProps extends Pick<ModalScreenProps, 'isAboveKeyboard'> {
   title: string;
   onClose: () => void;
   closeLabel?: string;
@@ -74,6 +86,7 @@ export function Sheet({
   onClose,
   closeLabel = 'Cancel',
   action,
+  isAboveKeyboard,
   children,
 }: Readonly<SheetProps>): ReactNode {
   return (
@@ -82,6 +95,7 @@ export function Sheet({
         title={title}
         leadingAction={{ label: closeLabel, onPress: onClose }}
         trailingAction={action}
+        isAboveKeyboard={isAboveKeyboard}
       >
         {children}
       </ModalScreen>
