@@ -79,6 +79,23 @@ def test_chunked_body_is_cut_off_at_the_limit(client, user, method, path, limit)
     assert (get_error(response), read_byte_count) == ((413, "body_too_large"), limit + len(CHUNK))
 
 
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer wrong"}], ids=["none", "wrong"])
+@pytest.mark.parametrize(
+    ("method", "path", "content_type"),
+    [
+        ("POST", "/sync", "application/json"),
+        ("POST", "/photos", "multipart/form-data; boundary=part"),
+        ("PUT", f"/traces/{RECORD_ID}", "application/json"),
+    ],
+)
+def test_large_body_without_a_token_is_refused_unread(client, method, path, content_type, headers):
+    all_headers = headers | {"Content-Type": content_type}
+
+    response, read_byte_count = stream_body(client, method, path, all_headers, 1024**2)
+
+    assert (get_error(response), read_byte_count) == ((401, "unauthorized"), 0)
+
+
 def test_unknown_path(client):
     assert get_error(client.get("/unknown")) == (404, "not_found")
 

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from outlap_server.auth.dependencies import CurrentUserId
+from outlap_server.auth.dependencies import CurrentUserId, TokenCheckedRoute
 from outlap_server.database import DatabaseDependency
 from outlap_server.errors import ErrorCode, declare_errors
 from outlap_server.settings import SettingsDependency
@@ -9,7 +9,7 @@ from outlap_server.sync.schemas import SyncRequest, SyncResponse
 
 MAX_SYNC_BODY_BYTES = 8 * 1024**2
 
-router = APIRouter(tags=["sync"], max_body_size=MAX_SYNC_BODY_BYTES)
+router = APIRouter(tags=["sync"], max_body_size=MAX_SYNC_BODY_BYTES, route_class=TokenCheckedRoute)
 
 
 @router.post("/sync", responses=declare_errors(ErrorCode.UNAUTHORIZED, ErrorCode.CURSOR_AHEAD))
