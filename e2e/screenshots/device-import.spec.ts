@@ -99,6 +99,6 @@ test('trace and comparison', async ({ page }) => {
   await page.evaluate(() => caches.delete('outlap-dev'));
   await page.goBack();
   await page.reload();
-  await page.getByText('Sign in to get this trace').waitFor();
+  await page.getByText('This trace isn’t on this phone').waitFor();
   await captureScreen(page, 'traces/not-downloaded');
 });

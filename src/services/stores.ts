@@ -64,7 +64,14 @@ export async function loadStores(services: Services): Promise<Stores> {
     await services.files.deleteAllFiles();
     await services.documents.deleteCachedFiles();
   };
-  const accountActions = new AccountActions({ api, account, journal, sync, eraseAttachedData });
+  const accountActions = new AccountActions({
+    api,
+    account,
+    journal,
+    sync,
+    fileSyncs,
+    eraseAttachedData,
+  });
 
   await closeUndoLog(services.storage);
   await Promise.all([

@@ -134,6 +134,22 @@ export const SYNC_CASES: ContractCases = {
     assert.deepEqual(records.session, [{ ...session, deleted: true, updatedAt: LATER }]);
   },
 
+  async 'returns the laps of a session whose deletion loses to a later edit'(client) {
+    const tokens = await client.signIn();
+    const session = buildSession({ updatedAt: LATER });
+    const { cursor } = await client.sync(tokens, { session: [session] });
+    const lapList = buildLapList(session.id, [112_300]);
+    const tombstone = { deleted: true, updatedAt: EARLIER };
+
+    const { records } = await client.sync(
+      tokens,
+      { session: [{ ...session, ...tombstone }], lapList: [{ ...lapList, ...tombstone }] },
+      cursor,
+    );
+
+    assert.deepEqual(records.lapList, [{ ...lapList, updatedAt: '2026-06-01T10:00:00.001Z' }]);
+  },
+
   async 'refuses a cursor that is ahead of the account'(client) {
     const reply = client.sync(await client.signIn(), {}, 7);
 

@@ -37,8 +37,16 @@ export class FakeSync {
     const revisionBeforePush = journal.revision;
     if (cursor > revisionBeforePush) throw new FakeHttpError(409, 'cursor_ahead');
 
+    const replaced = pushed.flatMap(({ kind, record }) => {
+      const stored = journal.get(kind, record.id);
+      return stored ? [{ kind, record: stored }] : [];
+    });
     const rejected = pushed.flatMap(({ kind, record }) => this.pushRecord(journal, kind, record));
-    resolveOrphans(journal, PUSHED_KINDS);
+    const lostTombstones = [...pushed, ...replaced].filter(
+      ({ kind, record }) => record.deleted && journal.get(kind, record.id)?.deleted === false,
+    );
+    resolveOrphans(journal, PUSHED_KINDS, lostTombstones);
+    resendAnalyses(journal, records.session ?? []);
 
     const pushedById = new Map(pushed.map(({ kind, record }) => [kind + record.id, record]));
     const isCorrection = ({ kind, record, revision }: FakeRow): boolean => {
@@ -74,6 +82,15 @@ export class FakeSync {
     }
     if (!stored || getWriteOrderKey(record) > getWriteOrderKey(stored)) journal.put(kind, record);
     return [];
+  }
+}
+
+/** A new revision replaces the phone's tombstones for the analyses of a deletion that lost. */
+function resendAnalyses(journal: FakeJournal, pushedSessions: readonly JournalRecord[]): void {
+  const deletedIds = new Set(pushedSessions.filter(({ deleted }) => deleted).map(({ id }) => id));
+  for (const analysis of journal.getAll('wearAnalysis')) {
+    if (deletedIds.has(analysis.sessionId) && !analysis.deleted)
+      journal.put('wearAnalysis', analysis);
   }
 }
 

@@ -32,8 +32,9 @@ export class FakeWear {
       if (typeof photoId !== 'string' || !body.has('file')) {
         throw new FakeHttpError(422, 'invalid_request');
       }
+      const record = this.server.getJournal(userId).get('wearPhoto', photoId);
+      if (!record || record.deleted) throw new FakeHttpError(404, 'not_found');
       this.photoKeys.add(`${userId}/${photoId}`);
-      this.checkPhoto(userId, photoId);
     }),
     defineRoute('get', '/photos/{id}', ({ accessToken, pathParams }) => {
       this.checkPhoto(this.server.auth.authorize(accessToken), pathParams.id);

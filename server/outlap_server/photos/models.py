@@ -19,7 +19,7 @@ class WearPhotoRow(RecordRow):
 
 
 class PhotoFile(Base):
-    """A photo's JPEG bytes. No foreign key names its record, which may sync after the upload."""
+    """The JPEG bytes of the `WearPhotoRow` whose id is `photo_id`."""
 
     __tablename__ = "photo_files"
 

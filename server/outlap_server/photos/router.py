@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Form, Path, Response, UploadFile, status
 
-from outlap_server.auth.dependencies import CurrentUserId
+from outlap_server.auth.dependencies import CurrentUserId, TokenCheckedRoute
 from outlap_server.database import DatabaseDependency
 from outlap_server.errors import ErrorCode, declare_errors
 from outlap_server.photos import service
@@ -15,7 +15,9 @@ MAX_UPLOAD_BYTES = 4 * 1024**2
 JPEG_MEDIA_TYPE = "image/jpeg"
 JPEG_RESPONSE = {"content": {JPEG_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
 
-router = APIRouter(prefix="/photos", tags=["photos"], max_body_size=MAX_UPLOAD_BYTES)
+router = APIRouter(
+    prefix="/photos", tags=["photos"], max_body_size=MAX_UPLOAD_BYTES, route_class=TokenCheckedRoute
+)
 
 
 @router.post(
@@ -30,7 +32,7 @@ def upload_photo(
     database: DatabaseDependency,
     settings: SettingsDependency,
 ) -> None:
-    """Stores the bytes of the `wearPhoto` record `id`, before or after that record syncs.
+    """Stores the bytes of the `wearPhoto` record `id`, which must have synced.
 
     A second upload with the same id changes nothing.
     """

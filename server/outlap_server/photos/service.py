@@ -19,8 +19,8 @@ def write_photo(
     # The store's lock orders this against the record's deletion and against other uploads.
     with open_record_store(database, user_id) as store:
         record = store.read_records_by_id(WEAR_PHOTO, [photo_id]).get(photo_id)
-        if record is not None and record.deleted:
-            raise ApiError(ErrorCode.NOT_FOUND, "The photo's record is deleted.")
+        if record is None or record.deleted:
+            raise ApiError(ErrorCode.NOT_FOUND, "The photo's record is deleted or has not synced.")
         if not find_missing_photo_ids(store.db, user_id, [photo_id]):
             return
         max_bytes = settings.max_photo_bytes_per_account

@@ -8,7 +8,7 @@ from outlap_server.errors import describe_validation_errors
 from outlap_server.schemas import get_current_instant
 from outlap_server.sync.conflicts import correct_future_timestamp, is_later_write
 from outlap_server.sync.kinds import RECORD_KINDS, RecordKind
-from outlap_server.sync.orphans import resolve_orphans
+from outlap_server.sync.orphans import TombstonesByKind, resolve_orphans
 from outlap_server.sync.record_fields import Record
 from outlap_server.sync.schemas import PushedRecords, RejectedRecord
 from outlap_server.sync.store import RecordsByKind, RecordStore
@@ -25,12 +25,16 @@ class PushResult:
 def push_records(store: RecordStore, pushed: PushedRecords, max_record_count: int) -> PushResult:
     rejected: list[RejectedRecord] = []
     stored: RecordsByKind = {}
+    lost_tombstones: TombstonesByKind = {}
     for kind in RECORD_KINDS:
         records, invalid = validate_records(kind, pushed.get_unvalidated_values(kind))
         stored[kind] = store.read_records_by_id(kind, [record.id for record in records])
         over_quota = write_winners(store, kind, records, stored[kind], max_record_count)
         rejected += invalid + over_quota
-    resolve_orphans(store)
+        lost_tombstones[kind] = find_lost_tombstones(
+            [*records, *stored[kind].values()], stored[kind] | store.written[kind]
+        )
+    resolve_orphans(store, lost_tombstones)
 
     corrections = {
         kind: exclude_pushed_versions(
@@ -86,6 +90,11 @@ def write_winners(
             )
     store.write_records(kind, winners.values())
     return rejected
+
+
+def find_lost_tombstones(versions: list[Record], winners: dict[str, Record]) -> list[Record]:
+    live_ids = {record.id for record in winners.values() if not record.deleted}
+    return [record for record in versions if record.deleted and record.id in live_ids]
 
 
 def exclude_pushed_versions(records: dict[str, Record], values: list[object]) -> dict[str, Record]:

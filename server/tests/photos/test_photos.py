@@ -7,7 +7,7 @@ from PIL import ExifTags, Image
 
 from dev.sample_records import build_session, build_wear_photo
 from tests.helpers import get_error, run_concurrently
-from tests.photos.helpers import encode_image, post_photo
+from tests.photos.helpers import encode_image, post_photo, post_photo_bytes
 
 PHOTO_ID = "0b9f6f0e-7c1d-4e55-9a3b-2f6d1c8e4a70"
 TOMBSTONE = {"deleted": True, "updatedAt": "2025-06-15T12:00:00.000Z"}
@@ -145,10 +145,8 @@ def test_record_round_trips_through_sync(sync):
     assert sync()["records"]["wearPhoto"] == [photo]
 
 
-def test_upload_may_follow_its_record(client, user, sync):
-    sync(wearPhoto=[build_wear_photo(id=PHOTO_ID)])
-
-    assert post_photo(client, user, JPEG, PHOTO_ID).status_code == 204
+def test_upload_before_its_record_is_refused(client, user):
+    assert get_error(post_photo_bytes(client, user, JPEG, PHOTO_ID)) == (404, "not_found")
 
 
 def test_upload_for_a_deleted_record_is_refused(client, user, sync):
@@ -173,3 +171,14 @@ def test_deleting_the_session_deletes_the_bytes(client, user, sync):
     sync(session=[session | TOMBSTONE])
 
     assert get_error(get_photo(client, user)) == (404, "not_found")
+
+
+def test_deletion_that_loses_to_a_stored_edit_keeps_the_bytes(client, user, sync):
+    session = build_session(updatedAt="2025-06-15T13:00:00.000Z")
+    photo = build_wear_photo(id=PHOTO_ID, sessionId=session["id"])
+    sync(session=[session], wearPhoto=[photo])
+    post_photo(client, user, JPEG, PHOTO_ID)
+
+    sync(session=[session | TOMBSTONE], wearPhoto=[photo | TOMBSTONE])
+
+    assert get_photo(client, user).status_code == 200

@@ -98,3 +98,33 @@ def test_another_users_deletion_of_the_same_id_deletes_nothing(sync, create_user
     sync(user=create_user(), trackDay=[delete_at_noon(day)])
 
     assert sync()["records"]["session"] == [session]
+
+
+@pytest.mark.parametrize("order", [list, reversed], ids=["deletion first", "edit first"])
+def test_edit_after_the_deletion_restores_the_laps(sync, session, lap_list, order):
+    sync(session=[session], lapList=[lap_list])
+    deletion = {"session": [delete_at_noon(session)], "lapList": [delete_at_noon(lap_list)]}
+
+    for records in order([deletion, {"session": [session | {"updatedAt": EVENING}]}]):
+        sync(**records)
+
+    assert sync()["records"]["lapList"] == [lap_list | {"updatedAt": "2025-06-14T19:00:00.001Z"}]
+
+
+def test_restored_day_gets_its_other_sessions_and_their_laps_back(sync, day, session, lap_list):
+    sync(trackDay=[day], session=[session], lapList=[lap_list])
+    sync(trackDay=[delete_at_noon(day)])
+
+    sync(session=[build_session(trackDayId=day["id"], updatedAt=EVENING)])
+
+    records = sync()["records"]
+    assert [record["deleted"] for record in records["session"] + records["lapList"]] == [False] * 3
+
+
+def test_session_deleted_before_its_restored_day_stays_deleted(sync, day, session):
+    tombstone = session | {"deleted": True}
+    sync(trackDay=[delete_at_noon(day)], session=[tombstone])
+
+    sync(trackDay=[day | {"updatedAt": EVENING}])
+
+    assert sync()["records"]["session"] == [tombstone]

@@ -30,13 +30,11 @@ export function SwitchAccountStep({
   const summary = useJournalSummary();
   const { isRunning, run } = useAsyncAction();
   const [errorText, setErrorText] = useState<ErrorText | null>(null);
-  const { previousEmail } = accountSwitch;
-  // The same address gets a new account after its account was deleted from another phone.
-  const isAccountDeleted = previousEmail === email;
+  const { previousEmail, transferJournal } = accountSwitch;
 
-  function replaceJournal(): void {
+  function switchAccount(signIn: () => Promise<void>): void {
     run(
-      () => accountSwitch.confirm().then(onSwitched),
+      () => signIn().then(onSwitched),
       (error) => setErrorText(describeRequestError(error)),
     );
   }
@@ -54,8 +52,8 @@ export function SwitchAccountStep({
             Replace this phone’s journal?
           </Text>
           <Text color="textMuted">
-            {isAccountDeleted
-              ? 'It belongs to an account that was deleted, so this is its last copy. To keep it, export it now and restore it after you sign in.'
+            {transferJournal
+              ? 'It belongs to an account that was deleted, so this may be its last copy. You can move it to your new account, with this phone’s traces and photos.'
               : 'A phone holds one account’s journal at a time. Whatever has synced stays safe in its own account.'}
           </Text>
         </CardSection>
@@ -68,12 +66,19 @@ export function SwitchAccountStep({
       </Card>
       <UnsyncedBanner />
       {errorText && <Banner tone="danger" {...errorText} />}
+      {transferJournal && (
+        <Button
+          label="Move it to my new account"
+          isDisabled={isRunning}
+          onPress={() => switchAccount(transferJournal)}
+        />
+      )}
       <ExportButton />
       <Button
         label="Replace journal"
         variant="danger"
         isBusy={isRunning}
-        onPress={replaceJournal}
+        onPress={() => switchAccount(accountSwitch.confirm)}
       />
       <Button
         label="Keep this journal"

@@ -19,12 +19,13 @@ const FAILURE_TEXTS: Record<TraceFailure, { title: string; message: string }> = 
     message: 'This trace isn’t on this phone yet. It downloads once you’re back online.',
   },
   signedOut: {
-    title: 'Sign in to get this trace',
-    message: 'It isn’t on this phone. If it was synced, it’s in your account.',
+    title: 'This trace isn’t on this phone',
+    message: 'If it was synced, sign in to get it. Export files hold lap times but no traces.',
   },
   notUploaded: {
-    title: 'This trace hasn’t synced yet',
-    message: 'Open Outlap on the phone that imported it, with a connection.',
+    title: 'This trace isn’t in your account',
+    message:
+      'If the phone that imported it still has it, sync there. Export files hold lap times but no traces.',
   },
   failed: { title: 'Couldn’t load the trace', message: 'Your lap times aren’t affected.' },
 };

@@ -70,6 +70,27 @@ describe('a different account', () => {
     expect(getServerJournal(phone, OTHER_EMAIL).size).toBe(1);
   });
 
+  it('does not offer to transfer the journal to another address', async () => {
+    const accountSwitch = await verifyEmail(await loadSignedOutPhone(), OTHER_EMAIL);
+
+    expect(accountSwitch.transferJournal).toBeNull();
+  });
+
+  it('transfers the journal of a deleted account to the new account of its address', async () => {
+    const phone = await loadSignedOutPhone();
+    phone.server.auth.createLogin(RIDER_EMAIL);
+    phone.server.auth.deleteUser(phone.server.auth.getUserId(RIDER_EMAIL));
+    // At this revision the previous account's cursor is not refused, so it would skip this bike.
+    getServerJournal(phone, RIDER_EMAIL).put('bike', buildBike({ nickname: 'New' }));
+
+    const accountSwitch = await verifyEmail(phone, RIDER_EMAIL);
+    await accountSwitch.transferJournal();
+    await phone.sync.syncNow();
+
+    expect(getNicknames(phone)).toEqual(['Synced', 'Pending', 'New']);
+    expect(getServerJournal(phone, RIDER_EMAIL).size).toBe(3);
+  });
+
   it('asks even when no record has synced yet', async () => {
     const phone = await loadSignedInPhone();
     await phone.journal.save('bike', buildBike());

@@ -2,6 +2,8 @@ import { RECORD_KINDS } from '@/domain/records/record-kinds';
 import type { ApiClient } from '@/services/api/api-client';
 import type { ApiSchemas } from '@/services/api/api-types';
 import type { JournalStore } from '@/services/journal/journal-store';
+import type { FileSync } from '@/services/sync/file-sync';
+import { requeueJournal } from '@/services/sync/requeue-journal';
 import type { SyncEngine } from '@/services/sync/sync-engine';
 
 import type { AccountStore } from './account-store';
@@ -11,6 +13,11 @@ import { decodeAccessToken } from './login';
 export interface AccountSwitch {
   previousEmail: string;
   confirm: () => Promise<void>;
+  /**
+   * Uploads the journal to the new account instead. It is null unless that account has the same
+   * address, which means that the previous account no longer exists.
+   */
+  transferJournal: (() => Promise<void>) | null;
   cancel: () => void;
 }
 
@@ -19,6 +26,7 @@ interface AccountActionsOptions {
   account: AccountStore;
   journal: JournalStore;
   sync: SyncEngine;
+  fileSyncs: readonly FileSync[];
   /** Removes everything besides the records that belongs to the journal, such as its files. */
   eraseAttachedData: () => Promise<unknown>;
 }
@@ -51,6 +59,7 @@ export class AccountActions {
     return {
       previousEmail: owner.email,
       confirm: () => this.replaceJournal(tokens),
+      transferJournal: owner.email === tokens.email ? () => this.transferJournal(tokens) : null,
       cancel: () => account.revokeLogin(tokens.refreshToken),
     };
   }
@@ -70,6 +79,14 @@ export class AccountActions {
     await journal.erase();
     await eraseAttachedData();
     await account.owner.reset();
+  }
+
+  /** The owner changes last, so after an interruption the next sign-in asks again. */
+  private async transferJournal(tokens: ApiSchemas['AuthTokens']): Promise<void> {
+    const { account, journal, fileSyncs } = this.options;
+    await requeueJournal(journal, fileSyncs);
+    await account.owner.update({ cursor: 0, unreadablePageCursor: null, lastSyncedAt: null });
+    await account.signIn(tokens);
   }
 
   private async replaceJournal(tokens: ApiSchemas['AuthTokens']): Promise<void> {

@@ -119,6 +119,19 @@ describe('merge', () => {
 
     expect(getRecords(journal, 'trackDay')).toMatchObject([{ deleted: false }]);
   });
+
+  it('brings the laps back with a session that is later than its deletion', async () => {
+    const session = buildSession({ updatedAt: LATER });
+    const tombstone = { deleted: true, updatedAt: EARLIER };
+    const journal = await loadJournal({
+      session: [{ ...session, ...tombstone }],
+      lapList: [{ ...buildLapList(session.id, [99_000]), ...tombstone }],
+    });
+
+    await restoreText(journal, buildFileText({ session: [session] }));
+
+    expect(getRecords(journal, 'lapList')).toMatchObject([{ deleted: false }]);
+  });
 });
 
 describe('files as people save them', () => {

@@ -1,5 +1,9 @@
 import type { RecordKind } from '@/domain/records/record-kinds';
-import { type MutableRecordSet, resolveOrphans } from '@/domain/records/resolve-orphans';
+import {
+  type LostTombstone,
+  type MutableRecordSet,
+  resolveOrphans,
+} from '@/domain/records/resolve-orphans';
 import type { PickedFile } from '@/services/documents';
 import type { JournalStore } from '@/services/journal/journal-store';
 import { getRecordKey, type StoredRecord } from '@/services/journal/stored-record';
@@ -57,10 +61,13 @@ function mergeRecords(journal: JournalStore, records: readonly ExportedRecord[])
     },
   };
 
+  const lostTombstones: LostTombstone[] = [];
   for (const { kind, record } of records) {
     const current = merged.get(kind, record.id);
-    if (!current || record.updatedAt > current.updatedAt) merged.put(kind, record);
+    if (current && record.updatedAt <= current.updatedAt) continue;
+    merged.put(kind, record);
+    if (current?.deleted && !record.deleted) lostTombstones.push({ kind, record: current });
   }
-  resolveOrphans(merged, PUSHED_KINDS);
+  resolveOrphans(merged, PUSHED_KINDS, lostTombstones);
   return [...writesByKey.values()];
 }

@@ -84,9 +84,19 @@ export class JournalStore {
     );
   }
 
-  /** Replaces the record and its descendants with tombstones, which keep their fields. */
+  /**
+   * Replaces the record and its descendants with tombstones, which keep their fields. They share one
+   * `updatedAt`, by which they are restored together if the deletion loses to a later edit.
+   */
   remove(kind: RecordKind, id: string): Promise<void> {
-    return this.write(() => this.createTombstones(kind, id));
+    return this.write(() => {
+      const tombstones = this.createTombstones(kind, id);
+      const updatedAt = tombstones.reduce(
+        (latest, { record }) => (record.updatedAt > latest ? record.updatedAt : latest),
+        '',
+      );
+      return tombstones.map((stored) => ({ ...stored, record: { ...stored.record, updatedAt } }));
+    });
   }
 
   /**

@@ -103,7 +103,7 @@ export class SyncEngine {
 
   private async runSync(): Promise<void> {
     const { journal, account, fileSyncs } = this.options;
-    const rejectionCodes = await syncRecords(journal, account);
+    const rejectionCodes = await syncRecords(journal, account, fileSyncs);
     await account.owner.update({ lastSyncedAt: new Date().toISOString() });
     // A failed upload of one kind of file does not hold back the others.
     const uploads = await Promise.allSettled(fileSyncs.map((fileSync) => fileSync.upload()));

@@ -4,9 +4,11 @@ import type { ApiSchemas } from '@/services/api/api-types';
 import type { JournalStore } from '@/services/journal/journal-store';
 import type { StoredRecord } from '@/services/journal/stored-record';
 
+import type { FileSync } from './file-sync';
 import { mergeReply, parsePulledRecords } from './merge-reply';
 import { selectPushPage } from './push-page';
 import { PUSHED_KINDS } from './pushed-kinds';
+import { requeueJournal } from './requeue-journal';
 
 export type RejectionCode = ApiSchemas['RejectedRecord']['code'];
 
@@ -19,19 +21,15 @@ type Rejections = Map<StoredRecord, RejectionCode>;
 export async function syncRecords(
   journal: JournalStore,
   account: AccountStore,
+  fileSyncs: readonly FileSync[],
 ): Promise<RejectionCode[]> {
   try {
     return await exchangeAllPages(journal, account);
   } catch (error) {
     if (!isApiError(error, 'refused') || error.code !== 'cursor_ahead') throw error;
   }
-  // The server was restored from a backup, so it may lack any of the phone's records.
-  await journal.write(() =>
-    PUSHED_KINDS.flatMap((kind) => journal.getAllStored(kind)).map((stored) => ({
-      ...stored,
-      isPending: true,
-    })),
-  );
+  // The server was restored from a backup, so it may lack any of the phone's records and files.
+  await requeueJournal(journal, fileSyncs);
   await account.owner.update({ cursor: 0 });
   return exchangeAllPages(journal, account);
 }

@@ -43,6 +43,13 @@ export class TraceFiles {
     return this.index.update({ entries: { ...entries, [sessionId]: entry } });
   }
 
+  markAllPending(): Promise<void> {
+    const entries = this.getEntries().map(
+      ([sessionId, entry]) => [sessionId, { ...entry, isUploaded: false }] as const,
+    );
+    return this.index.update({ entries: Object.fromEntries(entries) });
+  }
+
   /** Resolves to null when the file is missing or damaged. */
   async readTrace(sessionId: string): Promise<Trace | null> {
     const text = await this.services.files.readText(getFileName(sessionId));

@@ -164,6 +164,15 @@ describe('sync', () => {
     });
   });
 
+  it('uploads the trace again to a server that was restored from a backup', async () => {
+    const { phone } = await loadSyncedPhones();
+    phone.server.journalsByUserId.clear();
+
+    await phone.sync.syncNow();
+
+    expect(phone.server.requests.filter(({ method }) => method === 'put')).toHaveLength(2);
+  });
+
   it('uploads a trace only once', async () => {
     const { phone } = await loadSyncedPhones();
 

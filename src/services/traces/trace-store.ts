@@ -95,6 +95,11 @@ export class TraceStore implements FileSync {
     }
   }
 
+  async requeueUploads(): Promise<void> {
+    await this.enqueue(() => this.files.markAllPending());
+    this.updatePendingCount();
+  }
+
   async reset(): Promise<void> {
     await this.enqueue(this.files.index.reset);
     this.updatePendingCount();

@@ -72,6 +72,10 @@ export class AnalysisQueue implements FileSync {
     }
   }
 
+  requeueUploads(): Promise<void> {
+    return this.photos.requeueUploads();
+  }
+
   reset(): Promise<void> {
     return this.queue.reset();
   }

@@ -109,6 +109,8 @@ export class PhotoStore {
   async uploadPhotos(): Promise<void> {
     for (const photoId of this.getUnsentIds()) {
       if (this.getUploadStates()[photoId] !== 'pending' || !this.isInUse(photoId)) continue;
+      // The server accepts a photo only for a record that it has.
+      if (this.journal.getStored('wearPhoto', photoId)?.isPending) continue;
       await this.changeUploadState(photoId, await this.uploadPhoto(photoId));
     }
   }
@@ -116,6 +118,13 @@ export class PhotoStore {
   /** Queues the photo for another upload, if its file is on this phone. */
   requeueUpload(photoId: string): Promise<void> {
     return this.changeUploadState(photoId, 'pending');
+  }
+
+  requeueUploads(): Promise<void> {
+    return this.enqueue(() => {
+      const entries = Object.keys(this.getUploadStates()).map((id) => [id, 'pending'] as const);
+      return this.index.update({ uploadStates: Object.fromEntries(entries) });
+    });
   }
 
   reset(): Promise<void> {

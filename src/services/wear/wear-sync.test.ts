@@ -218,7 +218,8 @@ describe('analysis queue', () => {
 
   it('uploads again on a retry when the server has lost the photos', async () => {
     const phone = await capture();
-    await phone.photos.uploadPhotos();
+    phone.connection.failNextRequest('dropRequest', '/analysis');
+    await phone.sync.syncNow();
     phone.server.wear.photoKeys.clear();
     await phone.sync.syncNow();
     expect(getAnalysis(phone)).toBeUndefined();
@@ -237,5 +238,40 @@ describe('analysis queue', () => {
 
     expect(countRequests(phone, '/analysis')).toBe(0);
     expect(phone.analysisQueue.queue.state.getState().requestsByTire).toEqual({});
+  });
+});
+
+describe('recovery', () => {
+  it('uploads the photos again to a server that was restored from a backup', async () => {
+    const phone = await capture();
+    await phone.sync.syncNow();
+    phone.server.journalsByUserId.clear();
+    phone.server.wear.photoKeys.clear();
+
+    await phone.sync.syncNow();
+
+    expect(phone.server.wear.photoKeys.size).toBe(3);
+  });
+
+  it('holds a photo back while the server rejects its record', async () => {
+    const phone = await capture();
+    phone.server.sync.maxRecordCount = 1;
+
+    await phone.sync.syncNow();
+
+    expect(getUploadState(phone, 'left')).toBe('pending');
+  });
+
+  it('shows the photos and the analysis again when the deletion loses to a later edit', async () => {
+    const phone = await capture();
+    await phone.sync.syncNow();
+    await phone.journal.remove('session', session.id);
+    const updatedAt = new Date(Date.now() + 60_000).toISOString();
+    phone.serverJournal.put('session', { ...session, updatedAt });
+
+    await phone.sync.syncNow();
+
+    expect(getTables(phone).wearPhoto.getAll()).toHaveLength(3);
+    expect(getAnalysis(phone)).toMatchObject({ deleted: false });
   });
 });
