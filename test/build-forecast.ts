@@ -1,10 +1,10 @@
-import { getInstantMs, MS_PER_HOUR } from '@/domain/tracks/local-time';
+import { getInstantMs } from '@/domain/tracks/local-time';
 import type { Forecast, Weather } from '@/domain/weather/forecast';
 import type { ForecastContext } from '@/domain/weather/track-weather';
 import type { ApiSchemas } from '@/services/api/api-types';
+import { HOURS_PER_DAY, MS_PER_HOUR } from '@/utils/time-units';
 import { TEMPERATURE_UNITS } from '@/utils/units';
 
-const HOURS_PER_DAY = 24;
 const HOUR_COUNT = 7 * HOURS_PER_DAY;
 const MILD_WEATHER: Weather = { ambientC: 22, clear: true, rain: false };
 const THUNDERHILL_EAST_KEY = '39.54,-122.33';

@@ -4,8 +4,9 @@ import type { Session } from '@/domain/journal/session';
 import { getStartTime } from '@/domain/journal/session-time';
 import type { TrackDay } from '@/domain/journal/track-day';
 import type { RecordFields } from '@/domain/records/record-fields';
-import { addCalendarDays, MINUTES_PER_HOUR } from '@/domain/tracks/local-time';
+import { addCalendarDays } from '@/domain/tracks/local-time';
 import { SUN_OFFSET_C } from '@/domain/weather/estimate-track-temperature';
+import { MINUTES_PER_HOUR } from '@/utils/time-units';
 
 import { SAMPLE_DAYS, SAMPLE_LAP_GAPS_MS, SAMPLE_SESSIONS, type SampleDay } from './sample-days';
 

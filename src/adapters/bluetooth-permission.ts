@@ -1,8 +1,8 @@
 import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 
 import type { KeyValueStorage } from '@/services/key-value-storage';
-import type { BluetoothPermission } from '@/services/lap-device/bluetooth-transport';
 import { LapDeviceError } from '@/services/lap-device/lap-device-error';
+import type { PermissionState } from '@/services/permission-state';
 
 const STORAGE_KEY = 'bluetooth-permission';
 const ANDROID_12_API_LEVEL = 31;
@@ -36,9 +36,7 @@ export async function requestAndroidPermissions(storage: KeyValueStorage): Promi
  * On iOS this is the answer at the last import: react-native-ble-plx can read the permission only
  * through its manager, and creating that prompts.
  */
-export async function getBluetoothPermission(
-  storage: KeyValueStorage,
-): Promise<BluetoothPermission> {
+export async function getBluetoothPermission(storage: KeyValueStorage): Promise<PermissionState> {
   const [entry] = await storage.getEntries([STORAGE_KEY]);
   const grants =
     Platform.OS === 'android'

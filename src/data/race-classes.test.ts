@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { STATE_CODES } from '@/domain/classes/race-class';
 import { isRuleConfirmed } from '@/domain/classes/rulebook-basis';
 import { COOLING_TYPES } from '@/domain/garage/bike';
 import { CYLINDER_COUNTS } from '@/domain/garage/engine';
 import { MODS } from '@/domain/garage/mods';
+import { STATE_CODES } from '@/domain/tracks/us-states';
 
 import { CATALOG_BIKES } from './bikes';
 import { RACE_CLASS_CATALOG } from './race-classes';

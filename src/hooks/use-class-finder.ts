@@ -1,6 +1,7 @@
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
-import { filterByState, type RaceClass, type StateCode } from '@/domain/classes/race-class';
+import { filterByState, type RaceClass } from '@/domain/classes/race-class';
 import type { BikeDetails } from '@/domain/garage/bike';
+import type { StateCode } from '@/domain/tracks/us-states';
 import type { ClassFinderInputs } from '@/services/class-finder-store';
 
 import { useBikes } from './use-bikes';

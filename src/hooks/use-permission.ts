@@ -2,9 +2,9 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from './use-services';
+import type { PermissionState } from '@/services/permission-state';
 
-export type PermissionState = 'granted' | 'denied' | 'undetermined';
+import { useServices } from './use-services';
 
 /** Reads a permission, again each time the rider returns. Is null until read, or if unreadable. */
 export function usePermission(

@@ -7,7 +7,7 @@ import type { DisplayUnit } from '@/utils/units';
 import type { RidingSelection } from './use-riding-conditions';
 import { useUnits } from './use-units';
 
-export interface TemperatureField {
+interface TemperatureField {
   stepperProps: {
     value: number | null;
     startValue: number;

@@ -1,5 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { PermissionState } from './permission-state';
+
 export const MAX_PHOTO_SIDE_PX = 1600;
 
 export interface CameraPreviewHandle {
@@ -15,7 +17,7 @@ export interface CameraPreviewProps {
 
 export interface CameraService {
   /** Never prompts the rider. */
-  getPermission: () => Promise<'granted' | 'denied' | 'undetermined'>;
+  getPermission: () => Promise<PermissionState>;
   /** Prompts the rider only if they have never been asked. */
   requestPermission: CameraService['getPermission'];
   /** The back camera's live picture, which fills its parent. */

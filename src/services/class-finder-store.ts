@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { STATE_CODES } from '@/domain/classes/race-class';
 import { bikeDetailsSchema } from '@/domain/garage/bike';
+import { STATE_CODES } from '@/domain/tracks/us-states';
 
 import { createPersistedStore, type PersistedStore } from './persisted-store';
 import type { Services } from './services';

@@ -1,11 +1,13 @@
 import type { Coordinates } from '@/domain/tracks/track';
 import { roundCoordinates } from '@/domain/weather/forecast';
 
+import type { PermissionState } from './permission-state';
+
 const POSITION_TIMEOUT_MS = 10_000;
 
 export interface LocationService {
   /** Never prompts the rider. */
-  getPermission: () => Promise<'granted' | 'denied' | 'undetermined'>;
+  getPermission: () => Promise<PermissionState>;
   /** Prompts the rider if the system still allows it, and resolves to whether access is granted. */
   requestPermission: () => Promise<boolean>;
   /** Rejects when location services are off, and may never settle without a fix. */

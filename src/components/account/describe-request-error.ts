@@ -1,8 +1,8 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
-import { MS_PER_MINUTE } from '@/domain/tracks/local-time';
 import { SAVE_FAILURE_MESSAGE, SAVE_FAILURE_TITLE } from '@/hooks/notices';
 import { ApiError } from '@/services/api/api-error';
+import { MS_PER_MINUTE } from '@/utils/time-units';
 
 export interface ErrorText {
   title: string;

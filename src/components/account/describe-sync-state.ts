@@ -1,10 +1,10 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { Tone } from '@/constants/theme';
-import { MS_PER_MINUTE } from '@/domain/tracks/local-time';
 import type { SyncState } from '@/services/sync/sync-engine';
 import type { SyncFailure } from '@/services/sync/sync-failure';
 import { formatCount } from '@/utils/format-count';
+import { MS_PER_MINUTE } from '@/utils/time-units';
 
 interface SyncText {
   tone: Tone;

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { Card, CardSection } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { checkEligibility } from '@/domain/classes/check-eligibility';
-import { type RaceClass, STATE_NAMES } from '@/domain/classes/race-class';
+import type { RaceClass } from '@/domain/classes/race-class';
 import { getRulebookLabel } from '@/domain/classes/rulebook-basis';
 import { type BikeDetails, getBikeFullName } from '@/domain/garage/bike';
+import { STATE_NAMES } from '@/domain/tracks/us-states';
 
 import { getEligibilityVerdict } from './eligibility-verdict';
 import { LabeledSection } from './labeled-section';

@@ -7,8 +7,9 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import type { ClassResult } from '@/domain/classes/class-results';
-import { type Organization, STATE_NAMES } from '@/domain/classes/race-class';
+import type { Organization } from '@/domain/classes/race-class';
 import { getCombinedRulebookLabel, isRuleConfirmed } from '@/domain/classes/rulebook-basis';
+import { STATE_NAMES } from '@/domain/tracks/us-states';
 
 import { ClassRow } from './class-row';
 

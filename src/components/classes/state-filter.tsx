@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ChoicePill } from '@/components/ui/choice-pill';
 import { SPACING } from '@/constants/theme';
-import { STATE_CODES, STATE_NAMES } from '@/domain/classes/race-class';
+import { STATE_CODES, STATE_NAMES } from '@/domain/tracks/us-states';
 import { useClassFinder } from '@/hooks/use-class-finder';
 
 export function StateFilter(): ReactNode {

@@ -9,8 +9,8 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { ScreenFooter } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
-import { MS_PER_MINUTE } from '@/domain/tracks/local-time';
 import type { DownloadProgress, NearbyDevice } from '@/services/lap-device/lap-device';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time-units';
 
 const SECONDS_STEP = 5;
 
@@ -29,7 +29,7 @@ function describeRemainingTime(progress: DownloadProgress | undefined): string {
   if (remainingMs > MS_PER_MINUTE) {
     return `About ${Math.round(remainingMs / MS_PER_MINUTE)} min left`;
   }
-  return `About ${Math.max(Math.ceil(remainingMs / 1000 / SECONDS_STEP), 1) * SECONDS_STEP} s left`;
+  return `About ${Math.max(Math.ceil(remainingMs / MS_PER_SECOND / SECONDS_STEP), 1) * SECONDS_STEP} s left`;
 }
 
 export function DownloadProgressCard({

@@ -11,8 +11,9 @@ import { Text } from '@/components/ui/text';
 import { findBestLap } from '@/domain/journal/best-lap';
 import { formatLapTime } from '@/domain/journal/lap-time';
 import type { ImportCandidate } from '@/domain/laps/plan-import';
-import { formatCalendarDate, formatTimeOfDay, MS_PER_MINUTE } from '@/domain/tracks/local-time';
+import { formatCalendarDate, formatTimeOfDay } from '@/domain/tracks/local-time';
 import { useTracks } from '@/hooks/use-tracks';
+import { MS_PER_MINUTE } from '@/utils/time-units';
 
 interface RecordingCardProps {
   candidate: ImportCandidate;

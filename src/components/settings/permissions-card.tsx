@@ -6,8 +6,9 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { Tone } from '@/constants/theme';
 import { showNotice } from '@/hooks/notices';
-import { type PermissionState, usePermission } from '@/hooks/use-permission';
+import { usePermission } from '@/hooks/use-permission';
 import { useServices } from '@/hooks/use-services';
+import type { PermissionState } from '@/services/permission-state';
 
 const PERMISSION_CHIPS: Record<PermissionState, { tone: Tone; label: string }> = {
   granted: { tone: 'success', label: 'Allowed' },

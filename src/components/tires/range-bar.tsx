@@ -14,6 +14,7 @@ import {
 } from '@/constants/theme';
 import type { NumberRange } from '@/domain/records/measurements';
 import { useColors } from '@/hooks/use-colors';
+import { clampNumber } from '@/utils/clamp-number';
 
 interface RangeBarProps {
   /** The values at the two ends of the bar. */
@@ -63,10 +64,7 @@ export function RangeBar({
           <BarLabel
             isEmphasized
             text={labels.value}
-            percent={Math.min(
-              Math.max(valuePercent, LABEL_MARGIN_PERCENT),
-              100 - LABEL_MARGIN_PERCENT,
-            )}
+            percent={clampNumber(valuePercent, LABEL_MARGIN_PERCENT, 100 - LABEL_MARGIN_PERCENT)}
           />
         </View>
       )}

@@ -11,6 +11,7 @@ import { formatLapGap } from '@/domain/journal/lap-time';
 import type { ComparisonSample } from '@/domain/traces/compare-laps';
 import type { LapPair } from '@/domain/traces/lap-choices';
 import { useUnits } from '@/hooks/use-units';
+import { clampNumber } from '@/utils/clamp-number';
 import { appendSymbol, formatMeasurement } from '@/utils/units';
 
 import { getLapName } from './lap-series';
@@ -44,7 +45,7 @@ export function CursorReadout({
   const maxIndex = samples.length - 1;
   function stepCursor({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? SAMPLES_PER_ACTION : -SAMPLES_PER_ACTION;
-    cursorIndex.set(Math.min(Math.max(index + step, 0), maxIndex));
+    cursorIndex.set(clampNumber(index + step, 0, maxIndex));
   }
 
   const position = appendSymbol(distance.toDisplay(sample.distanceM / 1000).toFixed(2), distance);

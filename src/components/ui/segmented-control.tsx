@@ -7,7 +7,7 @@ import { useColors } from '@/hooks/use-colors';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
 }

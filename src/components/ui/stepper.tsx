@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SIZES } from '@/constants/theme';
 import type { NumberRange } from '@/domain/records/measurements';
 import { useNumberText } from '@/hooks/use-number-text';
+import { clampNumber } from '@/utils/clamp-number';
 import { type DisplayUnit, roundToDecimals } from '@/utils/units';
 
 import { FieldError } from './field-error';
@@ -38,7 +39,7 @@ function getSteppedValue(
 ): number {
   const stepCount = roundToDecimals(unit.toDisplay(value) / unit.step, 3);
   const nextStepCount = direction === 1 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
-  return Math.min(Math.max(unit.toStored(nextStepCount * unit.step), range.min), range.max);
+  return clampNumber(unit.toStored(nextStepCount * unit.step), range.min, range.max);
 }
 
 /** A large number that can be typed or stepped. */

@@ -4,7 +4,7 @@ export const CODE_DIGIT_COUNT = 6;
 export const INVALID_EMAIL_MESSAGE = 'Enter an address like you@example.com.';
 
 const MAX_EMAIL_LENGTH = 254;
-/** Only catches slips. The server decides what is deliverable. */
+/** Rejects only typing errors. The server validates the address. */
 const EMAIL_PATTERN = /^[^@]+@[^@.,]+(?:\.[^@.,]+)+$/;
 const CODE_IN_TEXT_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 

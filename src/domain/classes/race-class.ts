@@ -1,19 +1,6 @@
 import type { Bike } from '@/domain/garage/bike';
 import type { Mod } from '@/domain/garage/mods';
-
-export const STATE_CODES = ['WA', 'OR', 'CA', 'UT', 'NM', 'AZ', 'CO'] as const;
-
-export type StateCode = (typeof STATE_CODES)[number];
-
-export const STATE_NAMES: Record<StateCode, string> = {
-  WA: 'Washington',
-  OR: 'Oregon',
-  CA: 'California',
-  UT: 'Utah',
-  NM: 'New Mexico',
-  AZ: 'Arizona',
-  CO: 'Colorado',
-};
+import type { StateCode } from '@/domain/tracks/us-states';
 
 /** The fields of a bike that class rules read. `displacementCc` is the figure as built. */
 export type RaceBike = Pick<
@@ -33,7 +20,7 @@ export interface Organization {
   note: string;
 }
 
-export interface RuleSource {
+interface RuleSource {
   id: string;
   title: string;
   publisher: string;

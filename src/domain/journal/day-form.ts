@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createNumberInputSchema, createTextInputSchema } from '@/domain/records/input-schemas';
-import { AMBIENT_RANGE_C, TRACK_RANGE_C } from '@/domain/records/measurements';
+import { AMBIENT_RANGE_C, isInRange, TRACK_RANGE_C } from '@/domain/records/measurements';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/records/record-fields';
 import type { RecordInput } from '@/domain/records/record-kinds';
 import { DIRECTIONS } from '@/domain/tracks/custom-track';
@@ -70,8 +70,7 @@ export function convertTrackWeather(weather: TrackWeather, isTrackMeasured = fal
 /** An estimated track temperature follows the air temperature. */
 export function changeAmbientC(weather: DayWeather, ambientC: number | null): DayWeather {
   if (weather.estimateOffsetC === null) return { ...weather, ambientC };
-  const hasAmbient =
-    ambientC !== null && ambientC >= AMBIENT_RANGE_C.min && ambientC <= AMBIENT_RANGE_C.max;
+  const hasAmbient = ambientC !== null && isInRange(ambientC, AMBIENT_RANGE_C);
   return { ...weather, ambientC, trackC: hasAmbient ? ambientC + weather.estimateOffsetC : null };
 }
 

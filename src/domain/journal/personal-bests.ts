@@ -1,3 +1,5 @@
+import { groupByKey } from '@/utils/group-by-key';
+
 import { type BestLap, findFastest, getSessionBests, type JournalTables } from './best-lap';
 import { getDaySessions, sortDays } from './journal-order';
 import type { TrackDay } from './track-day';
@@ -23,16 +25,11 @@ export function calculatePersonalBests(
   tables: JournalTables,
   days = tables.trackDay.getAll(),
 ): PersonalBest[] {
-  const dayBestsByScope = new Map<string, BestLap[]>();
-  for (const day of sortDays(days).toReversed()) {
-    const dayBest = findDayBest(tables, day);
-    if (!dayBest) continue;
-    const scopeKey = getScopeKey(day);
-    const dayBests = dayBestsByScope.get(scopeKey) ?? [];
-    dayBests.push(dayBest);
-    dayBestsByScope.set(scopeKey, dayBests);
-  }
-  return [...dayBestsByScope.values()].flatMap((dayBests) => {
+  const newestFirst = sortDays(days)
+    .toReversed()
+    .flatMap((day) => findDayBest(tables, day) ?? []);
+
+  return groupByKey(newestFirst, ({ day }) => getScopeKey(day)).flatMap((dayBests) => {
     dayBests.reverse();
     const fastest = findFastest(dayBests);
     return fastest ? [{ ...fastest, dayBests }] : [];

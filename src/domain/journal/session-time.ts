@@ -1,10 +1,10 @@
+import { formatTimeOfDay, getInstantMs, getLocalTime } from '@/domain/tracks/local-time';
 import {
-  formatTimeOfDay,
-  getInstantMs,
-  getLocalTime,
+  HOURS_PER_DAY,
+  HOURS_PER_HALF_DAY,
   MINUTES_PER_HOUR,
   MS_PER_MINUTE,
-} from '@/domain/tracks/local-time';
+} from '@/utils/time-units';
 
 import type { Session } from './session';
 
@@ -20,8 +20,7 @@ export interface ZonedDate {
 
 const FIRST_SESSION_MINUTE = 9 * MINUTES_PER_HOUR;
 const SESSION_INTERVAL_MINUTES = 60;
-const LAST_MINUTE = 24 * MINUTES_PER_HOUR - 1;
-const HOURS_PER_PERIOD = 12;
+const LAST_MINUTE = HOURS_PER_DAY * MINUTES_PER_HOUR - 1;
 
 /** "5:20", "5.20", "520", "1720", "5" and "5:20 pm". */
 const TIME_PATTERN = /^([01]?\d|2[0-3])(?:[:., ]?([0-5]\d))? ?([AP]M)?$/;
@@ -45,9 +44,9 @@ export function parseTimeOfDay(text: string, period: DayPeriod): number | null {
   if (!match) return null;
   const [, hourText, minuteText = '0', typedPeriod = period] = match;
   const hour = Number(hourText);
-  const is24Hour = hour === 0 || hour > HOURS_PER_PERIOD;
-  const periodStartHour = typedPeriod === 'PM' ? HOURS_PER_PERIOD : 0;
-  const hourOfDay = is24Hour ? hour : (hour % HOURS_PER_PERIOD) + periodStartHour;
+  const is24Hour = hour === 0 || hour > HOURS_PER_HALF_DAY;
+  const periodStartHour = typedPeriod === 'PM' ? HOURS_PER_HALF_DAY : 0;
+  const hourOfDay = is24Hour ? hour : (hour % HOURS_PER_HALF_DAY) + periodStartHour;
   return hourOfDay * MINUTES_PER_HOUR + Number(minuteText);
 }
 

@@ -3,8 +3,9 @@ import { getDaySessions } from '@/domain/journal/journal-order';
 import type { Session } from '@/domain/journal/session';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { getDistanceM } from '@/domain/traces/geometry';
-import { getLocalTime, type LocalTime, MS_PER_MINUTE } from '@/domain/tracks/local-time';
+import { getLocalTime, type LocalTime } from '@/domain/tracks/local-time';
 import { getTrackCoordinates, type Track } from '@/domain/tracks/track';
+import { MS_PER_MINUTE } from '@/utils/time-units';
 
 import { countValidLaps } from './detect-laps';
 import { type DeviceSession, getRecordingId } from './device-session';

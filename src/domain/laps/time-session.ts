@@ -1,7 +1,7 @@
 import { getDistanceM } from '@/domain/traces/geometry';
 import { downsamplePoints, slicePoints, type TracePoint } from '@/domain/traces/trace-point';
-import { MS_PER_HOUR } from '@/domain/tracks/local-time';
 import type { Track } from '@/domain/tracks/track';
+import { MS_PER_HOUR } from '@/utils/time-units';
 
 import { countValidLaps, type DetectedLap, splitIntoLaps } from './detect-laps';
 import { inferGate } from './infer-gate';

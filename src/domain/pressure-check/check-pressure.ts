@@ -1,4 +1,4 @@
-import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
+import { isInRange, PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
 import type { PressureTarget } from '@/domain/tires/calculate-pressures';
 
 export const MAX_ADJUSTMENT_PSI = 2;
@@ -37,14 +37,14 @@ export interface PressureAdvice {
 export type PressureCheck = PressureQuery | PressureAdvice;
 
 function isPlausible(psi: number): boolean {
-  return psi >= PRESSURE_RANGE_PSI.min && psi <= PRESSURE_RANGE_PSI.max;
+  return isInRange(psi, PRESSURE_RANGE_PSI);
 }
 
 function getMinColdPsi({ minColdPsi }: PressureTarget): number {
   return Math.max(minColdPsi ?? 0, PRESSURE_RANGE_PSI.min);
 }
 
-function exceeds(psi: number, limitPsi: number): boolean {
+function exceedsLimit(psi: number, limitPsi: number): boolean {
   return psi > limitPsi + READING_TOLERANCE_PSI;
 }
 
@@ -54,14 +54,14 @@ function findQueryCause(
 ): PressureQuery['cause'] | null {
   if (!isPlausible(hotPsi)) return 'implausible_hot';
   if (coldPsi !== null && !isPlausible(coldPsi)) return 'implausible_cold';
-  if (coldPsi !== null && exceeds(coldPsi, hotPsi)) return 'hot_below_cold';
-  const isFar = exceeds(Math.abs(hotPsi - target.hotPsi), MAX_TARGET_DISTANCE_PSI);
+  if (coldPsi !== null && exceedsLimit(coldPsi, hotPsi)) return 'hot_below_cold';
+  const isFar = exceedsLimit(Math.abs(hotPsi - target.hotPsi), MAX_TARGET_DISTANCE_PSI);
   return isFar ? 'far_from_target' : null;
 }
 
 function getPosition(hotPsi: number, { hotRange }: PressureTarget): PressureAdvice['position'] {
-  if (exceeds(hotRange.min, hotPsi)) return 'below';
-  return exceeds(hotPsi, hotRange.max) ? 'above' : 'inside';
+  if (exceedsLimit(hotRange.min, hotPsi)) return 'below';
+  return exceedsLimit(hotPsi, hotRange.max) ? 'above' : 'inside';
 }
 
 /** Returns the adjustment that closes `gapPsi`, in whole gauge steps and within the limit. */
@@ -81,7 +81,7 @@ function getMaxReleasePsi(coldPsi: number | null, minColdPsi: number): number {
 function getRaisedStartPsi(coldPsi: number, target: PressureTarget): number | null {
   const nearerPsi = Math.min(target.coldPsi ?? coldPsi, coldPsi + MAX_ADJUSTMENT_PSI);
   const startPsi = Math.max(nearerPsi, getMinColdPsi(target));
-  return exceeds(startPsi, coldPsi) ? startPsi : null;
+  return exceedsLimit(startPsi, coldPsi) ? startPsi : null;
 }
 
 function getNextColdPsi(
@@ -103,7 +103,7 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
   const { hotPsi, coldPsi } = readings;
   const minColdPsi = getMinColdPsi(target);
   const position = getPosition(hotPsi, target);
-  const isRiseHigh = coldPsi !== null && exceeds(hotPsi - coldPsi, MAX_NORMAL_RISE_PSI);
+  const isRiseHigh = coldPsi !== null && exceedsLimit(hotPsi - coldPsi, MAX_NORMAL_RISE_PSI);
 
   const addedPsi = position === 'below' ? getAdjustmentPsi(target.hotRange.min - hotPsi) : 0;
   const excessPsi =
@@ -117,7 +117,7 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
     position,
     isRiseHigh,
     isLimitedByMinimum: releasedPsi < excessPsi,
-    isStartBelowMinimum: coldPsi !== null && exceeds(minColdPsi, coldPsi),
+    isStartBelowMinimum: coldPsi !== null && exceedsLimit(minColdPsi, coldPsi),
     nextColdPsi: getNextColdPsi(coldPsi, addedPsi - releasedPsi, isRiseHigh, target),
   };
 }

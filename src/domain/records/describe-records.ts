@@ -1,4 +1,5 @@
 import { formatCount } from '@/utils/format-count';
+import { formatList } from '@/utils/format-list';
 
 import { RECORD_KINDS, type RecordKind } from './record-kinds';
 
@@ -21,7 +22,5 @@ export function describeRecords(countRecords: (kind: RecordKind) => number): str
     const count = countRecords(kind);
     return noun === undefined || count === 0 ? [] : [formatCount(count, noun)];
   });
-  const lastPhrase = phrases.pop();
-  if (lastPhrase === undefined) return null;
-  return phrases.length === 0 ? lastPhrase : `${phrases.join(', ')} and ${lastPhrase}`;
+  return phrases.length === 0 ? null : formatList(phrases);
 }

@@ -3,7 +3,7 @@ import type { Pace } from './pace';
 
 /** `DOT` covers every treaded tire, race or street. */
 export type TireType = 'slick' | 'DOT';
-export type PsiRange = [min: number, max: number];
+type PsiRange = [min: number, max: number];
 
 export interface TireSource {
   id: string;

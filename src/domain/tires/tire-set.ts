@@ -1,4 +1,5 @@
 import type { Bike } from '@/domain/garage/bike';
+import { groupByKey } from '@/utils/group-by-key';
 import type { DisplayUnit } from '@/utils/units';
 
 import type { CompoundAdvice } from './advise-compound';
@@ -37,14 +38,11 @@ export function groupCompoundsBySet(
   compounds: readonly TireCompound[],
   tireType: RidingConditions['tireType'],
 ): TireCompound[][] {
-  const compoundsBySetId = new Map<string, TireCompound[]>();
-  for (const compound of compounds) {
-    if (compound.isExcludedFromSets || (tireType !== 'both' && compound.type !== tireType))
-      continue;
-    const setId = getSetId(compound);
-    compoundsBySetId.set(setId, [...(compoundsBySetId.get(setId) ?? []), compound]);
-  }
-  return [...compoundsBySetId.values()];
+  const candidates = compounds.filter(
+    ({ isExcludedFromSets, type }) =>
+      !isExcludedFromSets && (tireType === 'both' || type === tireType),
+  );
+  return groupByKey(candidates, getSetId);
 }
 
 export function createTireSet(

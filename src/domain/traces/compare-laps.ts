@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/domain/tracks/track';
+import { clampNumber } from '@/utils/clamp-number';
 
 import { createProjection, interpolate, type PlanePoint } from './geometry';
 import { getTracePoints, type Trace, type TraceSpan } from './trace';
@@ -50,7 +51,7 @@ function interpolatePath(
   value: number,
 ): PathPoint {
   const lowerBound = findLowerBound(points, value, (point) => point[key]);
-  const index = Math.min(Math.max(lowerBound, 1), points.length - 1);
+  const index = clampNumber(lowerBound, 1, points.length - 1);
   // `buildLapPath` guarantees two points, so both indexes exist.
   const [from, to] = points.slice(index - 1, index + 1) as [PathPoint, PathPoint];
   const fraction = (value - from[key]) / (to[key] - from[key] || 1);
@@ -135,7 +136,7 @@ export function compareLaps(lap: TracedLap, referenceLap: TracedLap): Comparison
     const proportionalM = startOffsetM + fraction * referencePath.lengthM;
     const projectedM = projectOntoPath(referencePath, point, proportionalM + driftM);
     const maxDriftM = stepIndex % STEP_COUNT === 0 ? 0 : MAX_DRIFT_M;
-    driftM = Math.min(Math.max(projectedM - proportionalM, -maxDriftM), maxDriftM);
+    driftM = clampNumber(projectedM - proportionalM, -maxDriftM, maxDriftM);
     const reference = getLoopPoint(referencePath, proportionalM + driftM);
     if (getSeparationM(point, reference) > MAX_LINE_SEPARATION_M) separatedCount++;
     return {

@@ -1,3 +1,4 @@
+import { MS_PER_SECOND } from '@/utils/time-units';
 import { roundToDecimals } from '@/utils/units';
 
 import { getTurnDeg, RADIANS_PER_DEGREE } from './geometry';
@@ -41,7 +42,7 @@ export function extendTrace(trace: Trace, fixes: readonly GpsFix[], endIndex: nu
     if (!fix) return;
     const from = findWindowEdge(fixes, fix, index, -1);
     const to = findWindowEdge(fixes, fix, index, 1);
-    const windowsPerSecond = from === to ? 0 : 1000 / (to.t - from.t);
+    const windowsPerSecond = from === to ? 0 : MS_PER_SECOND / (to.t - from.t);
     const gPerKmh = windowsPerSecond / KMH_PER_METER_PER_SECOND / GRAVITY_MPS2;
     const hasHeading = Math.min(from.speedKmh, to.speedKmh) >= MIN_HEADING_SPEED_KMH;
     const turnDeg = hasHeading ? getTurnDeg(from.headingDeg, to.headingDeg) : 0;

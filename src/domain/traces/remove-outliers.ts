@@ -1,3 +1,5 @@
+import { MS_PER_SECOND } from '@/utils/time-units';
+
 import { getDistanceM, METERS_PER_DEGREE } from './geometry';
 import { KMH_PER_METER_PER_SECOND, MAX_SAMPLE_INTERVAL_MS, type TracePoint } from './trace-point';
 
@@ -17,7 +19,7 @@ interface Run<Point> {
 
 /** Returns how far a vehicle can travel between the two points' times, given their speeds. */
 function getMaxDistanceM(from: TracePoint, to: TracePoint): number {
-  const seconds = (to.t - from.t) / 1000;
+  const seconds = (to.t - from.t) / MS_PER_SECOND;
   const speedKmh = Math.max(from.speedKmh, to.speedKmh);
   const maxSpeedMps = speedKmh / KMH_PER_METER_PER_SECOND + MAX_ACCELERATION_MPS2 * seconds;
   return POSITION_NOISE_M + maxSpeedMps * seconds;

@@ -1,3 +1,5 @@
+import { clampNumber } from '@/utils/clamp-number';
+
 import type { PlanePoint } from './geometry';
 
 function getSquaredSegmentDistance(point: PlanePoint, from: PlanePoint, to: PlanePoint): number {
@@ -7,7 +9,7 @@ function getSquaredSegmentDistance(point: PlanePoint, from: PlanePoint, to: Plan
   const offsetY = point.y - from.y;
   const squaredLength = segmentX * segmentX + segmentY * segmentY;
   const projection = (offsetX * segmentX + offsetY * segmentY) / (squaredLength || 1);
-  const fraction = Math.min(Math.max(projection, 0), 1);
+  const fraction = clampNumber(projection, 0, 1);
   return (offsetX - segmentX * fraction) ** 2 + (offsetY - segmentY * fraction) ** 2;
 }
 

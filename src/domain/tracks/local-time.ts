@@ -3,11 +3,8 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-export const MINUTES_PER_HOUR = 60;
-export const MS_PER_MINUTE = 60_000;
-export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
+import { HOURS_PER_HALF_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE } from '@/utils/time-units';
 
-const HOURS_PER_HALF_DAY = 12;
 const DATE_FORMAT = 'yyyy-MM-dd';
 
 export const NOON_MINUTE = HOURS_PER_HALF_DAY * MINUTES_PER_HOUR;

@@ -1,19 +1,15 @@
 import { filterByQuery } from '@/utils/filter-by-query';
 
 import type { Track } from './track';
+import { STATE_CODES, STATE_NAMES } from './us-states';
 
-const STATE_NAMES: Record<string, string> = {
-  AZ: 'Arizona',
-  CA: 'California',
-  CO: 'Colorado',
-  NM: 'New Mexico',
-  OR: 'Oregon',
-  UT: 'Utah',
-  WA: 'Washington',
-};
+function getStateName(state: string | null): string | undefined {
+  const stateCode = STATE_CODES.find((code) => code === state);
+  return stateCode && STATE_NAMES[stateCode];
+}
 
 export function searchTracks(tracks: readonly Track[], query: string): readonly Track[] {
   return filterByQuery(tracks, query, ({ name, fullName, code, configuration, state }) =>
-    [name, fullName, code, configuration, state, state && STATE_NAMES[state]].join(' '),
+    [name, fullName, code, configuration, state, getStateName(state)].join(' '),
   );
 }

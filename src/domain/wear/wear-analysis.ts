@@ -7,7 +7,7 @@ import { VERDICTS } from '@/domain/tires/verdict';
 import { ZONES } from './wear-photo';
 
 /** A photo can show the first five. The rider finds the others by hand. */
-export const WEAR_PATTERNS = [
+const WEAR_PATTERNS = [
   'even_wear',
   'cold_tear',
   'hot_tear',

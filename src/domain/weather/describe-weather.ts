@@ -1,5 +1,6 @@
-import { formatCalendarDate, MS_PER_HOUR, MS_PER_MINUTE } from '@/domain/tracks/local-time';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { formatCount } from '@/utils/format-count';
+import { HOURS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '@/utils/time-units';
 import {
   type DisplayUnit,
   formatDegreeDifference,
@@ -11,8 +12,6 @@ import type { EntryScope } from './advice-inputs';
 import { isColdMorning, isSunOnTrack, SHADE_OFFSET_C } from './estimate-track-temperature';
 import { type Forecast, isForDeviceLocation } from './forecast';
 import type { ForecastWeather, TrackWeather } from './track-weather';
-
-const HOURS_PER_DAY = 24;
 
 function formatAge(ageMs: number): string {
   const hourCount = Math.floor(ageMs / MS_PER_HOUR);

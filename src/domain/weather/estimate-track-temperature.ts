@@ -1,5 +1,6 @@
 import { isColdDay } from '@/domain/tires/riding-conditions';
-import { MINUTES_PER_HOUR, NOON_MINUTE } from '@/domain/tracks/local-time';
+import { NOON_MINUTE } from '@/domain/tracks/local-time';
+import { MINUTES_PER_HOUR } from '@/utils/time-units';
 
 export const SUN_OFFSET_C = 15;
 export const SHADE_OFFSET_C = 5;

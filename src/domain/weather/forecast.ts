@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { MS_PER_HOUR } from '@/domain/tracks/local-time';
 import { type Coordinates, getTrackCoordinates, type Track } from '@/domain/tracks/track';
+import { MS_PER_HOUR } from '@/utils/time-units';
 import { roundToDecimals } from '@/utils/units';
 
 export const FORECAST_DAY_COUNT = 7;

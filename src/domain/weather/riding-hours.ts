@@ -1,4 +1,5 @@
-import { formatHour, MINUTES_PER_HOUR } from '@/domain/tracks/local-time';
+import { formatHour } from '@/domain/tracks/local-time';
+import { MINUTES_PER_HOUR } from '@/utils/time-units';
 
 import { type ForecastContext, type ForecastWeather, getForecastWeather } from './track-weather';
 

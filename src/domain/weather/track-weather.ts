@@ -1,5 +1,7 @@
 import { AMBIENT_RANGE_C } from '@/domain/records/measurements';
-import { getInstantMs, type LocalTime, MS_PER_HOUR, NOON_MINUTE } from '@/domain/tracks/local-time';
+import { getInstantMs, type LocalTime, NOON_MINUTE } from '@/domain/tracks/local-time';
+import { clampNumber } from '@/utils/clamp-number';
+import { MS_PER_HOUR } from '@/utils/time-units';
 import type { DisplayUnit } from '@/utils/units';
 
 import { estimateTrackC } from './estimate-track-temperature';
@@ -49,7 +51,7 @@ export function getForecastWeather(
   const roundedC = temperatureUnit.toStored(
     Math.round(temperatureUnit.toDisplay(weather.ambientC)),
   );
-  const ambientC = Math.min(Math.max(roundedC, AMBIENT_RANGE_C.min), AMBIENT_RANGE_C.max);
+  const ambientC = clampNumber(roundedC, AMBIENT_RANGE_C.min, AMBIENT_RANGE_C.max);
   return {
     minuteOfDay: time.minuteOfDay,
     ambientC,

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { ApiClient, SendRequest } from '@/services/api/api-client';
 import { ApiError, isApiError } from '@/services/api/api-error';
 import type { SecureStorage } from '@/services/secure-storage';
+import { MS_PER_SECOND } from '@/utils/time-units';
 
 /** An access token is renewed this long before it expires, so that a request does not outlast it. */
 const EXPIRY_MARGIN_MS = 30_000;
@@ -15,7 +16,7 @@ const claimsSchema = z.object({ sub: z.string(), exp: z.number() });
 
 export function decodeAccessToken(accessToken: string): { userId: string; renewAtMs: number } {
   const { sub, exp } = claimsSchema.parse(jwtDecode(accessToken));
-  return { userId: sub, renewAtMs: exp * 1000 - EXPIRY_MARGIN_MS };
+  return { userId: sub, renewAtMs: exp * MS_PER_SECOND - EXPIRY_MARGIN_MS };
 }
 
 interface LoginOptions {

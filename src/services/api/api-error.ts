@@ -1,6 +1,7 @@
 import type { AxiosError } from 'axios';
 
 import { parseJson } from '@/utils/parse-json';
+import { MS_PER_SECOND } from '@/utils/time-units';
 
 import type { ApiSchemas } from './api-types';
 
@@ -64,7 +65,7 @@ export function convertAxiosError({ response }: AxiosError<ErrorBody | ArrayBuff
   return new ApiError(getErrorKind(status, data?.code), {
     status,
     code: data?.code,
-    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * 1000 : undefined,
+    retryAfterMs: retryAfterSeconds > 0 ? retryAfterSeconds * MS_PER_SECOND : undefined,
   });
 }
 

@@ -1,4 +1,4 @@
-export type BluetoothPermission = 'granted' | 'denied' | 'undetermined';
+import type { PermissionState } from '@/services/permission-state';
 
 export interface Advertisement {
   /** Identifies the peripheral on this phone only. */
@@ -24,7 +24,7 @@ export type ByteWriter = (bytes: Uint8Array) => Promise<void>;
 /** Moves bytes to and from a Bluetooth LE peripheral. Its promises reject with a LapDeviceError. */
 export interface BluetoothTransport {
   /** Never prompts. */
-  getPermission: () => Promise<BluetoothPermission>;
+  getPermission: () => Promise<PermissionState>;
   /** Asks for permission if needed, and resolves once Bluetooth is ready to scan. */
   prepare: () => Promise<void>;
   /** Reports advertisements, with repeats, and resolves when `signal` aborts. */

@@ -12,7 +12,7 @@ const changeEventSchema = z.object({ type: z.literal('changed'), cursor: z.numbe
 
 /**
  * Calls `onChange` with the account's cursor whenever the server announces it, and reconnects with
- * backoff. Returns a function that closes the socket for good.
+ * backoff. Returns a function that closes the socket and stops reconnecting.
  */
 export function openEventSocket(
   server: ServerConnection,
