@@ -17,7 +17,7 @@ export const SUSPENSION_VALUE_RANGE: NumberRange = { min: 0, max: 99 };
 
 export const MAX_TRACE_OUTLINE_LENGTH = 2000;
 /** One polyline. Malformed path data throws in react-native-svg's native code and ends the app. */
-const TRACE_OUTLINE_PATTERN = /^(?=M)(?:[ML]-?\d+(?:\.\d+)? -?\d+(?:\.\d+)?)+$/;
+const TRACE_OUTLINE_PATTERN = /^(?:[ML]-?\d+(?:\.\d+)? -?\d+(?:\.\d+)?)+$/;
 
 const suspensionSettingSchema = z
   .object({
@@ -58,7 +58,12 @@ export const sessionSchema = recordFieldsSchema.extend({
   deviceSerial: nameSchema.nullable(),
   recordingStartTime: instantSchema.nullable(),
   /** SVG path data of one lap in a 100 × 100 box. It is null when the session has no trace file. */
-  traceOutline: z.string().max(MAX_TRACE_OUTLINE_LENGTH).regex(TRACE_OUTLINE_PATTERN).nullable(),
+  traceOutline: z
+    .string()
+    .max(MAX_TRACE_OUTLINE_LENGTH)
+    .startsWith('M')
+    .regex(TRACE_OUTLINE_PATTERN)
+    .nullable(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;
