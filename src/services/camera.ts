@@ -18,7 +18,7 @@ export interface CameraPreviewProps {
 export interface CameraService {
   /** Never prompts the rider. */
   getPermission: () => Promise<PermissionState>;
-  /** Prompts the rider only if they have never been asked. */
+  /** Prompts the rider at most once in each launch of the app. */
   requestPermission: CameraService['getPermission'];
   /** The back camera's live picture, which fills its parent. */
   Preview: ComponentType<CameraPreviewProps>;
