@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
+import { LabeledSection } from '@/components/ui/labeled-section';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { CATALOG_BIKES } from '@/data/bikes';
@@ -8,8 +9,6 @@ import { describeLimit } from '@/domain/classes/limit-text';
 import type { RaceClass } from '@/domain/classes/race-class';
 import { describeYearRule } from '@/domain/classes/year-rule';
 import { getModelNames } from '@/domain/garage/catalog-bike';
-
-import { LabeledSection } from './labeled-section';
 
 const BIKE_LISTS = [
   { field: 'bikeListIds', label: 'Only these bikes' },

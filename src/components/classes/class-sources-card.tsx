@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
-import { ListRow } from '@/components/ui/list-row';
+import { LabeledSection } from '@/components/ui/labeled-section';
+import { LinkRow } from '@/components/ui/link-row';
 import { Text } from '@/components/ui/text';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import type { Organization, RaceClass, RuleBasis } from '@/domain/classes/race-class';
-import { useOpenWebPage } from '@/hooks/use-open-web-page';
-
-import { LabeledSection } from './labeled-section';
 
 const BASIS_LABELS: Record<RuleBasis['kind'], string> = {
   published: 'Stated in the source',
@@ -58,19 +56,16 @@ export function ClassSourcesCard({
 }
 
 function SourceLinks({ sourceIds }: Readonly<{ sourceIds: readonly string[] }>): ReactNode {
-  const openWebPage = useOpenWebPage();
   return RACE_CLASS_CATALOG.sources
     .filter(({ id }) => sourceIds.includes(id))
     .map(({ id, title, publisher, year, url }) => (
-      <ListRow
+      <LinkRow
         key={id}
-        role="link"
         title={title}
         titleVariant="captionBold"
         titleColor="link"
         subtitle={`${publisher} · ${year ?? 'undated'}`}
-        icon="external"
-        onPress={() => openWebPage(url)}
+        url={url}
       />
     ));
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card, CardSection } from '@/components/ui/card';
+import { LabeledSection } from '@/components/ui/labeled-section';
 import { Text } from '@/components/ui/text';
 import { checkEligibility } from '@/domain/classes/check-eligibility';
 import type { RaceClass } from '@/domain/classes/race-class';
@@ -9,7 +10,6 @@ import { type BikeDetails, getBikeFullName } from '@/domain/garage/bike';
 import { STATE_NAMES } from '@/domain/tracks/us-states';
 
 import { getEligibilityVerdict } from './eligibility-verdict';
-import { LabeledSection } from './labeled-section';
 
 interface ClassVerdictCardProps {
   raceClass: RaceClass;

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenFooter } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useGoBack } from '@/hooks/use-go-back';
-import { useServices } from '@/hooks/use-services';
+import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 import type { LapDeviceFailure } from '@/services/lap-device/lap-device-error';
 
 export type ImportProblemKind = LapDeviceFailure | 'notFound' | 'empty' | 'stillRecording';
@@ -135,13 +135,13 @@ interface ImportProblemProps {
 }
 
 export function ImportProblem({ kind, onRetry, onScan }: Readonly<ImportProblemProps>): ReactNode {
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const goBack = useGoBack();
   const { scene, banner, title, message, actions } = PROBLEMS[kind];
   const handlers: Record<Action, () => void> = {
     retry: onRetry,
     scan: onScan,
-    openSettings: () => void openSystemSettings(),
+    openSettings: openSystemSettings,
     cancel: goBack,
   };
   return (

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { DRAWING_COLORS } from '@/constants/theme';
 
-const WIDTH = 360;
+import { CANVAS_WIDTH, DrawingCanvas } from './drawing-canvas';
+
 const HEIGHT = 190;
 const ROAD_TOP = 160;
 const KERB_WIDTH = 30;
 const KERB_OFFSETS = Array.from(
-  { length: WIDTH / KERB_WIDTH + 1 },
+  { length: CANVAS_WIDTH / KERB_WIDTH + 1 },
   (_, index) => index * KERB_WIDTH,
 );
 
@@ -22,33 +22,19 @@ interface DrawingFrameProps {
 /** A full-width backdrop of sky, kerb and road for a decorative drawing. */
 export function DrawingFrame({ skyColor, children }: Readonly<DrawingFrameProps>): ReactNode {
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-        preserveAspectRatio="xMidYMid slice"
-      >
-        <Rect width={WIDTH} height={HEIGHT} fill={skyColor} />
-        <G stroke={DRAWING_COLORS.ink} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round">
-          <Path
-            d={`M-4 ${ROAD_TOP}H${WIDTH + 4}V${HEIGHT + 4}H-4Z`}
-            fill={DRAWING_COLORS.asphalt}
-          />
-          {KERB_OFFSETS.map((offset, index) => (
-            <Path
-              key={offset}
-              d={`M${offset - 4} ${ROAD_TOP - 10}h${KERB_WIDTH}l-7 10h-${KERB_WIDTH}Z`}
-              fill={index % 2 === 0 ? DRAWING_COLORS.paper : DRAWING_COLORS.red}
-            />
-          ))}
-          {children}
-        </G>
-      </Svg>
-    </View>
+    <DrawingCanvas height={HEIGHT} color={skyColor}>
+      <Path
+        d={`M-4 ${ROAD_TOP}H${CANVAS_WIDTH + 4}V${HEIGHT + 4}H-4Z`}
+        fill={DRAWING_COLORS.asphalt}
+      />
+      {KERB_OFFSETS.map((offset, index) => (
+        <Path
+          key={offset}
+          d={`M${offset - 4} ${ROAD_TOP - 10}h${KERB_WIDTH}l-7 10h-${KERB_WIDTH}Z`}
+          fill={index % 2 === 0 ? DRAWING_COLORS.paper : DRAWING_COLORS.red}
+        />
+      ))}
+      {children}
+    </DrawingCanvas>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { aspectRatio: WIDTH / HEIGHT },
-});

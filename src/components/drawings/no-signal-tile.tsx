@@ -4,7 +4,7 @@ import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { DRAWING_COLORS as COLORS, RADII } from '@/constants/theme';
 
-import { OutlinedGroup } from './sky-shapes';
+import { OutlinedGroup } from './outlined-group';
 
 const SIZE = 72;
 

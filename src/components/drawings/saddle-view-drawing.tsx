@@ -7,7 +7,7 @@ import type { Axle } from '@/domain/tires/axle';
 import { type Zone, ZONES } from '@/domain/wear/wear-photo';
 
 import { DrawingLabel } from './drawing-label';
-import { OutlinedGroup } from './sky-shapes';
+import { OutlinedGroup } from './outlined-group';
 
 const SIZE = 104;
 

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { DRAWING_COLORS as COLORS } from '@/constants/theme';
-
 const RAY_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
 const SNOWFLAKE_ANGLES = [0, 60, 120];
 
@@ -53,15 +51,6 @@ export function Snowflake(shape: Readonly<ShapeProps>): ReactNode {
       {SNOWFLAKE_ANGLES.map((angle) => (
         <Path key={angle} d="M0-10V10M-3-9l3 3l3-3M-3 9l3-3l3 3" transform={`rotate(${angle})`} />
       ))}
-    </G>
-  );
-}
-
-/** Gives its children the outline that all drawings have. */
-export function OutlinedGroup({ children }: Readonly<{ children: ReactNode }>): ReactNode {
-  return (
-    <G stroke={COLORS.ink} strokeWidth={2} strokeLinejoin="round" strokeLinecap="round">
-      {children}
     </G>
   );
 }

@@ -5,8 +5,9 @@ import Svg, { Path, Rect } from 'react-native-svg';
 import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 import type { Sky } from '@/domain/weather/sky';
 
+import { OutlinedGroup } from './outlined-group';
 import { SCENE_THEMES } from './scene-themes';
-import { Cloud, OutlinedGroup, Snowflake, Sun } from './sky-shapes';
+import { Cloud, Snowflake, Sun } from './sky-shapes';
 
 const SIZE = 48;
 

@@ -6,8 +6,8 @@ import { DRAWING_COLORS as COLORS } from '@/constants/theme';
 import type { BikeColor } from '@/domain/garage/bike';
 
 import { BIKE_PAINTS, BikeShapes } from './bike-drawing';
+import { OutlinedGroup } from './outlined-group';
 import { SCENE_THEMES, type SceneSky } from './scene-themes';
-import { OutlinedGroup } from './sky-shapes';
 
 /** It is wider than a phone, so that each width crops the sides at the same scale. */
 const VIEW_BOX = { x: -45, y: 88, width: 480, height: 202 };

@@ -11,10 +11,9 @@ import { FieldError } from '@/components/ui/field-error';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { DIRECTIONS } from '@/domain/tracks/custom-track';
 import { describeTrack } from '@/domain/tracks/describe-track';
 import { formatCalendarDate, getLocalTime } from '@/domain/tracks/local-time';
-import { DIRECTION_LABELS, type Track } from '@/domain/tracks/track';
+import { DIRECTION_OPTIONS, type Track } from '@/domain/tracks/track';
 import { useBikes } from '@/hooks/use-bikes';
 import { useDayContext } from '@/hooks/use-day-context';
 import type { DayForm } from '@/hooks/use-day-form';
@@ -23,7 +22,6 @@ import { useUnits } from '@/hooks/use-units';
 
 import { CalendarSheet } from './calendar-sheet';
 
-const DIRECTION_OPTIONS = DIRECTIONS.map((value) => ({ value, label: DIRECTION_LABELS[value] }));
 const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** The date, track, direction and bike of a day, each with its picker. */

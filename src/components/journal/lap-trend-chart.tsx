@@ -2,12 +2,13 @@ import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { TEXT_STYLES } from '@/constants/theme';
+import { ChartLabel } from '@/components/ui/chart-label';
 import { formatLapTime } from '@/domain/journal/lap-time';
 import { useColors } from '@/hooks/use-colors';
 import { useLayoutWidth } from '@/hooks/use-layout-width';
+import { MS_PER_SECOND } from '@/utils/time-units';
 
 const CHART_HEIGHT = 116;
 const CHART_BOX = { left: 58, right: 22, top: 10, bottom: CHART_HEIGHT - 30 };
@@ -18,7 +19,6 @@ const SPARKLINE = { width: 112, height: 64, margin: 8 };
 const BEST_DOT_RADIUS = 6;
 const DOT_RADIUS = 3.5;
 const MAX_DOT_COUNT = 24;
-const TICK_FONT = { fontFamily: TEXT_STYLES.tick.fontFamily, fontSize: TEXT_STYLES.tick.fontSize };
 
 type Point = [x: number, y: number];
 
@@ -58,23 +58,22 @@ export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): 
             .map((seconds) => (
               <G key={seconds} transform={`translate(0 ${getY(seconds)})`}>
                 <Path d={`M${left - 20} 0H${width}`} stroke={colors.divider} />
-                <SvgText dy={4} fill={colors.textMuted} {...TICK_FONT}>
-                  {formatLapTime(seconds * 1000).replace('.000', '')}
-                </SvgText>
+                <ChartLabel
+                  x={0}
+                  y={4}
+                  anchor="start"
+                  text={formatLapTime(seconds * MS_PER_SECOND).replace('.000', '')}
+                />
               </G>
             ))}
           {points.map(
             ({ label }, index) =>
               (points.length - 1 - index) % labelStep === 0 && (
-                <G key={index} transform={`translate(${getX(index)} ${CHART_HEIGHT - 4})`}>
-                  <SvgText textAnchor="middle" fill={colors.textMuted} {...TICK_FONT}>
-                    {label}
-                  </SvgText>
-                </G>
+                <ChartLabel key={index} x={getX(index)} y={CHART_HEIGHT - 4} text={label} />
               ),
           )}
           <TrendLine
-            points={timesMs.map((timeMs, index) => [getX(index), getY(timeMs / 1000)])}
+            points={timesMs.map((timeMs, index) => [getX(index), getY(timeMs / MS_PER_SECOND)])}
             hasDots={points.length <= MAX_DOT_COUNT}
           />
         </Svg>
@@ -85,7 +84,10 @@ export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): 
 
 /** Spans whole seconds, so that the axis has at least two ticks. */
 function getSecondsDomain(timesMs: readonly number[]): [number, number] {
-  return [Math.floor(Math.min(...timesMs) / 1000), Math.floor(Math.max(...timesMs) / 1000) + 1];
+  return [
+    Math.floor(Math.min(...timesMs) / MS_PER_SECOND),
+    Math.floor(Math.max(...timesMs) / MS_PER_SECOND) + 1,
+  ];
 }
 
 /** The shape of the trend alone. The text beside it gives the figures. */

@@ -7,13 +7,12 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SESSION_NUMBER_UNIT } from '@/domain/journal/session-form';
 import { DAY_PERIODS } from '@/domain/journal/session-time';
 import type { TrackDay } from '@/domain/journal/track-day';
-import { PACE_LABELS, PACES } from '@/domain/tires/pace';
+import { PACE_OPTIONS } from '@/domain/tires/pace';
 import type { SessionForm } from '@/hooks/use-session-form';
 import { useUnits } from '@/hooks/use-units';
 import { formatValue } from '@/utils/units';
 
 const PERIOD_OPTIONS = DAY_PERIODS.map((period) => ({ value: period, label: period }));
-const PACE_OPTIONS = PACES.map((pace) => ({ value: pace, label: PACE_LABELS[pace] }));
 
 /** The fields that are filled in already and seldom change. */
 export function SessionDetailFields({

@@ -14,7 +14,7 @@ interface FailureScreenProps {
   onAction: () => void;
 }
 
-/** Takes the place of a screen that cannot be shown. */
+/** Replaces a screen that cannot be shown. */
 export function FailureScreen({
   title,
   message,

@@ -4,7 +4,7 @@ import { useGoBack } from '@/hooks/use-go-back';
 
 import { FailureScreen } from './failure-screen';
 
-/** Stands in for an unknown route, or for a record that was deleted, perhaps on another phone. */
+/** Is shown for an unknown route, or for a record that was deleted, perhaps on another phone. */
 export function MissingScreen({ subject = 'page' }: Readonly<{ subject?: string }>): ReactNode {
   const goBack = useGoBack();
   return (

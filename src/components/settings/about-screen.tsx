@@ -4,6 +4,7 @@ import { BikeScene } from '@/components/drawings/bike-scene';
 import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { EmptyState } from '@/components/ui/empty-state';
+import { LinkRow } from '@/components/ui/link-row';
 import { ListRow } from '@/components/ui/list-row';
 import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -12,14 +13,12 @@ import { Text } from '@/components/ui/text';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { TIRE_CATALOG } from '@/data/tires';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
-import { useOpenWebPage } from '@/hooks/use-open-web-page';
 import { useServices } from '@/hooks/use-services';
 
 import { CREDITS, TRACK_DATA_LICENSE_TEXT, WEATHER_LICENSE_URL } from './credits';
 
 export function AboutScreen(): ReactNode {
   const { appVersion } = useServices();
-  const openWebPage = useOpenWebPage();
   return (
     <DetailScreen title="About" backLabel="Settings" backHref="/settings">
       <ScrollContent>
@@ -44,25 +43,11 @@ export function AboutScreen(): ReactNode {
         <SectionHeading title="Credits" />
         <Card>
           {CREDITS.map(({ subject, title, license, url }) => (
-            <ListRow
-              key={url}
-              role="link"
-              label={subject}
-              title={title}
-              subtitle={license}
-              icon="external"
-              onPress={() => openWebPage(url)}
-            />
+            <LinkRow key={url} label={subject} title={title} subtitle={license} url={url} />
           ))}
         </Card>
         <Card>
-          <ListRow
-            role="link"
-            title="CC BY 4.0 license"
-            titleVariant="bodyBold"
-            icon="external"
-            onPress={() => openWebPage(WEATHER_LICENSE_URL)}
-          />
+          <LinkRow title="CC BY 4.0 license" titleVariant="bodyBold" url={WEATHER_LICENSE_URL} />
           <Disclosure title="MIT License of track_data">
             <CardSection>
               <Text variant="caption">{TRACK_DATA_LICENSE_TEXT}</Text>

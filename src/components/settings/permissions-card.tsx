@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/chip';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import type { Tone } from '@/constants/theme';
-import { showNotice } from '@/hooks/notices';
+import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 import { usePermission } from '@/hooks/use-permission';
 import { useServices } from '@/hooks/use-services';
 import type { PermissionState } from '@/services/permission-state';
@@ -17,17 +17,8 @@ const PERMISSION_CHIPS: Record<PermissionState, { tone: Tone; label: string }> =
 };
 
 export function PermissionsCard(): ReactNode {
-  const { bluetooth, camera, location, openSystemSettings } = useServices();
-
-  function openSettings(): void {
-    openSystemSettings().catch(() =>
-      showNotice(
-        'warning',
-        'Couldn’t open your phone’s settings',
-        'Find Outlap in its list of apps.',
-      ),
-    );
-  }
+  const { bluetooth, camera, location } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
 
   return (
     <Card>
@@ -55,7 +46,7 @@ export function PermissionsCard(): ReactNode {
         titleColor="link"
         subtitle="Outlap asks only when you use the feature."
         icon="external"
-        onPress={openSettings}
+        onPress={openSystemSettings}
       />
     </Card>
   );

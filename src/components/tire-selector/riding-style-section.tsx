@@ -5,10 +5,9 @@ import { CardSection } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SPACING } from '@/constants/theme';
-import { PACE_LABELS, PACES } from '@/domain/tires/pace';
+import { PACE_OPTIONS } from '@/domain/tires/pace';
 import type { RidingSelection } from '@/hooks/use-riding-conditions';
 
-const PACE_OPTIONS = PACES.map((pace) => ({ value: pace, label: PACE_LABELS[pace] }));
 const WARMER_OPTIONS = [
   { value: true, label: 'Yes' },
   { value: false, label: 'No' },

@@ -66,13 +66,13 @@ export function WeatherSection({
 
   return (
     <View style={styles.section}>
-      <SourceRow text={[trackSource, airSource].filter(Boolean).join('\n')}>
+      <OriginRow text={[trackSource, airSource].filter(Boolean).join('\n')}>
         <TextButton
           label={isFetching ? 'Fetching…' : 'Fetch weather'}
           isDisabled={isFetching}
           onPress={fillFromForecast}
         />
-      </SourceRow>
+      </OriginRow>
       {failure !== null && failure !== 'locationDenied' && (
         <View style={styles.note}>
           <WeatherFailureBanner failure={failure} />
@@ -109,14 +109,14 @@ function ReadingRow({
 
   if (weather.isTrackMeasured) {
     return (
-      <SourceRow text={`The estimate is ${formatDegrees(weather.estimatedTrackC, unit)}`}>
+      <OriginRow text={`The estimate is ${formatDegrees(weather.estimatedTrackC, unit)}`}>
         <TextButton label="Use estimate" onPress={clearReading} />
-      </SourceRow>
+      </OriginRow>
     );
   }
   const reading = formatDegrees(inputs.measuredTrackC, unit, unit.decimalCount);
   return (
-    <SourceRow
+    <OriginRow
       text={`Not using your ${reading} reading${describeReadingOrigin(inputs.measuredScope, scope)}`}
     >
       <TextButton
@@ -125,11 +125,11 @@ function ReadingRow({
         onPress={applyReading}
       />
       <TextButton label="Clear" accessibilityLabel="Clear the reading" onPress={clearReading} />
-    </SourceRow>
+    </OriginRow>
   );
 }
 
-function SourceRow({ text, children }: Readonly<{ text: string; children: ReactNode }>): ReactNode {
+function OriginRow({ text, children }: Readonly<{ text: string; children: ReactNode }>): ReactNode {
   return (
     <Row isWrapping style={styles.row}>
       <Text variant="caption" color="textMuted" aria-live="polite" style={styles.text}>

@@ -7,7 +7,7 @@ import type { RidingConditions } from '@/domain/tires/riding-conditions';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { useUnits } from '@/hooks/use-units';
 
-/** Takes the top card's place when no set is recommended for `conditions`. */
+/** Replaces the top card when no set is recommended for `conditions`. */
 export function NoRecommendationCard({
   conditions,
 }: Readonly<{ conditions: RidingConditions }>): ReactNode {

@@ -2,9 +2,9 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G, Path, Text as SvgText, type TextAnchor } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
-import { TEXT_STYLES } from '@/constants/theme';
+import { ChartLabel } from '@/components/ui/chart-label';
 import type { ComparisonSample } from '@/domain/traces/compare-laps';
 import { useColors } from '@/hooks/use-colors';
 import { useUnits } from '@/hooks/use-units';
@@ -65,7 +65,7 @@ export function ComparisonCharts({
     >
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
-          <AxisLabel x={16} y={19} text={`SPEED, ${speed.symbol.toUpperCase()}`} />
+          <ChartLabel anchor="start" x={16} y={19} text={`SPEED, ${speed.symbol.toUpperCase()}`} />
           <GridLines scale={getSpeedY} endX={width - right} format="d" />
           {(['reference', 'lap'] as const).map((lapRole) => (
             <Path
@@ -78,8 +78,8 @@ export function ComparisonCharts({
               strokeLinejoin="round"
             />
           ))}
-          <AxisLabel x={16} y={154} text="GAP, SECONDS" />
-          <AxisLabel x={width - right} y={154} anchor="end" text="Above 0 is behind" />
+          <ChartLabel anchor="start" x={16} y={154} text="GAP, SECONDS" />
+          <ChartLabel x={width - right} y={154} anchor="end" text="Above 0 is behind" />
           <GridLines scale={getGapY} endX={width - right} format="+~f" />
           <Path d={buildGapArea(Math.max)} fill={colors.statusDanger} fillOpacity={0.55} />
           <Path d={buildGapArea(Math.min)} fill={colors.statusSuccess} fillOpacity={0.55} />
@@ -91,11 +91,10 @@ export function ComparisonCharts({
             strokeLinejoin="round"
           />
           {getDistanceX.ticks(4).map((tick) => (
-            <AxisLabel
+            <ChartLabel
               key={tick}
               x={getDistanceX(tick)}
               y={HEIGHT - 10}
-              anchor="middle"
               text={tick === 0 ? `0 ${distance.symbol}` : String(tick)}
             />
           ))}
@@ -118,7 +117,7 @@ function GridLines({ scale, endX, format }: Readonly<GridLinesProps>): ReactNode
   return scale.ticks(3).map((tick) => (
     <G key={tick}>
       <Path d={`M${CHART_MARGINS.left} ${scale(tick)}H${endX}`} stroke={colors.divider} />
-      <AxisLabel
+      <ChartLabel
         x={CHART_MARGINS.left - 6}
         y={scale(tick) + 4}
         anchor="end"
@@ -126,27 +125,4 @@ function GridLines({ scale, endX, format }: Readonly<GridLinesProps>): ReactNode
       />
     </G>
   ));
-}
-
-interface AxisLabelProps {
-  x: number;
-  y: number;
-  text: string;
-  anchor?: TextAnchor;
-}
-
-function AxisLabel({ x, y, text, anchor }: Readonly<AxisLabelProps>): ReactNode {
-  const { fontFamily, fontSize } = TEXT_STYLES.tick;
-  return (
-    <G transform={`translate(${x} ${y})`}>
-      <SvgText
-        textAnchor={anchor}
-        fill={useColors().textMuted}
-        fontFamily={fontFamily}
-        fontSize={fontSize}
-      >
-        {text}
-      </SvgText>
-    </G>
-  );
 }

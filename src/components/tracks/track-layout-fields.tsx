@@ -6,12 +6,9 @@ import { FormNumberField, FormTextField } from '@/components/ui/form-fields';
 import { Column, Row } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { DIRECTIONS } from '@/domain/tracks/custom-track';
-import { DIRECTION_LABELS } from '@/domain/tracks/track';
+import { DIRECTION_OPTIONS } from '@/domain/tracks/track';
 import { type TrackFormValues, TURN_UNIT } from '@/domain/tracks/track-form';
 import { useUnits } from '@/hooks/use-units';
-
-const DIRECTION_OPTIONS = DIRECTIONS.map((value) => ({ value, label: DIRECTION_LABELS[value] }));
 
 export function TrackLayoutFields({
   control,

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { TextButton } from '@/components/ui/text-button';
 import { getTimeZoneLabel } from '@/domain/tracks/time-zones';
 import { formatCoordinates, type TrackFormValues } from '@/domain/tracks/track-form';
+import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 import { useServices } from '@/hooks/use-services';
 import { getApproximatePosition, type LocationFailure } from '@/services/location';
 
@@ -57,7 +58,8 @@ function TimeZoneField({ control }: FieldsProps): ReactNode {
 }
 
 function CoordinatesField({ control }: FieldsProps): ReactNode {
-  const { location, openSystemSettings } = useServices();
+  const { location } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const { field } = useController({ control, name: 'coordinates' });
   const [status, setStatus] = useState<LocationFailure | 'idle' | 'locating'>('idle');
 
@@ -87,7 +89,7 @@ function CoordinatesField({ control }: FieldsProps): ReactNode {
         <Banner
           tone="warning"
           message="Location access is off. Allow it in Settings, or paste the coordinates."
-          action={{ label: 'Open Settings', onPress: () => void openSystemSettings() }}
+          action={{ label: 'Open Settings', onPress: openSystemSettings }}
         />
       )}
       {status === 'locationUnavailable' && (

@@ -23,7 +23,7 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-/** A message that stays in place, with an optional next step. */
+/** A persistent message, with an optional next step. */
 export function Banner({ tone, title, message, action }: Readonly<BannerProps>): ReactNode {
   const colors = useColors();
   const { fill, icon } = TONE_STYLES[tone];

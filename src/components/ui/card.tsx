@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
@@ -12,10 +12,9 @@ interface CardProps {
   band?: CardBandProps;
   /** The card's sections. A divider is drawn between each two. */
   children: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ band, children, style }: Readonly<CardProps>): ReactNode {
+export function Card({ band, children }: Readonly<CardProps>): ReactNode {
   const colors = useColors();
   const sections = Children.toArray(children).filter((child) => isValidElement(child));
   const cardColors = {
@@ -24,7 +23,7 @@ export function Card({ band, children, style }: Readonly<CardProps>): ReactNode 
     boxShadow: `${SIZES.shadow}px ${SIZES.shadow}px 0 ${colors.border}`,
   };
   return (
-    <View style={[styles.card, cardColors, style]}>
+    <View style={[styles.card, cardColors]}>
       <View style={styles.content}>
         {band && <CardBand {...band} />}
         {sections.map((section, index) => (

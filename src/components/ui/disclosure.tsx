@@ -10,18 +10,12 @@ import { ListRow } from './list-row';
 interface DisclosureProps {
   title: string;
   subtitle?: string;
-  isInitiallyExpanded?: boolean;
   children: ReactNode;
 }
 
 /** A Card row that expands to show its children. */
-export function Disclosure({
-  title,
-  subtitle,
-  isInitiallyExpanded = false,
-  children,
-}: Readonly<DisclosureProps>): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+export function Disclosure({ title, subtitle, children }: Readonly<DisclosureProps>): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
       <ListRow

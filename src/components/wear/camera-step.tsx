@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { DRAWING_COLORS } from '@/constants/theme';
+import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 import { usePermission } from '@/hooks/use-permission';
 import { useServices } from '@/hooks/use-services';
 import type { WearCapture } from '@/hooks/use-wear-capture';
@@ -24,7 +25,8 @@ interface CameraStepProps {
 
 /** The viewfinder, or the reason that there is none, with the library as the other way. */
 export function CameraStep({ capture, instruction }: Readonly<CameraStepProps>): ReactNode {
-  const { camera, openSystemSettings } = useServices();
+  const { camera } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
   const permission = usePermission(camera.requestPermission);
   const previewRef = useRef<CameraPreviewHandle>(null);
   const [previewState, setPreviewState] = useState<'starting' | 'ready' | 'failed'>('starting');
@@ -41,11 +43,7 @@ export function CameraStep({ capture, instruction }: Readonly<CameraStepProps>):
           title="The camera is off"
           message="Outlap needs the camera to photograph your tire. Allow it in Settings, or choose photos you already took."
         >
-          <Button
-            label="Open Settings"
-            variant="secondary"
-            onPress={() => void openSystemSettings()}
-          />
+          <Button label="Open Settings" variant="secondary" onPress={openSystemSettings} />
         </EmptyState>
       </LibraryStep>
     );

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Card, CardSection } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
+import { LabeledSection } from '@/components/ui/labeled-section';
 import { SectionHeading } from '@/components/ui/section-heading';
-import { Text } from '@/components/ui/text';
 import type { TireWear } from '@/domain/wear/tire-wear';
 import { ZONE_LABELS, ZONES } from '@/domain/wear/wear-photo';
 
@@ -18,10 +18,7 @@ export function EvidenceCard({ wear }: Readonly<{ wear: TireWear }>): ReactNode 
       <SectionHeading title="What the photos show" />
       <Card>
         {findings.map(({ zone, evidence }) => (
-          <CardSection key={zone}>
-            <Text variant="label">{ZONE_LABELS[zone]}</Text>
-            <Text variant="caption">{evidence}</Text>
-          </CardSection>
+          <LabeledSection key={zone} label={ZONE_LABELS[zone]} text={evidence} />
         ))}
       </Card>
     </>

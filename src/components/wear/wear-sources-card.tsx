@@ -1,24 +1,20 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { LinkRow } from '@/components/ui/link-row';
 import type { WearSuggestion } from '@/domain/wear/wear-analysis';
-import { useOpenWebPage } from '@/hooks/use-open-web-page';
 
 export function WearSourcesCard({ sources }: Readonly<Pick<WearSuggestion, 'sources'>>): ReactNode {
-  const openWebPage = useOpenWebPage();
   return (
     <Card>
       {sources.map(({ title, publisher, year, url }) => (
-        <ListRow
+        <LinkRow
           key={url}
-          role="link"
           title={title}
           titleVariant="bodyBold"
           titleColor="link"
           subtitle={year === null ? publisher : `${publisher} · ${year}`}
-          icon="external"
-          onPress={() => openWebPage(url)}
+          url={url}
         />
       ))}
     </Card>

@@ -1,10 +1,11 @@
 import { scaleLinear } from 'd3-scale';
 import { curveMonotoneX, line } from 'd3-shape';
 import type { ReactNode } from 'react';
-import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { VERDICT_TONES } from '@/components/tires/verdict-chip';
-import { TEXT_STYLES, TONE_COLORS } from '@/constants/theme';
+import { ChartLabel } from '@/components/ui/chart-label';
+import { TONE_COLORS } from '@/constants/theme';
 import type { TrackWindow } from '@/domain/tires/tire-catalog';
 import type { Verdict } from '@/domain/tires/verdict';
 import { formatHour } from '@/domain/tracks/local-time';
@@ -91,20 +92,20 @@ export function DayPlot({
           {isWet ? <Path d={RAINDROP_PATH} /> : <Circle r={6} />}
         </G>
       ))}
-      <PlotLabel
+      <ChartLabel
         x={insets.left / 2 + 2}
         y={getY(window.maxTrackC) + 14}
         text={formatDegrees(window.maxTrackC, unit)}
       />
-      <PlotLabel
+      <ChartLabel
         x={insets.left / 2 + 2}
         y={getY(window.minTrackC) - 5}
         text={formatDegrees(window.minTrackC, unit)}
       />
       {labeledPoints.map(({ hour, trackC }) => (
         <G key={hour}>
-          <PlotLabel x={getX(hour)} y={AXIS_Y} text={formatHour(hour)} />
-          <PlotLabel
+          <ChartLabel x={getX(hour)} y={AXIS_Y} text={formatHour(hour)} />
+          <ChartLabel
             x={getX(hour) + (hour === LAST_RIDING_HOUR ? LAST_LABEL_OFFSET : 0)}
             y={getY(trackC) - 16}
             text={formatDegrees(trackC, unit)}
@@ -112,20 +113,5 @@ export function DayPlot({
         </G>
       ))}
     </Svg>
-  );
-}
-
-function PlotLabel({ x, y, text }: Readonly<{ x: number; y: number; text: string }>): ReactNode {
-  const { fontFamily, fontSize } = TEXT_STYLES.tick;
-  return (
-    <SvgText
-      transform={`translate(${x} ${y})`}
-      textAnchor="middle"
-      fontFamily={fontFamily}
-      fontSize={fontSize}
-      fill={useColors().textMuted}
-    >
-      {text}
-    </SvgText>
   );
 }

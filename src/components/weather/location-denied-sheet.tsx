@@ -5,14 +5,14 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/modal-screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { useServices } from '@/hooks/use-services';
+import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 
 export function LocationDeniedSheet({ onClose }: Readonly<{ onClose: () => void }>): ReactNode {
-  const { openSystemSettings } = useServices();
+  const openSystemSettings = useOpenSystemSettings();
 
   function openSettings(): void {
     onClose();
-    void openSystemSettings();
+    openSystemSettings();
   }
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { useServices } from '@/hooks/use-services';
+import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 import type { WeatherFailure } from '@/hooks/use-weather-fetch';
 
 const FAILURE_TEXTS: Record<WeatherFailure, { title: string; message: string }> = {
@@ -30,8 +30,8 @@ const FAILURE_TEXTS: Record<WeatherFailure, { title: string; message: string }> 
 export function WeatherFailureBanner({
   failure,
 }: Readonly<{ failure: WeatherFailure }>): ReactNode {
-  const { openSystemSettings } = useServices();
-  const action = { label: 'Open Settings', onPress: () => void openSystemSettings() };
+  const openSystemSettings = useOpenSystemSettings();
+  const action = { label: 'Open Settings', onPress: openSystemSettings };
   return (
     <Banner
       tone="warning"

@@ -1,4 +1,4 @@
-import type { CustomTrack, Direction } from './custom-track';
+import { type CustomTrack, type Direction, DIRECTIONS } from './custom-track';
 
 export interface Coordinates {
   lat: number;
@@ -31,6 +31,11 @@ export const DIRECTION_LABELS: Record<Direction, string> = {
   cw: 'Clockwise',
   ccw: 'Counterclockwise',
 };
+
+export const DIRECTION_OPTIONS = DIRECTIONS.map((value) => ({
+  value,
+  label: DIRECTION_LABELS[value],
+}));
 
 /** Counts code points, so that it never splits a surrogate pair. */
 const CODE_PATTERN = /^.{1,3}/u;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { CardSection } from '@/components/ui/card';
-import { Text } from '@/components/ui/text';
+import { CardSection } from './card';
+import { Text } from './text';
 
 /** A Card section with a label above one paragraph. */
 export function LabeledSection({
