@@ -8,6 +8,6 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await advanceTime(0);
 }
 
-export async function typeText(label: string, text: string): Promise<void> {
+export async function typeText(label: string | RegExp, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }

@@ -1,82 +1,15 @@
-from threading import Event, Thread
-
-import pytest
-from sqlalchemy.exc import OperationalError
-
 from dev.sample_records import (
     build_analysis_request,
     build_session,
     build_wear_context,
-    build_wear_photo,
 )
 from dev.tire_textures import create_tire_photo
-from outlap_server.analysis import jobs
-from outlap_server.analysis.schemas import AnalysisRequest
-from outlap_server.analysis.service import request_analysis
-from tests.helpers import WAIT_TIMEOUT_SECONDS, get_error, wait_until
-from tests.photos.helpers import encode_image, post_photo
+from tests.analysis.helpers import get_values
+from tests.helpers import get_error
+from tests.photos.helpers import encode_image
 
-# Rejected for its size, so it is quick to analyze where the finding does not matter.
-THUMBNAIL = encode_image(create_tire_photo("smooth").resize((30, 40)))
 LATER_INSTANT = "2025-06-15T12:00:00.000Z"
 CENTRE_BLISTERING = {"left": None, "centre": "blistering", "right": None}
-
-
-@pytest.fixture
-def prepare_request(client, user):
-    """Uploads three photos and returns a request for them."""
-
-    def prepare(contents=(THUMBNAIL,) * 3, **overrides):
-        request = build_analysis_request(**overrides)
-        for photo_id, content in zip(request["photoIds"].values(), contents, strict=True):
-            post_photo(client, user, content, photo_id)
-        return request
-
-    return prepare
-
-
-@pytest.fixture
-def post_analysis(client, user):
-    """The test client returns after the background task has run."""
-
-    def post(request, *, client=client, user=user):
-        return client.post("/analysis", json=request, headers=user.auth_headers)
-
-    return post
-
-
-@pytest.fixture
-def pull_analyses(sync):
-    return lambda: sync()["records"]["wearAnalysis"]
-
-
-@pytest.fixture
-def run_during_analysis(monkeypatch):
-    """Calls `action` once, just before the next analysis reads its photos."""
-
-    def install(action):
-        analyze_zones = jobs.analyze_zones
-
-        def act_then_analyze(*arguments):
-            monkeypatch.setattr(jobs, "analyze_zones", analyze_zones)
-            action()
-            return analyze_zones(*arguments)
-
-        monkeypatch.setattr(jobs, "analyze_zones", act_then_analyze)
-
-    return install
-
-
-@pytest.fixture
-def store_request(database, settings, user):
-    """Stores a request without starting its job, as a worker does just before it stops."""
-    return lambda request: request_analysis(
-        database, settings, user.id, AnalysisRequest.model_validate(request)
-    )
-
-
-def get_values(items, key):
-    return [item[key] for item in items]
 
 
 def test_new_photos_answer_pending(prepare_request, post_analysis):
@@ -222,83 +155,6 @@ def test_phone_cannot_push_an_analysis(client, user):
     assert get_error(response) == (422, "invalid_request")
 
 
-def test_pending_analysis_resumes_after_a_restart(
-    create_client, prepare_request, store_request, pull_analyses
-):
-    store_request(prepare_request())
-
-    create_client()
-
-    wait_until(lambda: get_values(pull_analyses(), "status") == ["done"])
-
-
-def test_failed_analysis_can_be_retried(
-    prepare_request, post_analysis, pull_analyses, run_during_analysis
-):
-    request = prepare_request()
-    run_during_analysis(lambda: 1 / 0)
-    post_analysis(request)
-    failed_status = pull_analyses()[0]["status"]
-
-    post_analysis(request)
-
-    assert (failed_status, pull_analyses()[0]["status"]) == ("failed", "done")
-
-
-def test_database_error_leaves_the_analysis_pending(
-    prepare_request, post_analysis, pull_analyses, run_during_analysis
-):
-    def raise_database_error():
-        raise OperationalError("SELECT 1", None, ConnectionError())
-
-    run_during_analysis(raise_database_error)
-
-    post_analysis(prepare_request())
-
-    assert get_values(pull_analyses(), "status") == ["pending"]
-
-
-def test_result_for_replaced_photos_is_discarded(
-    prepare_request, post_analysis, pull_analyses, store_request, run_during_analysis
-):
-    request = prepare_request()
-    retake = prepare_request(sessionId=request["sessionId"])
-    run_during_analysis(lambda: store_request(retake))
-
-    post_analysis(request)
-
-    [analysis] = pull_analyses()
-    assert (analysis["status"], analysis["photoIds"]) == ("pending", retake["photoIds"])
-
-
-def test_result_does_not_restore_a_deleted_analysis(
-    prepare_request, post_analysis, pull_analyses, sync, run_during_analysis
-):
-    request = prepare_request()
-    tombstone = build_session(id=request["sessionId"], deleted=True)
-    run_during_analysis(lambda: sync(session=[tombstone]))
-
-    post_analysis(request)
-
-    assert get_values(pull_analyses(), "deleted") == [True]
-
-
-def test_requests_are_answered_during_an_analysis(
-    client, prepare_request, post_analysis, run_during_analysis
-):
-    started, released = Event(), Event()
-    run_during_analysis(lambda: (started.set(), released.wait(WAIT_TIMEOUT_SECONDS)))
-    thread = Thread(target=post_analysis, args=(prepare_request(),))
-    thread.start()
-    started.wait(WAIT_TIMEOUT_SECONDS)
-
-    outcome = (client.get("/health").status_code, thread.is_alive())
-
-    released.set()
-    thread.join()
-    assert outcome == (200, True)
-
-
 def test_export_holds_photo_and_analysis_records(client, user, prepare_request, post_analysis):
     request = prepare_request()
     post_analysis(request)
@@ -331,15 +187,3 @@ def test_deletion_that_loses_to_a_stored_edit_returns_the_analysis(
     response = sync(cursor, session=[session | {"deleted": True, "updatedAt": LATER_INSTANT}])
 
     assert get_values(response["records"]["wearAnalysis"], "deleted") == [False]
-
-
-def test_deleting_the_account_during_an_analysis_leaves_no_rows(
-    client, user, prepare_request, post_analysis, sync, execute_sql, run_during_analysis
-):
-    sync(wearPhoto=[build_wear_photo()])
-    run_during_analysis(lambda: client.delete("/account", headers=user.auth_headers))
-
-    post_analysis(prepare_request())
-
-    tables = ("wear_photos", "photo_files", "wear_analyses")
-    assert [execute_sql(f"TABLE {name}") for name in tables] == [[], [], []]

@@ -1,25 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBike, buildTrackDay } from '@test/build-records';
 import { buildSignedInPhone, RIDER_EMAIL } from '@test/build-signed-in-phone';
 import { FakeConnection } from '@test/fake-server/fake-connection';
 import { FakeHttpError } from '@test/fake-server/fake-route';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
+import { pressControl, typeText } from '@test/user-actions';
 
 async function fillField(label, text) {
-  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await typeText(label, text);
   await advanceTime(0);
 }
 
 async function requestCode(email) {
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   await fillField('Email address', email);
-  await pressButton('Send code');
+  await pressControl('Send code');
 }
 
 async function renderSignedOut(records) {
@@ -88,7 +84,7 @@ describe('sign-in', () => {
     await fillField('6-digit code', server.auth.getCode(RIDER_EMAIL));
     expect(screen.getByText('Code expired')).toBeOnTheScreen();
 
-    await pressButton('Send a new code');
+    await pressControl('Send a new code');
     await fillField('6-digit code', server.auth.getCode(RIDER_EMAIL));
 
     expect(screen.getByText('All synced')).toBeOnTheScreen();
@@ -100,7 +96,7 @@ describe('sign-in', () => {
     expect(screen.getByText('Resend in 30 s')).toBeOnTheScreen();
 
     await advanceTime(30_000);
-    await pressButton('Resend code');
+    await pressControl('Resend code');
 
     expect(screen.getByText('New code sent')).toBeOnTheScreen();
   });
@@ -109,12 +105,12 @@ describe('sign-in', () => {
     const { server, services } = await renderSignedIn('/settings', {
       bike: [buildBike({ nickname: 'Blue' })],
     });
-    await pressButton('Sign out');
+    await pressControl('Sign out');
     await requestCode('other@example.com');
     await fillField('6-digit code', server.auth.getCode('other@example.com'));
 
-    await pressButton('Export a copy first');
-    await pressButton('Replace journal');
+    await pressControl('Export a copy first');
+    await pressControl('Replace journal');
 
     expect(services.documents.shareJsonFile.mock.calls[0][1]).toContain('"nickname":"Blue"');
     expect(screen.getByText('other@example.com')).toBeOnTheScreen();
@@ -134,7 +130,7 @@ describe('sync status', () => {
     await act(() => connection.setOnline(false));
 
     await fillField('Notes', 'Saved with no signal');
-    await pressButton('Save session');
+    await pressControl('Save session');
     await restartApp('/settings', services);
 
     expect(screen.getByText('1 change pending sync')).toBeOnTheScreen();
@@ -150,7 +146,7 @@ describe('sync status', () => {
     for (let minute = 0; minute < 5; minute++) await advanceTime(60_000);
     connection.failNextRequest(new FakeHttpError(500, 'internal_error'));
 
-    await pressButton('Sync now');
+    await pressControl('Sync now');
 
     expect(screen.getByText(/The server had a problem/)).toBeOnTheScreen();
     expect(screen.getByText(/Last synced [45] minutes ago/)).toBeOnTheScreen();
@@ -171,8 +167,8 @@ describe('sync status', () => {
     connection.setOnline(false);
     await renderApp('/settings', { services, records: { bike: [buildBike()] } });
 
-    await pressButton('Sign out');
-    await pressButton('Sign out anyway');
+    await pressControl('Sign out');
+    await pressControl('Sign out anyway');
     await restartApp('/settings', services);
 
     expect(screen.getByText('You’re signed out')).toBeOnTheScreen();
@@ -187,9 +183,9 @@ describe('deletion', () => {
       trackDay: [buildTrackDay()],
     });
 
-    await pressButton('Delete account and data');
+    await pressControl('Delete account and data');
     expect(screen.getByText('1 bike and 1 track day')).toBeOnTheScreen();
-    await pressButton('Delete everything');
+    await pressControl('Delete everything');
 
     expect(screen.getByText('Your account and data were deleted')).toBeOnTheScreen();
     expect(server.journalsByUserId.size).toBe(0);
@@ -199,8 +195,8 @@ describe('deletion', () => {
     const { connection } = await renderSignedIn('/settings', { bike: [buildBike()] });
     connection.failNextRequest('dropRequest', '/account');
 
-    await pressButton('Delete account and data');
-    await pressButton('Delete everything');
+    await pressControl('Delete account and data');
+    await pressControl('Delete everything');
 
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
     expect(screen.getByText('1 bike')).toBeOnTheScreen();
@@ -209,8 +205,8 @@ describe('deletion', () => {
   it('erases the phone’s data when there is no account', async () => {
     const services = await renderApp('/settings', { records: { bike: [buildBike()] } });
 
-    await pressButton('Erase this phone’s data');
-    await pressButton('Erase everything');
+    await pressControl('Erase this phone’s data');
+    await pressControl('Erase everything');
 
     expect(await services.storage.getKeys()).toEqual([]);
   });

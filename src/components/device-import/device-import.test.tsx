@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { saveRecording } from '@/services/traces/save-recording';
 import { createSimulatedTransport } from '@dev/racebox/simulated-transport';
@@ -7,13 +7,14 @@ import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/buil
 import { buildSignedInPhone } from '@test/build-signed-in-phone';
 import { loadSignedInPhone } from '@test/load-phone';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
+import { pressControl, typeText } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id });
 const DAY_URL = `/journal/days/${day.id}`;
 
-async function pressButton(name, durationMs = 1000) {
-  await fireEvent.press(screen.getByRole('button', { name }));
+async function pressAndWait(name, durationMs = 1000) {
+  await pressControl(name);
   await advanceTime(durationMs);
 }
 
@@ -30,8 +31,8 @@ function openDay(settings = {}, records = {}) {
 }
 
 async function downloadMemory(buttonName = 'Import from device') {
-  await pressButton(buttonName);
-  await pressButton(/^RaceBox Mini/);
+  await pressAndWait(buttonName);
+  await pressAndWait(/^RaceBox Mini/);
 }
 
 describe('import', () => {
@@ -39,8 +40,8 @@ describe('import', () => {
     const services = await openDay();
 
     await downloadMemory();
-    await pressButton('Import 1 session');
-    await pressButton(/^Session 1/);
+    await pressAndWait('Import 1 session');
+    await pressAndWait(/^Session 1/);
 
     expect(screen.getAllByRole('button', { name: /^Lap \d/ })).toHaveLength(8);
     expect(screen.getByRole('img', { name: /^Trace of lap 5/ })).toBeOnTheScreen();
@@ -48,7 +49,7 @@ describe('import', () => {
     await restartApp(DAY_URL, services);
     await downloadMemory();
     expect(screen.getByText('Already in your journal, so it’s skipped.')).toBeOnTheScreen();
-    await pressButton('Done');
+    await pressAndWait('Done');
     expect(screen.getAllByRole('button', { name: /^Session \d/ })).toHaveLength(1);
   });
 
@@ -64,11 +65,11 @@ describe('import', () => {
   it('attaches a recording to a logged session after a warning about its typed laps', async () => {
     const session = buildSession({ trackDayId: day.id, notes: 'Windy' });
     await openDay({}, { session: [session], lapList: [buildLapList(session.id, [61_000])] });
-    await pressButton(/^Session 1/);
+    await pressAndWait(/^Session 1/);
 
     await downloadMemory('Attach a recording');
     expect(screen.getByText('This replaces the 1 lap that you typed.')).toBeOnTheScreen();
-    await pressButton('Attach to Session 1');
+    await pressAndWait('Attach to Session 1');
 
     expect(screen.getAllByRole('button', { name: /^Lap \d/ })).toHaveLength(8);
     expect(screen.getByText('Windy')).toBeOnTheScreen();
@@ -79,7 +80,7 @@ describe('import', () => {
     await openDay({}, { session: [session], lapList: [buildLapList(session.id, [200_000])] });
 
     await downloadMemory();
-    await pressButton('Import 1 session');
+    await pressAndWait('Import 1 session');
 
     expect(screen.getByRole('heading', { name: 'New personal best' })).toBeOnTheScreen();
   });
@@ -89,7 +90,7 @@ describe('import', () => {
     services.files.writeText = () => Promise.reject(new Error('ENOSPC'));
 
     await downloadMemory();
-    await pressButton('Import 1 session');
+    await pressAndWait('Import 1 session');
 
     expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Import 1 session' })).toBeEnabled();
@@ -99,7 +100,7 @@ describe('import', () => {
     await openDay({ recordsPerSecond: 600 });
     await downloadMemory();
 
-    await pressButton('Close', 0);
+    await pressAndWait('Close', 0);
 
     expect(screen.getByText('Leave without importing?')).toBeOnTheScreen();
   });
@@ -113,7 +114,7 @@ describe('problems', () => {
   ])('explains a scan with the fault %s', async (fault, text) => {
     await openDay({ fault });
 
-    await pressButton('Import from device', 15_000);
+    await pressAndWait('Import from device', 15_000);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
@@ -134,8 +135,8 @@ describe('problems', () => {
   it('opens the phone’s settings when permission is denied', async () => {
     const services = await openDay({ fault: 'permissionDenied' });
 
-    await pressButton('Import from device');
-    await pressButton('Open Settings');
+    await pressAndWait('Import from device');
+    await pressAndWait('Open Settings');
 
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
@@ -145,7 +146,7 @@ describe('problems', () => {
     await downloadMemory();
     expect(screen.getByText('Connection lost')).toBeOnTheScreen();
 
-    await pressButton('Retry');
+    await pressAndWait('Retry');
 
     expect(screen.getByText('1 session found')).toBeOnTheScreen();
   });
@@ -154,11 +155,11 @@ describe('problems', () => {
     await openDay({ fault: 'locked' });
     await downloadMemory();
 
-    await fireEvent.changeText(screen.getByLabelText('Security code'), '1111');
-    await pressButton('Unlock');
+    await typeText('Security code', '1111');
+    await pressAndWait('Unlock');
     expect(screen.getByText(/^That code didn’t work/)).toBeOnTheScreen();
-    await fireEvent.changeText(screen.getByLabelText('Security code'), '123 456');
-    await pressButton('Unlock');
+    await typeText('Security code', '123 456');
+    await pressAndWait('Unlock');
 
     expect(screen.getByText('1 session found')).toBeOnTheScreen();
   });
@@ -177,7 +178,7 @@ async function openSyncedSession({ isOnline }) {
   await renderApp(DAY_URL, { services });
   await advanceTime(1000);
   await act(() => connection.setOnline(isOnline));
-  await pressButton(/^Session 1/);
+  await pressAndWait(/^Session 1/);
   return connection;
 }
 
@@ -195,7 +196,7 @@ describe('a trace from another phone', () => {
   it('shows the selected lap', async () => {
     await openSyncedSession({ isOnline: true });
 
-    await pressButton(/^Lap 3/);
+    await pressAndWait(/^Lap 3/);
 
     expect(screen.getByRole('img', { name: /^Trace of lap 3/ })).toBeOnTheScreen();
   });
@@ -203,10 +204,10 @@ describe('a trace from another phone', () => {
   it('compares against the personal best, then against a chosen lap', async () => {
     await openSyncedSession({ isOnline: true });
 
-    await pressButton('Compare two laps');
+    await pressAndWait('Compare two laps');
     expect(screen.getByText('Lap 2 was 1.0 s slower')).toBeOnTheScreen();
-    await pressButton('Compare with: Your best, 0:59.000');
-    await fireEvent.press(screen.getByRole('radio', { name: /^Lap 1 · 1:02/ }));
+    await pressAndWait('Compare with: Your best, 0:59.000');
+    await pressControl(/^Lap 1 · 1:02/, 'radio');
 
     expect(screen.getByText('Lap 2 was 2.0 s faster')).toBeOnTheScreen();
     expect(screen.getByRole('slider', { name: 'Position on the lap' })).toBeOnTheScreen();

@@ -12,7 +12,7 @@ import {
 import { FakeConnection } from '@test/fake-server/fake-connection';
 import { createMemoryStorage } from '@test/memory-storage';
 import { renderApp, restartApp } from '@test/render-app';
-import { pressControl } from '@test/user-actions';
+import { pressControl, typeText } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });
@@ -221,7 +221,7 @@ describe('Track Day Editor', () => {
 
     expect(screen.getByText('Needs connection')).toBeOnTheScreen();
 
-    await fireEvent.changeText(screen.getByLabelText('Air temperature'), '17');
+    await typeText('Air temperature', '17');
     await pressControl('Save track day');
 
     expect(screen.getByText('17°')).toBeOnTheScreen();

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { renderApp } from '@test/render-app';
-import { pressControl } from '@test/user-actions';
+import { pressControl, typeText } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id });
@@ -20,10 +20,6 @@ const records = {
   session: [session],
   lapList: [buildLapList(session.id, [112_300])],
 };
-
-function typeText(label, text) {
-  return fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 /** Opens an editor over a detail screen, and returns a spy on the storage writes that follow. */
 async function openEditor(url, buttonName) {

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
 import { renderApp } from '@test/render-app';
-import { pressControl } from '@test/user-actions';
+import { pressControl, typeText } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id, date: '2026-05-09' });
@@ -34,7 +34,7 @@ it('answers a logged hot pressure', async () => {
 it('answers a hot pressure as it is typed', async () => {
   await renderApp(`/session-editor?dayId=${day.id}`, { records });
 
-  await fireEvent.changeText(screen.getByLabelText('Rear hot pressure'), '29,5');
+  await typeText('Rear hot pressure', '29,5');
 
   expect(screen.getByText(/^Rear: Let out/)).toBeOnTheScreen();
 });

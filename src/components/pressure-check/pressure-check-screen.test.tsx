@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBike } from '@test/build-records';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
+import { pressControl, typeText } from '@test/user-actions';
 
 const PIRELLI_BIKE = buildBike({
   nickname: 'R6',
@@ -13,13 +14,10 @@ function renderCheck(bike = PIRELLI_BIKE, values = {}) {
   return renderApp('/pressure-check', { records: { bike: bike ? [bike] : [] }, values });
 }
 
-const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 it('is one tap from the Tires tab', async () => {
   await renderApp('/');
 
-  await pressButton('Check pressure');
+  await pressControl('Check pressure');
 
   expect(screen.getByRole('heading', { name: 'Pressure check' })).toBeOnTheScreen();
 });
@@ -27,9 +25,9 @@ it('is one tap from the Tires tab', async () => {
 it('answers for each axle as the readings are typed', async () => {
   await renderCheck();
 
-  await typeInto('Front hot', '34');
-  await typeInto('Rear hot', ' 29,0 ');
-  await typeInto('Rear cold', '25');
+  await typeText('Front hot', '34');
+  await typeText('Rear hot', ' 29,0 ');
+  await typeText('Rear cold', '25');
 
   expect(screen.getByRole('heading', { name: 'Keep it there' })).toBeOnTheScreen();
   expect(screen.getByRole('heading', { name: 'Let out 1 psi' })).toBeOnTheScreen();
@@ -39,7 +37,7 @@ it('answers for each axle as the readings are typed', async () => {
 it('repeats the answer under the hot field, where the keyboard cannot cover it', async () => {
   await renderCheck();
 
-  await typeInto('Rear hot', '24');
+  await typeText('Rear hot', '24');
 
   expect(screen.getAllByText('Add 1 psi', { includeHiddenElements: true })).toHaveLength(2);
 });
@@ -47,7 +45,7 @@ it('repeats the answer under the hot field, where the keyboard cannot cover it',
 it('reads and answers in bar', async () => {
   await renderCheck(PIRELLI_BIKE, { preferences: { pressureUnit: 'bar' } });
 
-  await typeInto('Rear hot', '1,6');
+  await typeText('Rear hot', '1,6');
 
   expect(screen.getByRole('heading', { name: 'Add 0.14 bar' })).toBeOnTheScreen();
 });
@@ -56,7 +54,7 @@ it('queries a bar reading typed as psi only once the field is left', async () =>
   await renderCheck();
 
   await fireEvent(screen.getByLabelText('Rear hot'), 'focus');
-  await typeInto('Rear hot', '2.1');
+  await typeText('Rear hot', '2.1');
   expect(screen.queryByText('Check that reading')).not.toBeOnTheScreen();
 
   await fireEvent(screen.getByLabelText('Rear hot'), 'blur');
@@ -65,9 +63,9 @@ it('queries a bar reading typed as psi only once the field is left', async () =>
 
 it('cites the target and the guidance', async () => {
   await renderCheck();
-  await typeInto('Rear hot', '26');
+  await typeText('Rear hot', '26');
 
-  await pressButton('Sources for the rear pressure');
+  await pressControl('Sources for the rear pressure');
 
   expect(screen.getByRole('link', { name: /Trackday Tuner/ })).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: /Apex Wizard/ })).toBeOnTheScreen();
@@ -76,7 +74,7 @@ it('cites the target and the guidance', async () => {
 it('gives no advice on a wet track', async () => {
   await renderCheck(PIRELLI_BIKE, { 'advice-inputs': { isWet: true } });
 
-  await typeInto('Rear hot', '29');
+  await typeText('Rear hot', '29');
 
   expect(screen.getByText('Wet track is on')).toBeOnTheScreen();
   expect(screen.queryByText(/Let out/)).not.toBeOnTheScreen();
@@ -85,9 +83,9 @@ it('gives no advice on a wet track', async () => {
 it('works without a bike, and fills both axles from a tire made for both', async () => {
   await renderCheck(null);
 
-  await pressButton('Front tire, not set');
-  await typeInto('Search or type a tire', 'power cup');
-  await fireEvent.press(screen.getByRole('radio', { name: /Michelin Power Cup 2/ }));
+  await pressControl('Front tire, not set');
+  await typeText('Search or type a tire', 'power cup');
+  await pressControl(/Michelin Power Cup 2/, 'radio');
 
   expect(screen.getByText('Aim for 23.7–25.7 psi')).toBeOnTheScreen();
 });
@@ -95,10 +93,10 @@ it('works without a bike, and fills both axles from a tire made for both', async
 it('saves a typed tire as fitted', async () => {
   const services = await renderCheck();
 
-  await pressButton(/^Rear tire/);
-  await typeInto('Search or type a tire', ' Alpha  14 ');
-  await pressButton(/^Use “Alpha 14”/);
-  await pressButton('Save as fitted to your R6');
+  await pressControl(/^Rear tire/);
+  await typeText('Search or type a tire', ' Alpha  14 ');
+  await pressControl(/^Use “Alpha 14”/);
+  await pressControl('Save as fitted to your R6');
   await restartApp('/pressure-check', services);
 
   expect(screen.getByRole('button', { name: 'Rear tire, Alpha 14' })).toBeOnTheScreen();
@@ -107,12 +105,12 @@ it('saves a typed tire as fitted', async () => {
 it('checks an unlisted tire against a vendor’s target, which survives a restart', async () => {
   const services = await renderCheck(buildBike({ fittedTireRearName: 'Alpha 14' }));
 
-  await pressButton('Enter your vendor’s target');
-  await typeInto('Rear hot target', '30');
-  await pressButton('Save target');
+  await pressControl('Enter your vendor’s target');
+  await typeText('Rear hot target', '30');
+  await pressControl('Save target');
   await advanceTime(0);
   await restartApp('/pressure-check', services);
-  await typeInto('Rear hot', '28');
+  await typeText('Rear hot', '28');
 
   expect(screen.getByRole('heading', { name: 'Add 1 psi' })).toBeOnTheScreen();
   expect(screen.getByText(/^Your vendor’s target. The ±1 psi/)).toBeOnTheScreen();

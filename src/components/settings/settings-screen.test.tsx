@@ -1,24 +1,20 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildBike, buildSession } from '@test/build-records';
 import { buildServices } from '@test/build-services';
-import { advanceTime, renderApp, restartApp } from '@test/render-app';
-
-async function pressButton(name) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
+import { renderApp, restartApp } from '@test/render-app';
+import { pressControl } from '@test/user-actions';
 
 async function restoreRecords({ documents }, records) {
   const text = JSON.stringify({ format: 'outlap-journal', version: 1, records });
   documents.pickJsonFile.mockResolvedValue({ sizeBytes: text.length, readText: async () => text });
-  await pressButton(/Restore from a file/);
+  await pressControl(/Restore from a file/);
 }
 
 it('keeps the pressure unit after a restart', async () => {
   const services = await renderApp('/settings');
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'bar' }));
+  await pressControl('bar', 'radio');
   await restartApp('/settings', services);
 
   expect(screen.getByRole('radio', { name: 'bar' })).toBeChecked();
@@ -28,7 +24,7 @@ it('says so when a preference cannot be stored', async () => {
   const services = await renderApp('/settings');
   jest.spyOn(services.storage, 'setEntries').mockRejectedValue(new Error('Disk is full.'));
 
-  await fireEvent.press(screen.getByRole('radio', { name: 'bar' }));
+  await pressControl('bar', 'radio');
 
   expect(await screen.findByText('Couldn’t save')).toBeOnTheScreen();
 });
@@ -37,7 +33,7 @@ it('shares the journal without an account', async () => {
   const bike = buildBike();
   const { documents } = await renderApp('/settings', { records: { bike: [bike] } });
 
-  await pressButton(/Export journal/);
+  await pressControl(/Export journal/);
 
   const [fileName, text] = documents.shareJsonFile.mock.calls[0];
   expect(fileName).toMatch(/^outlap-journal-\d{4}-\d{2}-\d{2}\.json$/);
@@ -48,7 +44,7 @@ it('says so when the export cannot be written', async () => {
   const { documents } = await renderApp('/settings');
   documents.shareJsonFile.mockRejectedValue(new Error('Disk is full.'));
 
-  await pressButton(/Export journal/);
+  await pressControl(/Export journal/);
 
   expect(screen.getByText(/Couldn’t export/)).toBeOnTheScreen();
 });
@@ -84,7 +80,7 @@ it('reads a permission again when the rider returns from the phone’s settings'
   await renderApp('/settings', { services });
   expect(screen.getByText('Denied')).toBeOnTheScreen();
 
-  await pressButton(/Change in phone settings/);
+  await pressControl(/Change in phone settings/);
   await act(() => services.appActivity.setState({ isInForeground: false }));
   getPermission.mockResolvedValue('granted');
   await act(() => services.appActivity.setState({ isInForeground: true }));
@@ -96,8 +92,8 @@ it('reads a permission again when the rider returns from the phone’s settings'
 it('shows the version and links the data’s credits', async () => {
   const services = await renderApp('/settings');
 
-  await pressButton(/About Outlap/);
-  await fireEvent.press(screen.getByRole('link', { name: /OpenStreetMap contributors/ }));
+  await pressControl(/About Outlap/);
+  await pressControl(/OpenStreetMap contributors/, 'link');
 
   expect(screen.getByText('Outlap 1.0.0')).toBeOnTheScreen();
   expect(services.openWebPage).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildBike } from '@test/build-records';
 import { buildCompound, buildVendorTarget } from '@test/build-tires';
 import { renderApp } from '@test/render-app';
+import { pressControl, typeText } from '@test/user-actions';
 
 const MILD_DAY = { ambientC: 22, measuredTrackC: 37, hasWarmers: true, pace: 'advanced' };
 const DUNLOP_BIKE = buildBike({
@@ -18,10 +19,6 @@ function renderAdvice(url, { inputs, bike, compounds, preferences = {} } = {}) {
     values: { 'advice-inputs': { ...MILD_DAY, ...inputs }, preferences },
   });
 }
-
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
-const pressCheckbox = (name) => fireEvent.press(screen.getByRole('checkbox', { name }));
 
 describe('Tire Result', () => {
   it('marks a race slick with a 40 °C minimum as tearing on a 20 °C track, and says why', async () => {
@@ -111,7 +108,7 @@ describe('Tire Result', () => {
       }),
     });
 
-    await pressButton('AMA Pro Racing');
+    await pressControl('AMA Pro Racing');
 
     expect(screen.getByText('Ask your tire vendor')).toBeOnTheScreen();
     expect(screen.getByText('30–32')).toBeOnTheScreen();
@@ -168,7 +165,7 @@ describe('a set', () => {
   it('lists every compound of its line, including the one that is never picked', async () => {
     await renderAdvice('/result');
 
-    await pressButton('Details of Diablo Superbike');
+    await pressControl('Details of Diablo Superbike');
 
     expect(screen.getAllByText(/^Superbike SC[0-3X]$/)).toHaveLength(7);
     expect(screen.getByText(/advises against the SCX/)).toBeOnTheScreen();
@@ -185,7 +182,7 @@ describe('Sources', () => {
   it('lists a citation for each compound of the result', async () => {
     await renderAdvice('/result');
 
-    await pressButton(/sources for Diablo Superbike/);
+    await pressControl(/sources for Diablo Superbike/);
 
     expect(screen.getByRole('heading', { name: 'Diablo Superbike SC2 front' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Diablo Superbike SC1 rear' })).toBeOnTheScreen();
@@ -197,7 +194,7 @@ describe('Sources', () => {
   it('opens a citation in the browser', async () => {
     const services = await renderAdvice('/sources?ids=pirelli-superbike-sc1-front');
 
-    await fireEvent.press(screen.getByRole('link', { name: /Il Giornale Motori/ }));
+    await pressControl(/Il Giornale Motori/, 'link');
 
     expect(services.openWebPage).toHaveBeenCalledWith('https://motori.ilgiornale.it/19128-2');
   });
@@ -215,7 +212,7 @@ describe('Compare', () => {
   it('switches to the fronts', async () => {
     await renderAdvice('/compare', { bike: DUNLOP_BIKE });
 
-    await fireEvent.press(screen.getByRole('radio', { name: 'Fronts' }));
+    await pressControl('Fronts', 'radio');
 
     expect(screen.getByText('KR448')).toBeOnTheScreen();
   });
@@ -223,10 +220,10 @@ describe('Compare', () => {
   it('adds a fourth column', async () => {
     await renderAdvice('/compare');
 
-    await pressButton('Edit');
-    await fireEvent.changeText(screen.getByLabelText('Search tires'), 'r11 soft');
-    await pressCheckbox(/Bridgestone R11 Soft/);
-    await pressButton('Done');
+    await pressControl('Edit');
+    await typeText('Search tires', 'r11 soft');
+    await pressControl(/Bridgestone R11 Soft/, 'checkbox');
+    await pressControl('Done');
 
     expect(screen.getAllByRole('button', { name: /sources for/ })).toHaveLength(4);
   });
@@ -234,10 +231,10 @@ describe('Compare', () => {
   it('refuses a fifth column', async () => {
     await renderAdvice('/compare');
 
-    await pressButton('Edit');
-    await fireEvent.changeText(screen.getByLabelText('Search tires'), 'r11');
-    await pressCheckbox(/Bridgestone R11 Soft/);
-    await pressCheckbox(/Bridgestone R11 Medium/);
+    await pressControl('Edit');
+    await typeText('Search tires', 'r11');
+    await pressControl(/Bridgestone R11 Soft/, 'checkbox');
+    await pressControl(/Bridgestone R11 Medium/, 'checkbox');
 
     expect(screen.getByText(/^Only 4 tires fit/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
@@ -246,9 +243,9 @@ describe('Compare', () => {
   it('refuses a single column', async () => {
     await renderAdvice('/compare');
 
-    await pressButton('Edit');
-    await pressCheckbox('Superbike SC1');
-    await pressCheckbox('V02 Soft');
+    await pressControl('Edit');
+    await pressControl('Superbike SC1', 'checkbox');
+    await pressControl('V02 Soft', 'checkbox');
 
     expect(screen.getByText('Choose at least 2 tires.')).toBeOnTheScreen();
   });

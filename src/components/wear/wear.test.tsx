@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildCamera } from '@test/build-camera';
 import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
@@ -6,7 +6,7 @@ import { buildSignedInPhone } from '@test/build-signed-in-phone';
 import { CENTRE_GRAINING } from '@test/build-wear';
 import { FakeHttpError } from '@test/fake-server/fake-route';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
-import { pressControl } from '@test/user-actions';
+import { pressControl, typeText } from '@test/user-actions';
 
 const bike = buildBike();
 const day = buildTrackDay({ bikeId: bike.id });
@@ -180,7 +180,7 @@ describe('analysis', () => {
     await openResult();
 
     await pressControl('Log hot pressure');
-    await fireEvent.changeText(screen.getByLabelText(/^Rear hot/), '28');
+    await typeText(/^Rear hot/, '28');
     await pressControl('Save session');
     await advanceTime(RESULT_DELAY_MS);
 
