@@ -21,9 +21,15 @@ const layerZones = LAYERS.flatMap((layer, index) =>
 );
 
 const entryZones = [
-  { target: './src/!(adapters)/**', from: './src/adapters/**' },
+  { target: ['./src/*', './src/!(adapters)/**'], from: './src/adapters/**' },
   { target: ['./src', './index.tsx'], from: ['./dev', './test'] },
 ];
+
+/** Outside the adapters, the only native modules are those that draw or navigate. */
+const NATIVE_MODULE_PATTERN = {
+  regex: '^(expo-(?!(font|image|router|status-bar|symbols)(/|$))|@react-native-|react-native-ble)',
+  message: 'Use the module in src/adapters, and pass it in through Services.',
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -91,6 +97,11 @@ module.exports = defineConfig([
       ],
       'react-native/no-color-literals': 'error',
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/adapters/**', ...TEST_FILES],
+    rules: { 'no-restricted-imports': ['error', { patterns: [NATIVE_MODULE_PATTERN] }] },
   },
   {
     // Expo Router takes route parameter names from file names such as [dayId].tsx.

@@ -12,7 +12,6 @@ export function checkBundles(): void {
   // The Hermes compiler has no build for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') exportArgs.push('--no-bytecode');
 
-  // eslint-disable-next-line sonarjs/no-clear-text-protocols -- The export must refuse this address.
   const insecureExport = runExpo(exportArgs, { OUTLAP_API_URL: 'http://api.example.com' });
   assert.match(insecureExport.stderr, /requires an https/);
 
