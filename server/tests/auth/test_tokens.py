@@ -9,12 +9,12 @@ from outlap_server.auth.access_tokens import decode_access_token, encode_access_
 from tests.helpers import get_error, run_concurrently
 
 
-def refresh(client, refresh_token):
+def post_refresh(client, refresh_token):
     return client.post("/auth/refresh", json={"refreshToken": refresh_token})
 
 
-def rotate(client, refresh_token):
-    return refresh(client, refresh_token).json()["refreshToken"]
+def rotate_tokens(client, refresh_token):
+    return post_refresh(client, refresh_token).json()["refreshToken"]
 
 
 def get_export_status(client, access_token):
@@ -46,11 +46,11 @@ def test_refresh_token_is_not_an_access_token(client, user):
 
 
 def test_refresh_returns_new_working_tokens(client, user):
-    tokens = refresh(client, user.refresh_token).json()
+    tokens = post_refresh(client, user.refresh_token).json()
 
     assert tokens["refreshToken"] != user.refresh_token
     assert get_export_status(client, tokens["accessToken"]) == 200
-    assert refresh(client, tokens["refreshToken"]).status_code == 200
+    assert post_refresh(client, tokens["refreshToken"]).status_code == 200
 
 
 def test_refresh_token_is_stored_hashed(user, execute_sql):
@@ -60,39 +60,39 @@ def test_refresh_token_is_stored_hashed(user, execute_sql):
 
 
 def test_refresh_with_a_lost_response_can_be_repeated(client, user):
-    lost_token = rotate(client, user.refresh_token)
+    lost_token = rotate_tokens(client, user.refresh_token)
 
-    assert rotate(client, user.refresh_token) == lost_token
+    assert rotate_tokens(client, user.refresh_token) == lost_token
 
 
 def test_concurrent_refreshes_return_one_token(client, user):
-    tokens = run_concurrently(lambda _: rotate(client, user.refresh_token), 6)
+    tokens = run_concurrently(lambda _: rotate_tokens(client, user.refresh_token), 6)
 
     assert len(set(tokens)) == 1
 
 
 def test_reusing_an_older_token_revokes_the_login(client, user):
-    current_token = rotate(client, rotate(client, user.refresh_token))
+    current_token = rotate_tokens(client, rotate_tokens(client, user.refresh_token))
 
-    assert get_error(refresh(client, user.refresh_token)) == (401, "unauthorized")
-    assert get_error(refresh(client, current_token)) == (401, "unauthorized")
+    assert get_error(post_refresh(client, user.refresh_token)) == (401, "unauthorized")
+    assert get_error(post_refresh(client, current_token)) == (401, "unauthorized")
 
 
 def test_expired_refresh_token(client, user, execute_sql):
     execute_sql("UPDATE logins SET expires_at = now()")
 
-    assert get_error(refresh(client, user.refresh_token)) == (401, "unauthorized")
+    assert get_error(post_refresh(client, user.refresh_token)) == (401, "unauthorized")
 
 
 @pytest.mark.parametrize("token", ["", "text", "\0", "0b9f6f0e-7c1d-4e55-9a3b-2f6d1c8e4a70.secret"])
 def test_unknown_refresh_token(client, token):
-    assert get_error(refresh(client, token)) == (401, "unauthorized")
+    assert get_error(post_refresh(client, token)) == (401, "unauthorized")
 
 
 def test_sign_out_invalidates_both_tokens(client, user):
     client.post("/auth/sign-out", json={"refreshToken": user.refresh_token})
 
-    assert refresh(client, user.refresh_token).status_code == 401
+    assert post_refresh(client, user.refresh_token).status_code == 401
     assert get_export_status(client, user.access_token) == 401
 
 

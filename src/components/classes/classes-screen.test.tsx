@@ -102,16 +102,23 @@ it('shows the classes that a planned displacement would gain', async () => {
   expect(screen.getByText('WMRRA: Formula Ultra')).toBeOnTheScreen();
 });
 
-it('opens a class to its rules and the rulebook', async () => {
-  const services = await renderClasses(R6, 'WA');
+it('opens a class to its rules', async () => {
+  await renderClasses(R6, 'WA');
 
   await pressControl(/^600 Supersport/);
-  await pressControl('Open the rulebook');
 
   expect(screen.getByText('Up to 675 cc')).toBeOnTheScreen();
   expect(screen.getByText('Expert license')).toBeOnTheScreen();
   expect(screen.getByText(/smaller classes need the referee’s approval/)).toBeOnTheScreen();
   expect(screen.getByText(/A new 750 Supersport class/)).toBeOnTheScreen();
+});
+
+it('opens the rulebook from a class', async () => {
+  const services = await renderClasses(R6, 'WA');
+  await pressControl(/^600 Supersport/);
+
+  await pressControl('Open the rulebook');
+
   expect(services.openWebPage).toHaveBeenCalledWith('https://wmrra.com/race/rulebook');
 });
 

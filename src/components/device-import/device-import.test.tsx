@@ -36,8 +36,8 @@ async function downloadMemory(buttonName = 'Import from device') {
 }
 
 describe('import', () => {
-  it('imports a session with 8 laps and a trace, and skips it the second time', async () => {
-    const services = await openDay();
+  it('imports a session with 8 laps and a trace', async () => {
+    await openDay();
 
     await downloadMemory();
     await pressAndWait('Import 1 session');
@@ -45,9 +45,16 @@ describe('import', () => {
 
     expect(screen.getAllByRole('button', { name: /^Lap \d/ })).toHaveLength(8);
     expect(screen.getByRole('img', { name: /^Trace of lap 5/ })).toBeOnTheScreen();
+  });
 
-    await restartApp(DAY_URL, services);
+  it('skips a session that was imported before a restart', async () => {
+    const services = await openDay();
     await downloadMemory();
+    await pressAndWait('Import 1 session');
+    await restartApp(DAY_URL, services);
+
+    await downloadMemory();
+
     expect(screen.getByText('Already in your journal, so it’s skipped.')).toBeOnTheScreen();
     await pressAndWait('Done');
     expect(screen.getAllByRole('button', { name: /^Session \d/ })).toHaveLength(1);

@@ -20,6 +20,14 @@ const session = buildSession({ trackDayId: day.id, startTime: '2026-05-10T00:20:
 const lapList = buildLapList(session.id, [112_300, 110_100, 48_000]);
 const records = { bike: [bike], trackDay: [day], session: [session], lapList: [lapList] };
 
+async function openBestsWithTwoSessions() {
+  const second = buildSession({ trackDayId: day.id, number: 2 });
+  const lapLists = [buildLapList(session.id, [112_300]), buildLapList(second.id, [110_100])];
+  await renderApp('/journal/bests', {
+    records: { ...records, session: [session, second], lapList: lapLists },
+  });
+}
+
 describe('Journal list', () => {
   it('shows no records on a fresh install', async () => {
     await renderApp('/');
@@ -67,16 +75,16 @@ describe('Journal list', () => {
 });
 
 describe('Personal Bests', () => {
-  it('shows the faster of two sessions and links to it', async () => {
-    const second = buildSession({ trackDayId: day.id, number: 2 });
-    const lapLists = [buildLapList(session.id, [112_300]), buildLapList(second.id, [110_100])];
-    await renderApp('/journal/bests', {
-      records: { ...records, session: [session, second], lapList: lapLists },
-    });
+  it('shows the faster of two sessions', async () => {
+    await openBestsWithTwoSessions();
 
     expect(screen.getByText('Thunderhill East')).toBeOnTheScreen();
     expect(screen.getByText('YZF-R6')).toBeOnTheScreen();
     expect(screen.getByText('1:50.100')).toBeOnTheScreen();
+  });
+
+  it('links to the session that holds the best', async () => {
+    await openBestsWithTwoSessions();
 
     await pressControl('Session 2 · May 9, 2026');
 

@@ -96,17 +96,22 @@ describe('capture', () => {
 });
 
 describe('analysis', () => {
-  it('shows centre graining and saves it to the session', async () => {
-    const { services, connection } = await openResult();
+  it('shows center graining with a suggestion and a disclaimer', async () => {
+    await openResult();
 
     expect(screen.getByLabelText('Center: Looks like Graining')).toBeOnTheScreen();
     expect(screen.getByLabelText('Left edge: Looks like Even wear')).toBeOnTheScreen();
     expect(screen.getByText('Take a hot pressure')).toBeOnTheScreen();
     expect(screen.getByText(/A photo can’t show everything/)).toBeOnTheScreen();
     expect(screen.queryByText(/%|safe/i)).toBeNull();
+  });
+
+  it('keeps the finding on the session after a restart without a connection', async () => {
+    const { services, connection } = await openResult();
 
     await act(() => connection.setOnline(false));
     await restartApp(`/journal/sessions/${session.id}`, services);
+
     expect(screen.getByText('Looks like graining')).toBeOnTheScreen();
   });
 
