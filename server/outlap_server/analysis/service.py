@@ -27,7 +27,7 @@ def request_analysis(
     """Stores `request`. The result is `done` at once if these photos are already analyzed."""
     analysis_id = str(uuid5(UUID(request.session_id), request.tire))
     with open_record_store(database, user_id) as store:
-        session = store.read_records_by_id(SESSION, [request.session_id]).get(request.session_id)
+        session = store.read_record(SESSION, request.session_id)
         if session is not None and session.deleted:
             raise ApiError(ErrorCode.NOT_FOUND, "The session is deleted.")
         stored = read_analysis(store, analysis_id)
@@ -131,7 +131,7 @@ def reserve_record(store: RecordStore, max_record_count: int) -> None:
 
 
 def read_analysis(store: RecordStore, analysis_id: str) -> WearAnalysis | None:
-    record = store.read_records_by_id(WEAR_ANALYSIS, [analysis_id]).get(analysis_id)
+    record = store.read_record(WEAR_ANALYSIS, analysis_id)
     return record if isinstance(record, WearAnalysis) else None
 
 

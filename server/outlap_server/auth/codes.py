@@ -51,7 +51,9 @@ def redeem_code(database: Database, settings: Settings, email: str, code: str) -
     limit_attempts_across_codes(database, settings, email)
     with database.begin() as db:
         # The row lock makes concurrent attempts count one at a time.
-        stored = db.scalar(select(SignInCode).where(is_usable(settings, email)).with_for_update())
+        stored = db.scalar(
+            select(SignInCode).where(is_usable_code(settings, email)).with_for_update()
+        )
         if stored is None:
             raise ApiError(ErrorCode.CODE_EXPIRED, "The address has no usable code.")
         if hmac.compare_digest(stored.code_hash, hash_code(settings, email, code)):
@@ -72,14 +74,14 @@ def limit_attempts_across_codes(database: Database, settings: Settings, email: s
     sending its owner mail.
     """
     with database.begin() as db:
-        has_usable_code = db.scalar(select(exists().where(is_usable(settings, email))))
+        has_usable_code = db.scalar(select(exists().where(is_usable_code(settings, email))))
     if not has_usable_code:
         raise ApiError(ErrorCode.CODE_EXPIRED, "The address has no usable code.")
     limit = RateLimit("code attempts", settings.code_attempts_per_address_per_day, DAY)
     enforce_rate_limit(database, settings, limit, email)
 
 
-def is_usable(settings: Settings, email: str) -> ColumnElement[bool]:
+def is_usable_code(settings: Settings, email: str) -> ColumnElement[bool]:
     return and_(
         SignInCode.email_hash == hash_email(settings, email),
         SignInCode.expires_at > func.now(),

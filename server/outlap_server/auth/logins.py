@@ -57,7 +57,9 @@ def refresh_login(database: Database, settings: Settings, refresh_token: str) ->
         if login := lock_login(db, refresh_token):
             next_secret = compute_keyed_hash(settings, "next refresh token", refresh_token)
             next_token = f"{login.id}.{next_secret}"
-            if any(is_current(settings, login, token) for token in (refresh_token, next_token)):
+            if any(
+                is_current_token(settings, login, token) for token in (refresh_token, next_token)
+            ):
                 email = db.get_one(User, login.user_id).email
                 return issue_tokens(settings, login, next_token, email)
             revoke_login(db, login)
@@ -105,7 +107,7 @@ def issue_tokens(settings: Settings, login: Login, refresh_token: str, email: st
     )
 
 
-def is_current(settings: Settings, login: Login, refresh_token: str) -> bool:
+def is_current_token(settings: Settings, login: Login, refresh_token: str) -> bool:
     return hmac.compare_digest(
         login.refresh_token_hash, hash_refresh_token(settings, refresh_token)
     )

@@ -18,7 +18,7 @@ def write_photo(
     """Stores `content` unless `photo_id` already has bytes. Phones cache a photo by its id."""
     # The store's lock orders this against the record's deletion and against other uploads.
     with open_record_store(database, user_id) as store:
-        record = store.read_records_by_id(WEAR_PHOTO, [photo_id]).get(photo_id)
+        record = store.read_record(WEAR_PHOTO, photo_id)
         if record is None or record.deleted:
             raise ApiError(ErrorCode.NOT_FOUND, "The photo's record is deleted or has not synced.")
         if not find_missing_photo_ids(store.db, user_id, [photo_id]):

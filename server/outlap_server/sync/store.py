@@ -56,6 +56,9 @@ class RecordStore:
     def read_records_by_id(self, kind: RecordKind, ids: Collection[str]) -> dict[str, Record]:
         return self.read_records(kind, is_any_of(kind.model.id, ids)) if ids else {}
 
+    def read_record(self, kind: RecordKind, record_id: str) -> Record | None:
+        return self.read_records_by_id(kind, [record_id]).get(record_id)
+
     def write_records(self, kind: RecordKind, records: Collection[Record]) -> None:
         """Inserts or replaces `records`, giving each the user's next revision."""
         if not records:

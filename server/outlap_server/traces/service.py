@@ -25,7 +25,7 @@ def write_trace(
 
     # The store's lock orders this against the session's deletion and against other uploads.
     with open_record_store(database, user_id) as store:
-        session = store.read_records_by_id(SESSION, [session_id]).get(session_id)
+        session = store.read_record(SESSION, session_id)
         if session is None or session.deleted:
             raise ApiError(ErrorCode.NOT_FOUND, "The session is deleted or has not synced.")
         max_bytes = settings.max_trace_bytes_per_account
