@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
-import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { formatDateWithYear } from '@/domain/tracks/local-time';
 
 export function RulesNotice(): ReactNode {
   const { season, versionDate } = RACE_CLASS_CATALOG;
@@ -13,7 +13,7 @@ export function RulesNotice(): ReactNode {
         {"Verify with the organization's rulebook"}
       </Text>
       <Text variant="caption" color="textMuted">
-        {season} season · data version {formatCalendarDate(versionDate, 'MMM d, yyyy')}
+        {season} season · data version {formatDateWithYear(versionDate)}
       </Text>
     </Column>
   );

@@ -9,6 +9,7 @@ import {
 } from '@/domain/laps/plan-import';
 import type { RecordingImporter } from '@/hooks/use-recording-import';
 import type { ListedState } from '@/services/lap-device/download-flow';
+import { toggleItem } from '@/utils/toggle-item';
 
 import { DownloadSummary } from './download-summary';
 import { ImportFooter } from './import-footer';
@@ -32,10 +33,6 @@ function getInitialIds(
   return (nearest ? [nearest] : preselected).map(({ recording }) => recording.id);
 }
 
-function toggleId(ids: readonly string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
-}
-
 export function RecordingList({
   download,
   candidates,
@@ -54,8 +51,7 @@ export function RecordingList({
   }));
 
   // The memory can hold weeks of riding, and the latest is what the rider came for.
-  const newestFirst = [...candidates];
-  newestFirst.reverse();
+  const newestFirst = candidates.toReversed();
 
   function renderCandidate({ item }: { item: ImportCandidate }): ReactElement {
     const { id } = item.recording;
@@ -65,12 +61,12 @@ export function RecordingList({
         candidate={item}
         role={session ? 'radio' : 'checkbox'}
         isSelected={selected.includes(item)}
-        onToggle={() => setSelectedIds(session ? [id] : toggleId(selectedIds, id))}
+        onToggle={() => setSelectedIds(session ? [id] : toggleItem(selectedIds, id))}
         merge={
           loggedSession && {
             sessionNumber: loggedSession.number,
             isEnabled: !separateIds.includes(id),
-            onChange: () => setSeparateIds(toggleId(separateIds, id)),
+            onChange: () => setSeparateIds(toggleItem(separateIds, id)),
           }
         }
       />

@@ -7,7 +7,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { describeSessionConditions } from '@/domain/journal/describe-conditions';
 import { formatLapTime } from '@/domain/journal/lap-time';
 import { findBestAtTrack } from '@/domain/journal/personal-bests';
-import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { formatDateWithYear } from '@/domain/tracks/local-time';
 import { DIRECTION_LABELS } from '@/domain/tracks/track';
 import { useRecordTables } from '@/hooks/use-records';
 import { useRidingConditions } from '@/hooks/use-riding-conditions';
@@ -43,7 +43,7 @@ export function LastTimeHere(): ReactNode {
       >
         <LoggedTires session={session} />
         <ListRow
-          title={`Session ${session.number} · ${formatCalendarDate(day.date, 'MMM d, yyyy')}`}
+          title={`Session ${session.number} · ${formatDateWithYear(day.date)}`}
           titleVariant="bodyBold"
           titleColor="link"
           subtitle={describeSessionConditions(day, session, temperature)}

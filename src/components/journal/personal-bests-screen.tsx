@@ -18,7 +18,7 @@ import {
   getScopeKey,
   type PersonalBest,
 } from '@/domain/journal/personal-bests';
-import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { formatCalendarDate, formatDateWithYear } from '@/domain/tracks/local-time';
 import { useDayContext } from '@/hooks/use-day-context';
 import { useRecordTables } from '@/hooks/use-records';
 import { useTrackOutlines } from '@/hooks/use-track-outlines';
@@ -85,7 +85,7 @@ function PersonalBestCard({
         )}
       </CardSection>
       <ListRow
-        title={`Session ${session.number} · ${formatCalendarDate(day.date, 'MMM d, yyyy')}`}
+        title={`Session ${session.number} · ${formatDateWithYear(day.date)}`}
         titleVariant="bodyBold"
         titleColor="link"
         icon="forward"

@@ -12,7 +12,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { TIRE_CATALOG } from '@/data/tires';
-import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { formatDateWithYear } from '@/domain/tracks/local-time';
 import { useServices } from '@/hooks/use-services';
 
 import { CREDITS, TRACK_DATA_LICENSE_TEXT, WEATHER_LICENSE_URL } from './credits';
@@ -66,6 +66,6 @@ interface DataRowProps {
 }
 
 function DataRow({ versionDate, ...rowProps }: Readonly<DataRowProps>): ReactNode {
-  const dateText = formatCalendarDate(versionDate, 'MMM d, yyyy');
+  const dateText = formatDateWithYear(versionDate);
   return <ListRow {...rowProps} trailing={<Text variant="captionBold">{dateText}</Text>} />;
 }

@@ -9,6 +9,7 @@ import type { Axle } from '@/domain/tires/axle';
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/tires/select-comparison';
 import { findCompound } from '@/domain/tires/tire-catalog';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
+import { toggleItem } from '@/utils/toggle-item';
 
 import { CompoundList } from './compound-list';
 
@@ -36,8 +37,7 @@ export function ComparePickerSheet({
   const [query, setQuery] = useState('');
   const [ids, setIds] = useState([...initialIds]);
   const error = getCountError(ids.length);
-  const toggleCompound = (compoundId: string): void =>
-    setIds(ids.includes(compoundId) ? ids.filter((id) => id !== compoundId) : [...ids, compoundId]);
+  const toggleCompound = (compoundId: string): void => setIds(toggleItem(ids, compoundId));
   const doneAction = {
     label: 'Done',
     isEmphasized: true,

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { formatLapGain, formatLapTime } from '@/domain/journal/lap-time';
 import type { LapChoice, LapPair } from '@/domain/traces/lap-choices';
-import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { formatDateWithYear } from '@/domain/tracks/local-time';
 
 import { getLapName, type LapRole, SeriesLabel } from './lap-series';
 
@@ -98,5 +98,5 @@ export function LapPairCard({ pair, choices, onChange }: Readonly<LapPairCardPro
 }
 
 function describeSource({ day, session }: LapChoice): string {
-  return `${formatCalendarDate(day.date, 'MMM d, yyyy')} · Session ${session.number}`;
+  return `${formatDateWithYear(day.date)} · Session ${session.number}`;
 }

@@ -47,8 +47,7 @@ function restoreParents(
   riderKinds: readonly RecordKind[],
 ): LostTombstone[] {
   const lostTombstones: LostTombstone[] = [];
-  const kindsChildrenFirst = [...riderKinds];
-  kindsChildrenFirst.reverse();
+  const kindsChildrenFirst = riderKinds.toReversed();
   for (const kind of kindsChildrenFirst) {
     const orphans = findOrphans(records, kind).sort(
       (first, second) => Date.parse(first.child.updatedAt) - Date.parse(second.child.updatedAt),

@@ -55,6 +55,11 @@ export function formatCalendarDate(date: string, pattern = 'EEE, MMM d'): string
   return format(parseISO(date), pattern);
 }
 
+/** Returns a `yyyy-MM-dd` date as "May 8, 2027". */
+export function formatDateWithYear(date: string): string {
+  return formatCalendarDate(date, 'MMM d, yyyy');
+}
+
 /** Returns "9:05 AM". */
 export function formatTimeOfDay(minuteOfDay: number): string {
   const hour = Math.floor(minuteOfDay / MINUTES_PER_HOUR);
