@@ -91,6 +91,9 @@ export const DRAWING_COLORS = {
   lilac: '#C9A2FF',
 };
 
+/** Android reads a fully transparent black as "no color" and would draw its default instead. */
+export const INVISIBLE_COLOR = '#FFFFFF00';
+
 export const FONTS = {
   display: 'BarlowCondensed_800ExtraBold_Italic',
   heading: 'BarlowCondensed_700Bold',

@@ -6,13 +6,13 @@ import { Card, CardSection } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
-import { TextField } from '@/components/ui/text-field';
 import { CODE_DIGIT_COUNT, extractCodeDigits } from '@/domain/account/sign-in-input';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useStores } from '@/hooks/use-stores';
 import type { AccountSwitch } from '@/services/account/account-actions';
 import { isApiError } from '@/services/api/api-error';
 
+import { CodeField } from './code-field';
 import { describeRequestError, type ErrorText } from './describe-request-error';
 import { ResendButton } from './resend-button';
 
@@ -89,18 +89,11 @@ export function CodeStep({ email, onChangeEmail, onVerified }: Readonly<CodeStep
               Enter the code we sent to <Text variant="bodyBold">{email}</Text>
             </Text>
           </Column>
-          <TextField
-            label={`${CODE_DIGIT_COUNT}-digit code`}
-            variant="title"
-            value={code}
+          <CodeField
+            code={code}
             error={codeError === null ? undefined : CODE_ERROR_MESSAGES[codeError]}
-            hint="No email? Look in your spam folder."
-            inputMode="numeric"
-            autoComplete="one-time-code"
-            // The field is the only thing to do on this step.
-            autoFocus
             onChangeText={changeCode}
-            onSubmitEditing={() => verifyCode(code)}
+            onSubmit={() => verifyCode(code)}
           />
           {errorText && <Banner tone="danger" {...errorText} />}
           <Button

@@ -1,12 +1,16 @@
 import { type ReactNode, useState } from 'react';
 
+import { BikeDrawing } from '@/components/drawings/bike-drawing';
 import { ModChecklist } from '@/components/garage/mod-checklist';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Card, CardSection } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
 import { NumberField } from '@/components/ui/number-field';
 import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { SectionHeading } from '@/components/ui/section-heading';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { compareBuilds } from '@/domain/classes/compare-builds';
 import { formatClassCount } from '@/domain/classes/limiting-mod-text';
@@ -25,6 +29,8 @@ import { useClassFinder } from '@/hooks/use-class-finder';
 import { ClassNameList } from './class-name-list';
 import { RulesNotice } from './rules-notice';
 import { StateFilter } from './state-filter';
+
+const BIKE_WIDTH = 88;
 
 const CHANGE_BANDS = [
   { status: 'ineligible', tone: 'danger', label: 'You would lose' },
@@ -61,17 +67,18 @@ function WhatIf({
     >
       <ScrollContent>
         <Card>
-          <CardSection>
-            <Text variant="subheading">{getBikeFullName(bike)}</Text>
-            <Row align="flex-start" aria-live="polite">
-              <ChangeCount label="Lost" sign="−" classes={changes.ineligible} />
-              <ChangeCount label="Gained" sign="+" classes={changes.eligible} />
-            </Row>
-          </CardSection>
+          <ListRow
+            title={getBikeFullName(bike)}
+            subtitle="Your saved bike stays as it is."
+            accessory={<BikeDrawing color={bike.color} width={BIKE_WIDTH} />}
+          />
+          <SplitRow minCellWidth="auto">
+            <ChangeCount label="Lost" sign="−" classes={changes.ineligible} />
+            <ChangeCount label="Gained" sign="+" classes={changes.eligible} />
+          </SplitRow>
         </Card>
-        <Text variant="caption" color="textMuted">
-          Tap mods on or off. Your bike stays as it is.
-        </Text>
+        <StateFilter />
+        <SectionHeading title="Mods" detail="Tap to fit or remove" />
         <ModChecklist mods={build.mods} onChange={(mods) => setEdits({ ...edits, mods })} />
         {build.mods.includes('displacement_change') && (
           <NumberField
@@ -83,7 +90,6 @@ function WhatIf({
             onChange={(builtDisplacementCc) => setEdits({ ...edits, builtDisplacementCc })}
           />
         )}
-        <StateFilter />
         {CHANGE_BANDS.filter(({ status }) => changes[status].length > 0).map(
           ({ status, tone, label }) => (
             <Card
@@ -116,9 +122,11 @@ function ChangeCount({ label, sign, classes }: Readonly<ChangeCountProps>): Reac
   const confirmedCount = classes.filter(isRuleConfirmed).length;
   const isUnchanged = classes.length === 0;
   return (
-    <Column isFlexible accessible>
+    <Column accessible aria-live="polite">
       <Text variant="label">{label}</Text>
-      <Text variant="metricValue">{isUnchanged ? '0' : `${sign}${classes.length}`}</Text>
+      <Text variant="metricValue" color={!isUnchanged && sign === '−' ? 'textDanger' : 'text'}>
+        {isUnchanged ? '0' : `${sign}${classes.length}`}
+      </Text>
       <Text variant="caption" color="textMuted">
         {confirmedCount} confirmed, {classes.length - confirmedCount} likely
       </Text>

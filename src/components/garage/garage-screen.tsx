@@ -3,9 +3,12 @@ import { type ReactNode, useState } from 'react';
 
 import { BikeScene } from '@/components/drawings/bike-scene';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListContent } from '@/components/ui/list-content';
+import { ListRow } from '@/components/ui/list-row';
 import { TabScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import type { Bike } from '@/domain/garage/bike';
@@ -35,6 +38,23 @@ export function GarageScreen(): ReactNode {
           >
             <Button label="Add a bike" onPress={addBike} />
           </EmptyState>
+          <Card>
+            <ListRow
+              title="Type “r6” and it fills in"
+              subtitle="Engine and tire sizes for common track bikes"
+              leading={<Icon name="search" />}
+            />
+            <ListRow
+              title="Start from the tires you have"
+              subtitle="They get their own verdict and pressures"
+              leading={<Icon name="gauge" />}
+            />
+            <ListRow
+              title="List your mods"
+              subtitle="See which race classes each one costs"
+              leading={<Icon name="check" />}
+            />
+          </Card>
         </ScrollContent>
       </TabScreen>
     );

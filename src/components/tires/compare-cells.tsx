@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import {
   type ColorName,
   RADII,
+  SIZES,
   SPACING,
   type TextVariant,
   type Tone,
@@ -43,14 +44,18 @@ interface CellTextProps {
 }
 
 function CellText({
-  wideVariant = 'caption',
+  wideVariant = 'dense',
   narrowVariant = 'dense',
   color = 'textMuted',
   children,
 }: Readonly<CellTextProps>): ReactNode {
-  const variant = use(WideColumnsContext) ? wideVariant : narrowVariant;
+  const isWide = use(WideColumnsContext);
   return (
-    <Text variant={variant} color={color} style={styles.text}>
+    <Text
+      variant={isWide ? wideVariant : narrowVariant}
+      color={color}
+      style={!isWide && styles.centered}
+    >
       {children}
     </Text>
   );
@@ -64,14 +69,16 @@ function CellValue({ children }: Readonly<{ children: string }>): ReactNode {
   );
 }
 
-/** A chip that spans its cell, because Chip's capitals and padding do not fit a narrow column. */
+/** A small chip, because Chip's type and padding do not fit a column. */
 function CellTag({ tone, label }: Readonly<{ tone: Tone; label: string }>): ReactNode {
+  const colors = useColors();
   const { fill, text } = TONE_COLORS[tone];
+  const shape = use(WideColumnsContext) ? styles.wideTag : styles.narrowTag;
   return (
-    <View style={[styles.tag, { backgroundColor: useColors()[fill] }]}>
-      <CellText wideVariant="captionBold" color={text}>
-        {label}
-      </CellText>
+    <View
+      style={[styles.tag, shape, { backgroundColor: colors[fill], borderColor: colors.onStatus }]}
+    >
+      <CellText color={text}>{label}</CellText>
     </View>
   );
 }
@@ -83,7 +90,7 @@ export function NameCell({
   return (
     <>
       {isFitted && <CellTag tone="warning" label="On your bike" />}
-      <CellText>{compound.maker}</CellText>
+      <CellText wideVariant="caption">{compound.maker}</CellText>
       <CellValue>{compound.shortName}</CellValue>
     </>
   );
@@ -126,7 +133,7 @@ function PressureFigure({ psi }: Readonly<{ psi: number | null }>): ReactNode {
   return (
     <CellText wideVariant="headline" narrowVariant="heading" color="text">
       {formatValue(psi, pressure)}
-      <CellText> {pressure.symbol}</CellText>
+      <CellText wideVariant="captionBold"> {pressure.symbol}</CellText>
     </CellText>
   );
 }
@@ -157,7 +164,7 @@ function ColdPressureCell({ advice: { pressures } }: Readonly<CellProps>): React
 function DurabilityCell({ advice: { compound } }: Readonly<CellProps>): ReactNode {
   return (
     <>
-      <View style={[styles.bar, styles.meter]}>
+      <View style={styles.meter}>
         <DurabilityMeter rating={compound.durabilityRating} />
       </View>
       <CellText>{getBasisLabel(compound.basis.durability)}</CellText>
@@ -192,9 +199,11 @@ export const COMPARE_ROWS: readonly { label: string; Cell: ComponentType<CellPro
 ];
 
 const styles = StyleSheet.create({
-  text: { textAlign: 'center' },
-  tag: { alignSelf: 'stretch', paddingVertical: SPACING.xs, borderRadius: RADII.chip },
-  bar: { alignSelf: 'stretch', paddingHorizontal: SPACING.xs },
-  meter: { alignItems: 'center', paddingVertical: SPACING.xs },
+  centered: { textAlign: 'center' },
+  tag: { paddingVertical: SPACING.xs, borderRadius: RADII.chip },
+  narrowTag: { alignSelf: 'stretch' },
+  wideTag: { paddingHorizontal: SPACING.sm, borderWidth: SIZES.border },
+  bar: { alignSelf: 'stretch', paddingHorizontal: SPACING.xs / 2 },
+  meter: { maxWidth: '85%', paddingVertical: SPACING.xs },
   link: { alignSelf: 'stretch', justifyContent: 'center' },
 });

@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
   highlight: { position: 'absolute', top: 0, bottom: 0 },
   header: { paddingTop: SPACING.md, alignItems: 'flex-end' },
   row: { flexDirection: 'row', paddingBottom: SPACING.md },
-  rowLabel: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  rowLabel: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   cell: { alignItems: 'center', gap: 2, paddingHorizontal: NARROW_CELL_PADDING },
-  wideCell: { paddingHorizontal: SPACING.xs },
+  wideCell: { alignItems: 'flex-start', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
 });

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 
 import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
+import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { findSources, listCitations, listFigures } from '@/domain/tires/citations';
+import { findSources, getBasisLabel, listCitations, listFigures } from '@/domain/tires/citations';
 import type { BikeSizes } from '@/domain/tires/riding-conditions';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { capitalizeText } from '@/utils/capitalize-text';
+import { formatCount } from '@/utils/format-count';
+import { groupByKey } from '@/utils/group-by-key';
 
 import { SourceRow } from './source-row';
 
@@ -23,25 +26,32 @@ export function CompoundSourcesCard({
 }: Readonly<CompoundSourcesCardProps>): ReactNode {
   const { sources } = useTireCatalog();
   const figures = listFigures(compound, bikeSizes);
-  const estimatedLabels = figures.flatMap(({ label, basis }) =>
-    basis.kind === 'estimate' ? [label.toLowerCase()] : [],
-  );
+  const figuresByLabel = groupByKey(figures, ({ label }) => label);
+  const citations = listCitations(compound, bikeSizes, sources);
   const relatedIds = new Set(figures.flatMap(({ basis }) => basis.contextSourceIds));
   const uncitedIds = [...relatedIds].filter((id) => !compound.sourceIds.includes(id));
   return (
-    <Card>
-      <CardSection>
-        <Text variant="label">{compound.maker}</Text>
-        <Text role="heading" variant="heading">
+    <Card
+      band={{
+        tone: 'neutral',
+        label: compound.maker,
+        detail: formatCount(citations.length, 'source'),
+      }}
+    >
+      <CardSection gap="sm">
+        <Text role="heading" variant="headline">
           {compound.name}
         </Text>
-        {estimatedLabels.length > 0 && (
-          <Text variant="caption" color="textMuted">
-            Outlap’s own estimates, with no source: {estimatedLabels.join(', ')}.
-          </Text>
-        )}
+        {[...figuresByLabel].map(([label, axleFigures]) => (
+          <Row key={label} accessible isWrapping justify="space-between">
+            <Text color="textMuted">{label}</Text>
+            <Text variant="bodyBold">
+              {[...new Set(axleFigures.map(({ basis }) => getBasisLabel(basis)))].join(', ')}
+            </Text>
+          </Row>
+        ))}
       </CardSection>
-      {listCitations(compound, bikeSizes, sources).map(({ source, figureLabels }) => (
+      {citations.map(({ source, figureLabels }) => (
         <SourceRow
           key={source.id}
           source={source}

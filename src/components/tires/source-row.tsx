@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Chip } from '@/components/ui/chip';
 import { Icon } from '@/components/ui/icon';
-import { Column } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/theme';
@@ -19,15 +20,21 @@ interface SourceRowProps {
 /** A Card row that describes a source and opens it in the in-app browser. */
 export function SourceRow({ source, label }: Readonly<SourceRowProps>): ReactNode {
   const openWebPage = useOpenWebPage();
-  const details = [getSourceKindLabel(source), source.publisher, source.year];
+  const origin = [source.publisher, source.year].filter((detail) => detail !== null).join(' · ');
   return (
     <Touchable role="link" onPress={() => openWebPage(source.url)} style={styles.row}>
-      <Column isFlexible style={styles.texts}>
+      <Column isFlexible gap="xs">
         {label !== undefined && <Text variant="label">{label}</Text>}
-        <Text variant="bodyBold" color="link">
-          {source.title}
-        </Text>
-        <Text variant="caption">{details.filter((detail) => detail !== null).join(' · ')}</Text>
+        <Text variant="subheading">{source.title}</Text>
+        <Row isWrapping>
+          <Chip
+            tone={source.isSecondarySource ? 'warning' : 'neutral'}
+            label={getSourceKindLabel(source)}
+          />
+          <Text variant="captionBold" color="link">
+            {origin}
+          </Text>
+        </Row>
         {source.caveat !== null && (
           <Text variant="caption" color="textMuted">
             {source.caveat}
@@ -42,10 +49,9 @@ export function SourceRow({ source, label }: Readonly<SourceRowProps>): ReactNod
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  texts: { gap: 2 },
 });

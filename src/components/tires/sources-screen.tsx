@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { Banner } from '@/components/ui/banner';
 import { ListContent } from '@/components/ui/list-content';
 import { DetailScreen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -27,10 +28,11 @@ export function SourcesScreen(): ReactNode {
         keyExtractor={(compound) => compound.id}
         renderItem={({ item }) => <CompoundSourcesCard compound={item} bikeSizes={conditions} />}
         ListHeaderComponent={
-          <Text variant="caption" color="textMuted">
-            No pressure here was read from a maker’s own table. They come from copies, riders’
-            charts and press tests, so the maker’s current sheet and your tire vendor come first.
-          </Text>
+          <Banner
+            tone="info"
+            title="Your tire vendor comes first"
+            message="No pressure here was read from a maker’s own table. They come from copies, riders’ charts and press tests."
+          />
         }
         ListFooterComponent={
           <>

@@ -34,7 +34,7 @@ export function SegmentedControl<Value>({
       <View
         role="radiogroup"
         aria-label={label}
-        style={[styles.track, { borderColor: colors.border, backgroundColor: colors.surface }]}
+        style={[styles.track, { borderColor: colors.border, backgroundColor: colors.divider }]}
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -44,7 +44,10 @@ export function SegmentedControl<Value>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && { backgroundColor: colors.text }]}
+              style={[
+                styles.segment,
+                { backgroundColor: isSelected ? colors.text : colors.surface },
+              ]}
             >
               <Text variant="captionBold" color={isSelected ? 'surface' : 'text'}>
                 {option.label}
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: SIZES.divider,
     overflow: 'hidden',
     borderRadius: RADII.control,
     borderWidth: SIZES.border,
