@@ -67,5 +67,5 @@ interface DataRowProps {
 
 function DataRow({ versionDate, ...rowProps }: Readonly<DataRowProps>): ReactNode {
   const dateText = formatDateWithYear(versionDate);
-  return <ListRow {...rowProps} trailing={<Text variant="captionBold">{dateText}</Text>} />;
+  return <ListRow {...rowProps} label={`As of ${dateText}`} />;
 }

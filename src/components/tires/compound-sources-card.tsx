@@ -4,13 +4,17 @@ import { Card, CardSection } from '@/components/ui/card';
 import { Disclosure } from '@/components/ui/disclosure';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { findSources, getBasisLabel, listCitations, listFigures } from '@/domain/tires/citations';
+import {
+  findSources,
+  listCitations,
+  listFigures,
+  summarizeFigures,
+} from '@/domain/tires/citations';
 import type { BikeSizes } from '@/domain/tires/riding-conditions';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { capitalizeText } from '@/utils/capitalize-text';
 import { formatCount } from '@/utils/format-count';
-import { groupByKey } from '@/utils/group-by-key';
 
 import { SourceRow } from './source-row';
 
@@ -26,7 +30,6 @@ export function CompoundSourcesCard({
 }: Readonly<CompoundSourcesCardProps>): ReactNode {
   const { sources } = useTireCatalog();
   const figures = listFigures(compound, bikeSizes);
-  const figuresByLabel = groupByKey(figures, ({ label }) => label);
   const citations = listCitations(compound, bikeSizes, sources);
   const relatedIds = new Set(figures.flatMap(({ basis }) => basis.contextSourceIds));
   const uncitedIds = [...relatedIds].filter((id) => !compound.sourceIds.includes(id));
@@ -42,12 +45,10 @@ export function CompoundSourcesCard({
         <Text role="heading" variant="headline">
           {compound.name}
         </Text>
-        {[...figuresByLabel].map(([label, axleFigures]) => (
+        {summarizeFigures(figures).map(({ label, basisText }) => (
           <Row key={label} accessible isWrapping justify="space-between">
             <Text color="textMuted">{label}</Text>
-            <Text variant="bodyBold">
-              {[...new Set(axleFigures.map(({ basis }) => getBasisLabel(basis)))].join(', ')}
-            </Text>
+            <Text variant="bodyBold">{basisText}</Text>
           </Row>
         ))}
       </CardSection>

@@ -1,7 +1,13 @@
 import { TIRE_CATALOG } from '@/data/tires';
 import { buildBasis, buildCompound } from '@test/build-tires';
 
-import { countSources, getBasisLabel, getSourceKindLabel, listCitations } from './citations';
+import {
+  countSources,
+  getBasisLabel,
+  getSourceKindLabel,
+  listCitations,
+  summarizeFigures,
+} from './citations';
 import { findCompound } from './tire-catalog';
 
 function listFigureLabels(compoundId, displacementCc) {
@@ -49,4 +55,18 @@ it.each([
   [{ isSecondarySource: false }, 'Reported'],
 ])('labels the basis %j as %s', (overrides, expectedLabel) => {
   expect(getBasisLabel(buildBasis(overrides))).toBe(expectedLabel);
+});
+
+it('names both bases of a figure that differs between the axles', () => {
+  const figures = [
+    {
+      label: 'Hot pressure',
+      basis: { kind: 'published', estimatedFields: [], isSecondarySource: true },
+    },
+    { label: 'Hot pressure', basis: { kind: 'estimate' } },
+  ];
+
+  expect(summarizeFigures(figures)).toEqual([
+    { label: 'Hot pressure', basisText: 'Second-hand, Estimate' },
+  ]);
 });

@@ -65,6 +65,18 @@ export function listFigures(compound: TireCompound, bike: BikeSizes): FigureEntr
   return [...new Map(figures.map((figure) => [figure.label + figure.basis.note, figure])).values()];
 }
 
+/** Returns one line for each figure. It names both bases when the two axles differ. */
+export function summarizeFigures(
+  figures: readonly FigureEntry[],
+): { label: string; basisText: string }[] {
+  return [...new Set(figures.map(({ label }) => label))].map((label) => {
+    const basisLabels = figures
+      .filter((figure) => figure.label === label)
+      .map(({ basis }) => getBasisLabel(basis));
+    return { label, basisText: [...new Set(basisLabels)].join(', ') };
+  });
+}
+
 function supportsAnyPressure(compound: TireCompound, sourceId: string): boolean {
   return [compound, ...compound.sizeVariants].some(
     ({ basis }) =>
