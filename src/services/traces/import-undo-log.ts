@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { lapListSchema } from '@/domain/journal/lap-list';
 import { decodeStoredRecord, getRecordKey } from '@/services/journal/stored-record';
 import type { KeyValueStorage } from '@/services/key-value-storage';
 import { parseJson } from '@/utils/parse-json';
@@ -21,6 +22,8 @@ async function readRecord(storage: KeyValueStorage, key: string): Promise<object
 }
 
 export async function openUndoLog(storage: KeyValueStorage, sessionId: string): Promise<void> {
+  // A storage failure can have left the previous import's log open.
+  await closeUndoLog(storage);
   const previousLapListValue = await readValue(storage, getRecordKey('lapList', sessionId));
   await storage.setEntries([[LOG_KEY, JSON.stringify({ sessionId, previousLapListValue })]]);
 }
@@ -32,8 +35,10 @@ export async function closeUndoLog(storage: KeyValueStorage): Promise<void> {
 
   const session = await readRecord(storage, getRecordKey('session', log.sessionId));
   const isComplete = 'deviceSerial' in session && session.deviceSerial !== null;
-  if (!isComplete) {
-    const lapListKey = getRecordKey('lapList', log.sessionId);
+  const lapListKey = getRecordKey('lapList', log.sessionId);
+  const laps = lapListSchema.safeParse(await readRecord(storage, lapListKey)).data?.laps ?? [];
+  // Laps that were typed while a storage failure left the log open are not the import's.
+  if (!isComplete && laps.some((lap) => lap.traceStartMs !== null)) {
     await (log.previousLapListValue === null
       ? storage.removeKeys([lapListKey])
       : storage.setEntries([[lapListKey, log.previousLapListValue]]));

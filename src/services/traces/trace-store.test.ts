@@ -153,6 +153,41 @@ describe('an import that is killed between its laps and its session', () => {
   });
 });
 
+async function failImportAfterLaps(phone, sessionId) {
+  const { storage } = phone.services;
+  const { setEntries } = storage;
+  storage.setEntries = async (entries) => {
+    if (!entries[0][0].startsWith('records/lapList/')) return setEntries(entries);
+    storage.setEntries = () => Promise.reject(new Error('ENOSPC'));
+    await setEntries(entries.slice(0, 1));
+    throw new Error('ENOSPC');
+  };
+  await expect(importRecording(phone, sessionId)).rejects.toThrow('ENOSPC');
+  storage.setEntries = setEntries;
+}
+
+describe('an import whose undo also fails', () => {
+  it('keeps laps that are typed before the next start', async () => {
+    const phone = await loadPhoneWithDay();
+    const id = await addLoggedSession(phone);
+    await failImportAfterLaps(phone, id);
+
+    await phone.journal.save('lapList', buildLapList(id, [99_000, 98_000]));
+
+    expect(getLapTimes(await reloadPhone(phone), id)).toEqual([99_000, 98_000]);
+  });
+
+  it('is undone by the next import', async () => {
+    const phone = await loadPhoneWithDay();
+    const id = await addLoggedSession(phone);
+    await failImportAfterLaps(phone, id);
+
+    await importRecording(phone);
+
+    expect(getLapTimes(await reloadPhone(phone), id)).toEqual([99_000]);
+  });
+});
+
 describe('sync', () => {
   it('downloads the trace on a second phone once, and then reads it offline', async () => {
     const { otherPhone, id } = await loadSyncedPhones();
