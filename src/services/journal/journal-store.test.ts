@@ -27,6 +27,19 @@ function buildDayWithSession() {
 afterEach(() => jest.restoreAllMocks());
 
 describe('writes', () => {
+  it('gives the tombstones of one deletion the same updatedAt', async () => {
+    const records = buildDayWithSession();
+    records.session[0].updatedAt = '2999-01-01T00:00:00.000Z';
+    const { journal } = await loadJournal(records);
+
+    await journal.remove('trackDay', records.trackDay[0].id);
+
+    const tombstones = Object.keys(records).flatMap((kind) => journal.getAllStored(kind));
+    expect(new Set(tombstones.map(({ record }) => record.updatedAt))).toEqual(
+      new Set(['2999-01-01T00:00:00.001Z']),
+    );
+  });
+
   it('keeps a saved record, pending, after a restart', async () => {
     const { services, journal } = await loadJournal();
 

@@ -91,10 +91,8 @@ export class JournalStore {
   remove(kind: RecordKind, id: string): Promise<void> {
     return this.write(() => {
       const tombstones = this.createTombstones(kind, id);
-      const updatedAt = tombstones.reduce(
-        (latest, { record }) => (record.updatedAt > latest ? record.updatedAt : latest),
-        '',
-      );
+      const latestMs = Math.max(...tombstones.map(({ record }) => Date.parse(record.updatedAt)));
+      const updatedAt = new Date(latestMs).toISOString();
       return tombstones.map((stored) => ({ ...stored, record: { ...stored.record, updatedAt } }));
     });
   }
