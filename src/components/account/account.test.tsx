@@ -117,6 +117,18 @@ describe('sign-in', () => {
     await restartApp('/garage', services);
     expect(screen.getByText('Your garage is empty')).toBeOnTheScreen();
   });
+
+  it('moves the journal of a deleted account to the new account of its address', async () => {
+    const { server } = await renderSignedIn('/settings', { bike: [buildBike()] });
+    await act(() => server.auth.deleteUser(server.auth.getUserId(RIDER_EMAIL)));
+    await advanceTime(5000);
+    await requestCode(RIDER_EMAIL);
+    await fillField('6-digit code', server.auth.getCode(RIDER_EMAIL));
+
+    await pressButton('Move it to my new account');
+
+    expect(server.getJournal(server.auth.getUserId(RIDER_EMAIL)).getAll('bike')).toHaveLength(1);
+  });
 });
 
 describe('sync status', () => {

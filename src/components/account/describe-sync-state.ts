@@ -17,7 +17,7 @@ const FAILURE_TEXTS: Record<SyncFailure, Omit<SyncText, 'headline'>> = {
   offline: {
     tone: 'warning',
     label: 'Needs connection',
-    message: 'Everything is saved on this phone, and syncs when you have signal.',
+    message: 'Outlap can’t reach the server. Everything is saved here, and syncs when it can.',
   },
   server: {
     tone: 'danger',

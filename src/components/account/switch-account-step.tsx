@@ -13,6 +13,26 @@ import { describeRequestError, type ErrorText } from './describe-request-error';
 import { ExportButton } from './export-button';
 import { UnsyncedBanner } from './unsynced-banner';
 
+const OTHER_ACCOUNT_TEXTS = {
+  bandLabel: 'Different account',
+  title: 'Replace this phone’s journal?',
+  message:
+    'A phone holds one account’s journal at a time. Whatever has synced stays safe in its own account.',
+  journalLabel: 'Leaves this phone',
+  replaceLabel: 'Replace journal',
+  cancelLabel: 'Keep this journal',
+};
+
+const DELETED_ACCOUNT_TEXTS: typeof OTHER_ACCOUNT_TEXTS = {
+  bandLabel: 'New account',
+  title: 'Bring your journal along?',
+  message:
+    'Your old account was deleted, so this phone may hold the last copy of its journal, traces and photos.',
+  journalLabel: 'On this phone',
+  replaceLabel: 'Erase it and sign in',
+  cancelLabel: 'Don’t sign in',
+};
+
 interface SwitchAccountStepProps {
   email: string;
   accountSwitch: AccountSwitch;
@@ -31,6 +51,7 @@ export function SwitchAccountStep({
   const { isRunning, run } = useAsyncAction();
   const [errorText, setErrorText] = useState<ErrorText | null>(null);
   const { previousEmail, transferJournal } = accountSwitch;
+  const texts = transferJournal ? DELETED_ACCOUNT_TEXTS : OTHER_ACCOUNT_TEXTS;
 
   function switchAccount(signIn: () => Promise<void>): void {
     run(
@@ -46,23 +67,19 @@ export function SwitchAccountStep({
 
   return (
     <>
-      <Card band={{ tone: 'warning', label: 'Different account' }}>
+      <Card band={{ tone: 'warning', label: texts.bandLabel }}>
         <CardSection>
           <Text role="heading" variant="headline">
-            Replace this phone’s journal?
+            {texts.title}
           </Text>
-          <Text color="textMuted">
-            {transferJournal
-              ? 'It belongs to an account that was deleted, so this may be its last copy. You can move it to your new account, with this phone’s traces and photos.'
-              : 'A phone holds one account’s journal at a time. Whatever has synced stays safe in its own account.'}
-          </Text>
+          <Text color="textMuted">{texts.message}</Text>
         </CardSection>
         <ListRow
-          label="Leaves this phone"
+          label={texts.journalLabel}
           title={previousEmail || 'Another account'}
           subtitle={summary ?? undefined}
         />
-        <ListRow label="Takes its place" title={email} />
+        {!transferJournal && <ListRow label="Takes its place" title={email} />}
       </Card>
       <UnsyncedBanner />
       {errorText && <Banner tone="danger" {...errorText} />}
@@ -75,13 +92,13 @@ export function SwitchAccountStep({
       )}
       <ExportButton />
       <Button
-        label="Replace journal"
+        label={texts.replaceLabel}
         variant="danger"
         isBusy={isRunning}
         onPress={() => switchAccount(accountSwitch.confirm)}
       />
       <Button
-        label="Keep this journal"
+        label={texts.cancelLabel}
         variant="secondary"
         isDisabled={isRunning}
         onPress={keepJournal}
