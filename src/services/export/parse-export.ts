@@ -7,11 +7,13 @@ import {
   type RecordsByKind,
 } from '@/domain/records/record-kinds';
 import { parseJson } from '@/utils/parse-json';
+import { yieldToEventLoop } from '@/utils/yield-to-event-loop';
 
 import { EXPORT_FORMAT, EXPORT_VERSION } from './journal-export';
 
 /** An edit must be later than the version it replaces, and instants end with the year 9999. */
 const MAX_UPDATED_AT = '9000';
+const RECORDS_PER_TASK = 250;
 
 export interface ExportedRecord {
   kind: RecordKind;
@@ -28,7 +30,7 @@ const headerSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.int
 const bodySchema = z.object({ records: z.record(z.string(), z.array(z.unknown())) });
 
 /** Returns every record of an export file, or the reason to refuse the whole file. */
-export function parseExport(text: string): ParsedExport {
+export async function parseExport(text: string): Promise<ParsedExport> {
   // `trim` also removes a byte order mark, which JSON.parse refuses.
   const json = parseJson(text.trim());
   if (json === undefined) return { cause: 'notJson' };
@@ -44,7 +46,7 @@ export function parseExport(text: string): ParsedExport {
   return hasUnknownKind ? { cause: 'newerVersion' } : parseRecords(valuesByKind);
 }
 
-function parseRecords(valuesByKind: Record<string, unknown[]>): ParsedExport {
+async function parseRecords(valuesByKind: Record<string, unknown[]>): Promise<ParsedExport> {
   const records: ExportedRecord[] = [];
   for (const kind of RECORD_KINDS) {
     for (const [index, value] of (valuesByKind[kind] ?? []).entries()) {
@@ -52,6 +54,7 @@ function parseRecords(valuesByKind: Record<string, unknown[]>): ParsedExport {
       if (!record || record.updatedAt > MAX_UPDATED_AT)
         return { cause: 'invalidRecord', kind, index };
       records.push({ kind, record });
+      if (records.length % RECORDS_PER_TASK === 0) await yieldToEventLoop();
     }
   }
   return { records };

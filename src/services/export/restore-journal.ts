@@ -26,7 +26,7 @@ export async function restoreJournal(
   file: PickedFile,
 ): Promise<RestoreSummary | RestoreRefusal> {
   if (file.sizeBytes > MAX_RESTORE_MEGABYTES * 1_000_000) return { cause: 'tooLarge' };
-  const parsed = parseExport(await file.readText());
+  const parsed = await parseExport(await file.readText());
   if ('cause' in parsed) return parsed;
   const { records } = parsed;
 

@@ -3,6 +3,7 @@ import { extendTrace } from '@/domain/traces/derive-motion';
 import { removeOutliers } from '@/domain/traces/remove-outliers';
 import { createEmptyTrace, type Trace } from '@/domain/traces/trace';
 import type { GpsFix } from '@/domain/traces/trace-point';
+import { yieldToEventLoop } from '@/utils/yield-to-event-loop';
 
 import type { Advertisement, BluetoothTransport } from './bluetooth-transport';
 import type {
@@ -25,11 +26,6 @@ const NAME_PATTERN = /^(RaceBox (?:Mini S|Micro|Mini)) (\d{10})$/;
 function parseAdvertisement({ id, name }: Advertisement): NearbyDevice | null {
   const [, model, serial] = NAME_PATTERN.exec(name.trim()) ?? [];
   return model && serial ? { id, model, serial, hasMemory: model !== 'RaceBox Mini' } : null;
-}
-
-/** Lets the screen draw and respond between two steps of a long calculation. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** Reads the recordings of a RaceBox Mini S or Micro. */
