@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 
 import {
   type CatalogBike,
@@ -11,6 +11,13 @@ import {
 const MAX_MATCH_COUNT = 4;
 /** Allows one wrong character in four. */
 const FUZZY_THRESHOLD = 0.25;
+const FUSE_OPTIONS = {
+  keys: ['fullName'],
+  threshold: FUZZY_THRESHOLD,
+  ignoreLocation: true,
+  includeScore: true,
+  shouldSort: false,
+};
 /** Is longer than every catalog name. Fuse splits a longer pattern and matches each part alone. */
 const MAX_QUERY_LENGTH = 32;
 const MODEL_YEAR_PATTERN = /\b(?:19|20)\d\d\b/;
@@ -52,20 +59,17 @@ function isPrefixMatch({ name, fullName }: SearchTerm, pattern: string): boolean
 export function createCatalogSearch(
   catalog: readonly CatalogBike[],
 ): (query: CatalogQuery) => CatalogBike[] {
-  const fuse = new Fuse(createSearchTerms(catalog), {
-    keys: ['fullName'],
-    threshold: FUZZY_THRESHOLD,
-    ignoreLocation: true,
-    includeScore: true,
-    shouldSort: false,
-  });
+  const terms = createSearchTerms(catalog);
 
   return ({ make, model, year }) => {
     const typedMake = normalizeBikeName(make);
     const pattern = normalizeBikeName(model.replace(MODEL_YEAR_PATTERN, '')) || typedMake;
     if (pattern === '' || pattern.length > MAX_QUERY_LENGTH) return [];
 
-    const results = fuse.search(pattern);
+    // Fuse is slowest on a long pattern, which only a name of nearly its length can match.
+    const minLength = pattern.length * (1 - FUZZY_THRESHOLD);
+    const candidates = terms.filter(({ fullName }) => fullName.length >= minLength);
+    const results = new Fuse(candidates, FUSE_OPTIONS).search(pattern);
     const hasExactMatch = results.some(({ item: term }) => isExactMatch(term, pattern));
     const matches = results.flatMap(({ item: term, score = 0 }) => {
       // Beside an exact match such as "r6", a name that only contains it ("cbr650r") is noise.
