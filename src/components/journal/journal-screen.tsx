@@ -15,7 +15,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { WearGuideRow } from '@/components/wear/wear-guide-row';
 import { sortDays } from '@/domain/journal/journal-order';
 import { calculatePersonalBests } from '@/domain/journal/personal-bests';
-import type { TrackDay } from '@/domain/journal/track-day';
+import { getYear } from '@/domain/journal/track-day';
 import { useRecordTables } from '@/hooks/use-records';
 import { useTrackOutlines } from '@/hooks/use-track-outlines';
 
@@ -45,10 +45,6 @@ export function JournalScreen(): ReactNode {
       {isEmpty ? <EmptyJournal onAddDay={addDay} /> : <DayList />}
     </TabScreen>
   );
-}
-
-function getYear(day: TrackDay): string {
-  return day.date.slice(0, 'yyyy'.length);
 }
 
 function DayList(): ReactNode {

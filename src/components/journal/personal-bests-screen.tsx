@@ -18,6 +18,7 @@ import {
   getScopeKey,
   type PersonalBest,
 } from '@/domain/journal/personal-bests';
+import { getYear } from '@/domain/journal/track-day';
 import { formatCalendarDate, formatDateWithYear } from '@/domain/tracks/local-time';
 import { useDayContext } from '@/hooks/use-day-context';
 import { useRecordTables } from '@/hooks/use-records';
@@ -59,7 +60,7 @@ function PersonalBestCard({
   const router = useRouter();
   const { day, session, dayBests } = best;
   const { track, trackName, scopeLabel } = useDayContext(day);
-  const years = new Set(dayBests.map((dayBest) => formatCalendarDate(dayBest.day.date, 'yyyy')));
+  const years = new Set(dayBests.map((dayBest) => getYear(dayBest.day)));
   const datePattern = years.size > 1 ? 'MMM ’yy' : 'MMM d';
   return (
     <Card band={{ tone: 'bestLap', label: trackName }}>

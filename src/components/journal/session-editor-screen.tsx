@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { MissingScreen } from '@/components/navigation/missing-screen';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -59,26 +60,28 @@ function SessionEditor(options: Readonly<SessionFormOptions>): ReactNode {
       <SessionTireFields form={form} day={day} carriedSetup={session ? null : initialSession} />
       <SectionHeading title="Laps" />
       <LapEntryCard form={form} />
-      <SectionHeading title="Suspension" />
-      <SuspensionFields form={form} />
-      <SectionHeading title="Changes and notes" />
-      <PendingChanges form={form} day={day} sessionId={initialSession.id} />
-      <FormTextField
-        control={form.control}
-        name="changes"
-        label="What else changed"
-        placeholder="Gearing, ride height, a new line"
-        multiline
-      />
-      <FormTextField
-        control={form.control}
-        name="notes"
-        label="Notes"
-        placeholder="How the bike felt"
-        multiline
-      />
-      <SectionHeading title="Details" />
-      <SessionDetailFields form={form} day={day} />
+      <DeferredContent>
+        <SectionHeading title="Suspension" />
+        <SuspensionFields form={form} />
+        <SectionHeading title="Changes and notes" />
+        <PendingChanges form={form} day={day} sessionId={initialSession.id} />
+        <FormTextField
+          control={form.control}
+          name="changes"
+          label="What else changed"
+          placeholder="Gearing, ride height, a new line"
+          multiline
+        />
+        <FormTextField
+          control={form.control}
+          name="notes"
+          label="Notes"
+          placeholder="How the bike felt"
+          multiline
+        />
+        <SectionHeading title="Details" />
+        <SessionDetailFields form={form} day={day} />
+      </DeferredContent>
     </EditorScreen>
   );
 }

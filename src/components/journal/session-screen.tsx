@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { SessionTraceAction } from '@/components/traces/session-trace-action';
 import { SessionTraceCard } from '@/components/traces/session-trace-card';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SessionWear } from '@/components/wear/session-wear';
@@ -66,16 +67,18 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
           />
         )}
         {hasTrace && summary}
-        <SessionTraceAction day={day} session={session} selectedLapId={selectedLapId} />
-        <SettingChangesCard day={day} session={session} note={session.changes} />
-        <SessionSetup day={day} session={session} />
-        <SessionWear day={day} session={session} />
-        <NotesCard notes={session.notes} />
-        <DeleteButton
-          subject="session"
-          consequence="Its laps and photos go with it."
-          onDelete={() => void deleteSession(getDayHref(day.id))}
-        />
+        <DeferredContent>
+          <SessionTraceAction day={day} session={session} selectedLapId={selectedLapId} />
+          <SettingChangesCard day={day} session={session} note={session.changes} />
+          <SessionSetup day={day} session={session} />
+          <SessionWear day={day} session={session} />
+          <NotesCard notes={session.notes} />
+          <DeleteButton
+            subject="session"
+            consequence="Its laps and photos go with it."
+            onDelete={() => void deleteSession(getDayHref(day.id))}
+          />
+        </DeferredContent>
       </ScrollContent>
     </DetailScreen>
   );

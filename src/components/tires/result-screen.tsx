@@ -1,10 +1,11 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { LastTimeHere } from '@/components/journal/last-time-here';
 import { SessionFromAdviceButton } from '@/components/journal/session-from-advice-button';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { Column } from '@/components/ui/layout';
 import { ListContent } from '@/components/ui/list-content';
 import { ListRow } from '@/components/ui/list-row';
@@ -31,6 +32,8 @@ export function ResultScreen(): ReactNode {
   const { bike, conditions, compounds, options } = useTireAdviceInputs();
   const sets = rankTireSets(conditions, compounds, options);
   const { topSet, equalSetNames, rows } = summarizeRanking(sets, conditions);
+  // The rows start below the fold, so the top set is painted without them.
+  const deferredRows = useDeferredValue(rows, []);
   const isTopSetFitted = bike !== undefined && topSet !== null && isSetFitted(topSet, bike);
   const hasOtherTires = bike !== undefined && !isTopSetFitted && hasFittedTire(bike);
   const coldDayNote = describeColdDay(conditions);
@@ -61,10 +64,12 @@ export function ResultScreen(): ReactNode {
         <NoRecommendationCard conditions={conditions} />
       )}
       {topSet && <SessionFromAdviceButton set={topSet} />}
-      {!isTopSetFitted && <FittedTiresCard />}
-      {coldDayNote !== null && <Banner tone="info" title="Cold day" message={coldDayNote} />}
-      <ThroughTheDay topSet={topSet} sets={sets} />
-      <LastTimeHere />
+      <DeferredContent>
+        {!isTopSetFitted && <FittedTiresCard />}
+        {coldDayNote !== null && <Banner tone="info" title="Cold day" message={coldDayNote} />}
+        <ThroughTheDay topSet={topSet} sets={sets} />
+        <LastTimeHere />
+      </DeferredContent>
     </>
   );
 
@@ -76,7 +81,7 @@ export function ResultScreen(): ReactNode {
       action={{ label: 'Compare', onPress: () => router.push('/compare') }}
     >
       <ListContent
-        data={rows}
+        data={deferredRows}
         keyExtractor={({ set }) => set.id}
         ListHeaderComponent={header}
         renderItem={({ item: { set, heading } }) => (

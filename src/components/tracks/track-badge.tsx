@@ -23,7 +23,7 @@ interface TrackBadgeProps {
 export function TrackBadge({
   track,
   outline,
-  direction = track?.direction,
+  direction,
   size = VIEW_BOX_SIZE,
 }: Readonly<TrackBadgeProps>): ReactNode {
   const colors = useColors();
@@ -41,7 +41,7 @@ export function TrackBadge({
             strokeLinecap="round"
           />
         ) : (
-          <NumberPlate track={track} direction={direction} />
+          <NumberPlate track={track} direction={direction ?? track?.direction} />
         )}
       </Svg>
     </View>

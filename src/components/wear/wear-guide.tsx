@@ -4,6 +4,7 @@ import { FingernailDrawing } from '@/components/drawings/fingernail-drawing';
 import { WearPatternDrawing } from '@/components/drawings/wear-pattern-drawing';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { Column } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
@@ -27,35 +28,37 @@ export function WearGuide({ tire, onSelect }: Readonly<WearGuideProps>): ReactNo
   return (
     <>
       {renderPatterns(['even_wear', 'cold_tear', 'hot_tear'])}
-      <Card band={{ tone: 'warning', label: 'Cold tear or hot tear?' }}>
-        <GuideEntry drawing={<FingernailDrawing />} title="The fingernail test">
-          <Text>
-            Once the tire is cool enough to touch, slide a nail along the band, against the way the
-            wheel rolls. If it catches and lifts a flap, that’s cold tear.
-          </Text>
-          <Text variant="caption" color="textMuted">
-            The two need opposite pressure changes, so read your hot pressure first.
-          </Text>
-        </GuideEntry>
-      </Card>
-      {renderPatterns(['graining', 'blistering'])}
+      <DeferredContent>
+        <Card band={{ tone: 'warning', label: 'Cold tear or hot tear?' }}>
+          <GuideEntry drawing={<FingernailDrawing />} title="The fingernail test">
+            <Text>
+              Once the tire is cool enough to touch, slide a nail along the band, against the way
+              the wheel rolls. If it catches and lifts a flap, that’s cold tear.
+            </Text>
+            <Text variant="caption" color="textMuted">
+              The two need opposite pressure changes, so read your hot pressure first.
+            </Text>
+          </GuideEntry>
+        </Card>
+        {renderPatterns(['graining', 'blistering'])}
 
-      <SectionHeading title="Rebound signs" detail="Grooved tires only" />
-      <Text variant="caption" color="textMuted">
-        Pick off stuck rubber, then feel across a groove on the shoulder. Its leading edge is the
-        side that meets the road first.
-      </Text>
-      {renderPatterns(['rebound_too_slow', 'rebound_too_fast'])}
+        <SectionHeading title="Rebound signs" detail="Grooved tires only" />
+        <Text variant="caption" color="textMuted">
+          Pick off stuck rubber, then feel across a groove on the shoulder. Its leading edge is the
+          side that meets the road first.
+        </Text>
+        {renderPatterns(['rebound_too_slow', 'rebound_too_fast'])}
 
-      {tire !== 'rear' && (
-        <>
-          <SectionHeading title="Geometry signs" detail="Front tire only" />
-          {renderPatterns(['geometry_narrow_band', 'geometry_broad_band'])}
-        </>
-      )}
+        {tire !== 'rear' && (
+          <>
+            <SectionHeading title="Geometry signs" detail="Front tire only" />
+            {renderPatterns(['geometry_narrow_band', 'geometry_broad_band'])}
+          </>
+        )}
 
-      <SectionHeading title="Sources" />
-      <WearSourcesCard sources={GUIDE_SOURCES} />
+        <SectionHeading title="Sources" />
+        <WearSourcesCard sources={GUIDE_SOURCES} />
+      </DeferredContent>
     </>
   );
 }

@@ -24,3 +24,7 @@ export const trackDaySchema = recordFieldsSchema.extend({
 });
 
 export type TrackDay = z.infer<typeof trackDaySchema>;
+
+export function getYear(day: TrackDay): string {
+  return day.date.slice(0, 'yyyy'.length);
+}

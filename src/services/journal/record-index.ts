@@ -46,18 +46,23 @@ export class RecordIndex<Kind extends RecordKind> {
   createTable(): RecordTable<RecordsByKind[Kind]> {
     let allRecords: RecordsByKind[Kind][] | undefined;
     return {
-      get: (id) => this.getLiveRecords([id])[0],
+      get: (id) => this.getLiveRecord(id),
       getIncludingDeleted: (id) => this.storedById.get(id)?.record,
       getAll: () => (allRecords ??= this.getLiveRecords(this.storedById.keys())),
       getChildren: (parentId) => this.getLiveRecords(this.childIdsByParentId.get(parentId) ?? []),
     };
   }
 
+  private getLiveRecord(id: string): RecordsByKind[Kind] | undefined {
+    const record = this.storedById.get(id)?.record;
+    return record?.deleted ? undefined : record;
+  }
+
   private getLiveRecords(ids: Iterable<string>): RecordsByKind[Kind][] {
     const records: RecordsByKind[Kind][] = [];
     for (const id of ids) {
-      const record = this.storedById.get(id)?.record;
-      if (record && !record.deleted) records.push(record);
+      const record = this.getLiveRecord(id);
+      if (record) records.push(record);
     }
     return records;
   }
