@@ -19,12 +19,13 @@ interface TextProps extends NativeTextProps {
 
 export function Text({
   variant = 'body',
-  color = variant === 'label' ? 'textMuted' : 'text',
+  color,
   isTabular = false,
   style,
   ...textProps
 }: Readonly<TextProps>): ReactNode {
   const colors = useColors();
+  const defaultColor = variant === 'label' ? 'textMuted' : 'text';
   const textStyle = TEXT_STYLES[variant];
   const isItalic =
     (StyleSheet.flatten(style)?.fontFamily ?? textStyle.fontFamily) === FONTS.display;
@@ -34,7 +35,7 @@ export function Text({
       style={[
         styles.text,
         textStyle,
-        { color: colors[color] },
+        { color: colors[color ?? defaultColor] },
         isItalic && styles.italic,
         isTabular && styles.tabular,
         style,
