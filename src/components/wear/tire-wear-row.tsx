@@ -22,7 +22,7 @@ export function TireWearRow({ subject, onPress }: Readonly<TireWearRowProps>): R
     <ListRow
       label={`${AXLE_LABELS[subject.tire]} tire`}
       title={hasPhotos ? summarizeWear(wear) : 'Add photos'}
-      subtitle={wear.suggestions[0]?.title}
+      subtitle={wear.suggestions[0]?.title ?? (wear.isBlistered ? 'Don’t ride on it' : undefined)}
       leading={<TreadArch width={ARCH_WIDTH} tones={getZoneSeverities(wear)} />}
       icon={hasPhotos ? 'forward' : 'camera'}
       onPress={() => onPress(wear)}

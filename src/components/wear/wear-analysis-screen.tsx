@@ -3,13 +3,16 @@ import { type ReactNode, useState } from 'react';
 
 import { getSessionHref } from '@/components/journal/journal-links';
 import { MissingScreen } from '@/components/navigation/missing-screen';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { AXLE_LABELS } from '@/domain/tires/axle';
-import { WEAR_DISCLAIMER } from '@/domain/wear/wear-guide';
+import { formatCalendarDate } from '@/domain/tracks/local-time';
+import { PATTERN_GUIDES, WEAR_DISCLAIMER } from '@/domain/wear/wear-guide';
 import type { Zone } from '@/domain/wear/wear-photo';
+import { usePreviousRouteName } from '@/hooks/use-previous-route-name';
 import { useTireWear, type WearSubject } from '@/hooks/use-tire-wear';
 
 import { AnalysisStatus } from './analysis-status';
@@ -28,7 +31,8 @@ export function WearAnalysisScreen(): ReactNode {
 
 function WearAnalysis({ subject }: Readonly<{ subject: WearSubject }>): ReactNode {
   const router = useRouter();
-  const { session, tire } = subject;
+  const { day, session, tire } = subject;
+  const isAboveDay = usePreviousRouteName() === 'days/[dayId]';
   const controls = useTireWear(subject);
   const { wear } = controls;
   const [correctedZone, setCorrectedZone] = useState<Zone | null>(null);
@@ -38,12 +42,19 @@ function WearAnalysis({ subject }: Readonly<{ subject: WearSubject }>): ReactNod
   return (
     <DetailScreen
       title={`${AXLE_LABELS[tire]} tire wear`}
-      backLabel="Session"
+      backLabel={isAboveDay ? formatCalendarDate(day.date, 'MMM d') : 'Session'}
       backHref={getSessionHref(session.id)}
       action={{ label: 'Retake', onPress: () => openCapture() }}
     >
       <ScrollContent>
         <FindingsCard wear={wear} onCorrect={setCorrectedZone} onCapture={openCapture} />
+        {wear.isBlistered && wear.suggestions.length === 0 && (
+          <Banner
+            tone="danger"
+            title="Don’t ride on it"
+            message={PATTERN_GUIDES.blistering.cause}
+          />
+        )}
         <AnalysisStatus controls={controls} onCapture={() => openCapture()} />
         <Suggestions subject={subject} wear={wear} />
         <Text variant="caption" color="textMuted">

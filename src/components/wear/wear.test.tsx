@@ -181,6 +181,17 @@ describe('analysis', () => {
     expect(screen.getByText('Stop and see the tire vendor')).toBeOnTheScreen();
   });
 
+  it('says to stop when the rider chooses blistering with no signal', async () => {
+    const { connection } = await openResult();
+    await act(() => connection.setOnline(false));
+
+    await pressControl('Not right? Center');
+    await pressControl('Choose blistering');
+
+    expect(screen.getByText('Needs connection')).toBeOnTheScreen();
+    expect(screen.getByText(/Stop riding and see the tire vendor/)).toBeOnTheScreen();
+  });
+
   it('refreshes the suggestions when the hot pressure is logged afterward', async () => {
     await openResult();
 

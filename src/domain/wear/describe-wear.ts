@@ -65,6 +65,7 @@ export function countPhotos({ zones }: TireWear): number {
 
 /** Returns one line for the tire, such as "Looks like graining". */
 export function summarizeWear(wear: TireWear): string {
+  if (wear.isBlistered && wear.status !== 'done') return 'Looks like blistering';
   if (wear.status === 'incomplete') return `${countPhotos(wear)} of ${ZONES.length} photos`;
   if (wear.status !== 'done') return STATUS_SUMMARIES[wear.status];
   const conditions = ZONES.map((zone) => getZoneCondition(wear.zones[zone]));

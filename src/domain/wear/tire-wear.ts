@@ -46,6 +46,7 @@ export interface TireWear {
   request: AnalysisRequest | null;
   /** The queued or analyzed request, if it is for the current photos. */
   latestRequest: AnalysisRequest | null;
+  isBlistered: boolean;
   /** Excludes advice that a retake, a correction or a new reading has made out of date. */
   suggestions: WearSuggestion[];
 }
@@ -144,6 +145,7 @@ export function getTireWear(inputs: TireWearInputs): TireWear {
   return {
     status,
     zones,
+    isBlistered,
     request,
     latestRequest: request && latest && hasSamePhotos(latest, request) ? latest : null,
     suggestions: (analysis?.suggestions ?? []).filter(
