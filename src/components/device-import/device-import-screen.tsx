@@ -47,6 +47,9 @@ function DeviceImport({
     >
       {state.step === 'listed' && candidates.length > 0 ? (
         <RecordingList
+          // The preselection depends on the direction.
+          key={day.direction}
+          day={day}
           download={state}
           candidates={candidates}
           session={session}

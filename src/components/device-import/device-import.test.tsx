@@ -69,6 +69,28 @@ describe('import', () => {
     expect(screen.getByRole('checkbox', { name: /Sonoma/ })).not.toBeChecked();
   });
 
+  it('holds back laps ridden the other way until the day’s direction is changed', async () => {
+    const trackId = 'chuckwalla';
+    await openDay({ trackId }, { trackDay: [{ ...day, trackId, direction: 'ccw' }] });
+    await downloadMemory();
+    expect(screen.getByRole('checkbox', { name: /Chuckwalla/ })).not.toBeChecked();
+
+    await pressButton('Change the day to clockwise');
+
+    expect(screen.getByRole('checkbox', { name: /Chuckwalla/ })).toBeChecked();
+  });
+
+  it('numbers an imported session before one that was ridden later', async () => {
+    const session = buildSession({ trackDayId: day.id, startTime: '2026-05-09T23:00:00.000Z' });
+    await openDay({}, { session: [session] });
+
+    await downloadMemory();
+    await pressButton('Import 1 session');
+
+    expect(screen.getByRole('button', { name: /^Session 1.*8 laps/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Session 2.*4:00 PM/ })).toBeOnTheScreen();
+  });
+
   it('attaches a recording to a logged session after a warning about its typed laps', async () => {
     const session = buildSession({ trackDayId: day.id, notes: 'Windy' });
     await openDay({}, { session: [session], lapList: [buildLapList(session.id, [61_000])] });

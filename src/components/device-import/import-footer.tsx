@@ -24,6 +24,9 @@ function listWarnings(selected: readonly ImportCandidate[], typedLapCount: numbe
   if (selected.some(({ isSameTrack }) => !isSameTrack)) {
     warnings.push('Laps from another track would count toward your bests at this one.');
   }
+  if (selected.some(({ isSameTrack, isReversed }) => isSameTrack && isReversed)) {
+    warnings.push('Laps ridden the other way would count toward your best in this direction.');
+  }
   if (typedLapCount > 0 && selected.some(({ recording }) => recording.laps.length > 0)) {
     warnings.push(`This replaces the ${formatCount(typedLapCount, 'lap')} that you typed.`);
   }

@@ -24,9 +24,16 @@ interface RecordingCardProps {
   merge?: { sessionNumber: number; isEnabled: boolean; onChange: (isEnabled: boolean) => void };
 }
 
-function getWarning({ isImported, isSameTrack, isSameDate }: ImportCandidate): string | null {
-  if (isImported || (isSameTrack && isSameDate)) return null;
-  return isSameTrack ? 'From another day' : 'From another track';
+function getWarning({
+  isImported,
+  isSameTrack,
+  isSameDate,
+  isReversed,
+}: ImportCandidate): string | null {
+  if (isImported) return null;
+  if (!isSameTrack) return 'From another track';
+  if (!isSameDate) return 'From another day';
+  return isReversed ? 'Ridden the other way' : null;
 }
 
 function getNote({ isImported, recording }: ImportCandidate): string | null {

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { ListContent } from '@/components/ui/list-content';
 import type { Session } from '@/domain/journal/session';
+import type { TrackDay } from '@/domain/journal/track-day';
 import {
   findNearestCandidate,
   type ImportCandidate,
@@ -11,11 +12,13 @@ import type { RecordingImporter } from '@/hooks/use-recording-import';
 import type { ListedState } from '@/services/lap-device/download-flow';
 import { toggleItem } from '@/utils/toggle-item';
 
+import { DirectionBanner } from './direction-banner';
 import { DownloadSummary } from './download-summary';
 import { ImportFooter } from './import-footer';
 import { RecordingCard } from './recording-card';
 
 interface RecordingListProps {
+  day: TrackDay;
   download: ListedState;
   candidates: readonly ImportCandidate[];
   /** The session to attach one recording to. Without it, any number can be imported. */
@@ -34,6 +37,7 @@ function getInitialIds(
 }
 
 export function RecordingList({
+  day,
   download,
   candidates,
   session,
@@ -79,7 +83,12 @@ export function RecordingList({
         data={newestFirst}
         keyExtractor={({ recording }) => recording.id}
         renderItem={renderCandidate}
-        ListHeaderComponent={<DownloadSummary download={download} onRetry={onRetry} />}
+        ListHeaderComponent={
+          <>
+            <DownloadSummary download={download} onRetry={onRetry} />
+            <DirectionBanner day={day} candidates={candidates} />
+          </>
+        }
       />
       <ImportFooter
         selected={selected}

@@ -1,5 +1,5 @@
 import type { JournalTables } from './best-lap';
-import type { Session } from './session';
+import { type Session, SESSION_NUMBER_RANGE } from './session';
 import type { TrackDay } from './track-day';
 
 /** Compares ISO dates, instants or ids without `localeCompare`, which is slow in Hermes. */
@@ -48,4 +48,25 @@ export function findPreviousSession(
       ({ id, number }) => id !== session.id && number < session.number,
     ) ?? findLastSessionBeforeDay(tables, day)
   );
+}
+
+interface SessionInsertion {
+  number: number;
+  /** The later sessions whose numbers must rise, with their new numbers. */
+  renumbered: Pick<Session, 'id' | 'number'>[];
+}
+
+/** Numbers a session that starts at `startTime` among `sessions`, which are in number order. */
+export function planSessionInsertion(
+  sessions: readonly Session[],
+  startTime: string,
+): SessionInsertion {
+  const previousIndex = sessions.findLastIndex((session) => session.startTime <= startTime);
+  const getNumber = (offset: number): number =>
+    Math.min((sessions[previousIndex]?.number ?? 0) + 1 + offset, SESSION_NUMBER_RANGE.max);
+  const renumbered = sessions.slice(previousIndex + 1).flatMap(({ id, number }, index) => {
+    const minNumber = getNumber(index + 1);
+    return number < minNumber ? [{ id, number: minNumber }] : [];
+  });
+  return { number: getNumber(0), renumbered };
 }

@@ -1,9 +1,11 @@
 import { MAX_LAP_COUNT } from '@/domain/journal/lap-list';
 import type { Session } from '@/domain/journal/session';
 import type { GpsFix } from '@/domain/traces/trace-point';
+import type { Direction } from '@/domain/tracks/custom-track';
 import type { Coordinates } from '@/domain/tracks/track';
 
 import type { DetectedLap } from './detect-laps';
+import { findDirection } from './find-direction';
 import { type GatedTrack, timeSession } from './time-session';
 
 /** A session in a lap timer's memory. */
@@ -15,6 +17,8 @@ export interface DeviceSession {
   startPosition: Coordinates;
   /** The preset whose gate timed the laps, or null when the gate was inferred. */
   trackId: string | null;
+  /** Is null when there is no valid lap. */
+  direction: Direction | null;
   /** Each `startMs` counts from `recordingStartTime`, as the trace's `t` does. */
   laps: DetectedLap[];
 }
@@ -52,6 +56,7 @@ export function summarizeSession(
     durationMs: last.t - first.t,
     startPosition: { lat: first.lat, lon: first.lon },
     trackId,
+    direction: findDirection(fixes, laps),
     laps: laps.slice(0, MAX_LAP_COUNT).map((lap) => ({ ...lap, startMs: lap.startMs - first.t })),
   };
 }

@@ -18,6 +18,8 @@ export interface ImportCandidate {
   isImported: boolean;
   isSameDate: boolean;
   isSameTrack: boolean;
+  /** The track runs both ways, and the laps were ridden against the day's direction. */
+  isReversed: boolean;
   /** A session that was logged by hand for about the same time and has no laps. */
   loggedSession: Session | undefined;
 }
@@ -32,6 +34,8 @@ const MAX_TRACK_DISTANCE_M = 10_000;
 
 /** Riders log the setup before they go out, or the pressures after they come in. */
 const MAX_LOGGING_OFFSET_MS = 15 * MS_PER_MINUTE;
+/** Cold pressures are set and logged before the warmers go on, which is about an hour ahead. */
+const MAX_LOGGING_LEAD_MS = 90 * MS_PER_MINUTE;
 
 export function getImportedRecordingIds(tables: Pick<JournalTables, 'session'>): Set<string> {
   return new Set(tables.session.getAll().flatMap((session) => getRecordingId(session) ?? []));
@@ -60,8 +64,35 @@ export function findNearestCandidate(
 }
 
 export function isPreselected(candidate: ImportCandidate): boolean {
-  const { recording, isImported, isSameDate, isSameTrack } = candidate;
-  return !isImported && isSameDate && isSameTrack && countValidLaps(recording.laps) > 0;
+  const { recording, isImported, isSameDate, isSameTrack, isReversed } = candidate;
+  return (
+    !isImported && isSameDate && isSameTrack && !isReversed && countValidLaps(recording.laps) > 0
+  );
+}
+
+function isLoggedNearby(session: Session, recording: DeviceSession): boolean {
+  return getLoggingOffsetMs(session, recording) <= MAX_LOGGING_OFFSET_MS;
+}
+
+function isLoggedAhead(session: Session, recording: DeviceSession): boolean {
+  const leadMs = Date.parse(recording.recordingStartTime) - Date.parse(session.startTime);
+  return leadMs > 0 && leadMs <= MAX_LOGGING_LEAD_MS;
+}
+
+/** Sets each unmatched session as the `loggedSession` of the nearest free candidate that it matches. */
+function matchSessions(
+  candidates: readonly ImportCandidate[],
+  sessions: readonly Session[],
+  isMatch: (session: Session, recording: DeviceSession) => boolean,
+): void {
+  for (const session of sessions) {
+    if (candidates.some(({ loggedSession }) => loggedSession === session)) continue;
+    const matches = candidates.filter(
+      (each) => isPreselected(each) && !each.loggedSession && isMatch(session, each.recording),
+    );
+    const nearest = findNearestCandidate(matches, session);
+    if (nearest) nearest.loggedSession = session;
+  }
 }
 
 /** Returns a candidate for each of `recordings`, oldest first. */
@@ -80,6 +111,9 @@ export function planImport(
         isImported: importedIds.has(recording.id),
         isSameDate: localStart.date === day.date,
         isSameTrack: isAtTrack(recording, track),
+        isReversed:
+          track?.runsBothDirections === true &&
+          (recording.direction ?? day.direction) !== day.direction,
         loggedSession: undefined,
       };
     })
@@ -89,13 +123,11 @@ export function planImport(
         Date.parse(second.recording.recordingStartTime),
     );
 
-  for (const session of getDaySessions(tables, day.id)) {
-    if (getRecordingId(session) !== null || getSessionLaps(tables, session.id).length > 0) continue;
-    const unmatched = candidates.filter((each) => isPreselected(each) && !each.loggedSession);
-    const nearest = findNearestCandidate(unmatched, session);
-    if (nearest && getLoggingOffsetMs(session, nearest.recording) <= MAX_LOGGING_OFFSET_MS) {
-      nearest.loggedSession = session;
-    }
-  }
+  const sessions = getDaySessions(tables, day.id).filter(
+    (session) =>
+      getRecordingId(session) === null && getSessionLaps(tables, session.id).length === 0,
+  );
+  matchSessions(candidates, sessions, isLoggedNearby);
+  matchSessions(candidates, sessions.toReversed(), isLoggedAhead);
   return candidates;
 }

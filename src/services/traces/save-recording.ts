@@ -1,4 +1,5 @@
 import { findBestLap } from '@/domain/journal/best-lap';
+import { getDaySessions, planSessionInsertion } from '@/domain/journal/journal-order';
 import type { Lap } from '@/domain/journal/lap-list';
 import { buildNewSession } from '@/domain/journal/new-session';
 import type { Session } from '@/domain/journal/session';
@@ -27,7 +28,7 @@ export interface RecordingImport {
   ridingStyle: Pick<Session, 'hasWarmers' | 'pace'>;
 }
 
-/** Returns the laps and then the session, or nothing when the recording is already imported. */
+/** Returns the laps, the session and any renumbered ones, or nothing for an imported recording. */
 function createRecords(
   journal: JournalStore,
   id: string,
@@ -40,9 +41,16 @@ function createRecords(
   if (!day) throw new RangeError('dayId does not name a track day.');
 
   const { deviceSerial, recordingStartTime } = recording;
+  const { number, renumbered } = planSessionInsertion(
+    getDaySessions(tables, dayId),
+    recordingStartTime,
+  );
   const session =
     sessionId === undefined
-      ? buildNewSession(tables, { id, day, startTime: recordingStartTime, ridingStyle })
+      ? {
+          ...buildNewSession(tables, { id, day, startTime: recordingStartTime, ridingStyle }),
+          number,
+        }
       : tables.session.get(sessionId);
   if (!session) throw new RangeError('sessionId does not name a session.');
 
@@ -55,9 +63,13 @@ function createRecords(
     recordingStartTime,
     traceOutline: buildTraceOutline(getTracePoints(trace, getLapSpan(findBestLap(laps)))),
   });
+  const laterRecords = (sessionId === undefined ? renumbered : []).map((later) =>
+    journal.createEdit('session', later.id, { number: later.number }),
+  );
+  const sessionRecords = [sessionRecord, ...laterRecords];
   // A recording without laps leaves any typed laps in place.
-  if (laps.length === 0) return [sessionRecord];
-  return [journal.createEdit('lapList', id, { id, laps, deleted: false }), sessionRecord];
+  if (laps.length === 0) return sessionRecords;
+  return [journal.createEdit('lapList', id, { id, laps, deleted: false }), ...sessionRecords];
 }
 
 /**
