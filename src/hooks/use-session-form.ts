@@ -19,6 +19,8 @@ import {
 import { getNextStartTime } from '@/domain/journal/session-time';
 import type { TrackDay } from '@/domain/journal/track-day';
 import type { RecordInput } from '@/domain/records/record-kinds';
+import { getLocalTime } from '@/domain/tracks/local-time';
+import { isSameScope } from '@/domain/weather/resolve-weather';
 import { saveSession } from '@/services/save-session';
 import { pickChangedFields } from '@/utils/pick-changed-fields';
 
@@ -64,12 +66,18 @@ export function useSessionForm({
   const [initialSession] = useState((): RecordInput<'session'> => {
     if (session) return session;
     const startTime = getNextStartTime(zonedDate, tables.session.getChildren(day.id), Date.now());
-    const ridingStyle = adviceInputs.state.getState();
-    const newSession = buildNewSession(tables, { id: createId(), day, startTime, ridingStyle });
+    const inputs = adviceInputs.state.getState();
+    const newSession = buildNewSession(tables, {
+      id: createId(),
+      day,
+      startTime,
+      ridingStyle: inputs,
+    });
+    const trackC = isSameScope(inputs.measuredScope, day) ? inputs.measuredTrackC : null;
     const notes = nextSessionNotes.getInitialNotes(
       findPreviousSession(tables, day, newSession)?.id,
     );
-    return { ...newSession, notes, ...advisedSetup };
+    return { ...newSession, notes, trackC, ...advisedSetup };
   });
   const [initialValues] = useState(() =>
     getSessionFormValues(initialSession, getSessionLaps(tables, initialSession.id), timeZone),
@@ -92,8 +100,10 @@ export function useSessionForm({
       getSessionFields(values, zonedDate),
     );
     const previousBest = laps && findPersonalBest(tables, day);
+    const today = getLocalTime(Date.now(), timeZone).date;
     return editor.commit(
-      () => saveSession(journal, { session: initialSession, isNew: !session, changes, laps }),
+      () =>
+        saveSession(journal, { session: initialSession, isNew: !session, changes, laps, today }),
       () => {
         const best = findNewBest(journal.state.getState().tables, day, previousBest);
         if (best) setNewBest(best);

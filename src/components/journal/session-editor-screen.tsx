@@ -19,6 +19,7 @@ import {
   useSessionForm,
 } from '@/hooks/use-session-form';
 
+import { FittedTiresNote } from './fitted-tires-note';
 import { LapEntryCard } from './lap-entry-card';
 import { NewBestScreen } from './new-best-screen';
 import { SessionDetailFields } from './session-detail-fields';
@@ -58,6 +59,7 @@ function SessionEditor(options: Readonly<SessionFormOptions>): ReactNode {
         detail={`Out at ${formatStartTime(initialSession.startTime, timeZone)}`}
       />
       <SessionTireFields form={form} day={day} carriedSetup={session ? null : initialSession} />
+      <FittedTiresNote form={form} day={day} sessionId={initialSession.id} />
       <SectionHeading title="Laps" />
       <LapEntryCard form={form} />
       <DeferredContent>

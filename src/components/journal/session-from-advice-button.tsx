@@ -1,38 +1,57 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { encodeAdvisedSetup } from '@/domain/journal/advised-setup';
+import { type AxleSetup, getAxleFields } from '@/domain/journal/advised-setup';
+import type { FittedTire } from '@/domain/tires/advise-fitted-tires';
 import type { TireSet } from '@/domain/tires/tire-set';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
-import { useRecords } from '@/hooks/use-records';
 import { useRidingConditions } from '@/hooks/use-riding-conditions';
+import { useRidingDay } from '@/hooks/use-riding-day';
 
 /** Starts a session with the tires and cold pressures of `set`, and its day when there is none. */
 export function SessionFromAdviceButton({ set }: Readonly<{ set: TireSet }>): ReactNode {
-  const router = useRouter();
-  const days = useRecords('trackDay');
-  const { bike, track, date, now, conditions, weather } = useRidingConditions();
+  const setups = [set.front, set.rear].map(({ axle, compoundId, coldPsi }) => ({
+    axle,
+    tire: { compoundId, name: '' },
+    coldPsi,
+    hotPsi: null,
+  }));
+  return <NewSessionButton verbPhrase="Use" setups={setups} />;
+}
+
+/** Does the same for the tires that are on the bike. */
+export function SessionFromFittedButton({
+  tires,
+}: Readonly<{ tires: readonly FittedTire[] }>): ReactNode {
+  const setups = tires.map(({ axle, tire, pressures }) => ({
+    axle,
+    tire,
+    coldPsi: pressures.coldPsi,
+    hotPsi: null,
+  }));
+  return <NewSessionButton verbPhrase="Use my tires" setups={setups} />;
+}
+
+function NewSessionButton({
+  verbPhrase,
+  setups,
+}: Readonly<{ verbPhrase: string; setups: readonly AxleSetup[] }>): ReactNode {
+  const selection = useRidingConditions();
+  const { date, now, conditions, weather } = selection;
+  const { openNewSession } = useRidingDay(selection, date);
   const dayName = date === now.date ? 'today' : formatCalendarDate(date, 'EEEE');
 
   function startSession(): void {
-    const setup = encodeAdvisedSetup(set, conditions, weather.isTrackMeasured);
-    const day = days
-      .getAll()
-      .find(
-        (other) =>
-          other.date === date &&
-          other.bikeId === bike?.id &&
-          (!track || other.trackId === track.id),
-      );
-    router.push(
-      day
-        ? { pathname: '/session-editor', params: { dayId: day.id, setup } }
-        : { pathname: '/day-editor', params: { setup } },
-    );
+    const { hasWarmers, pace } = conditions;
+    const trackC = weather.isTrackMeasured ? conditions.trackC : null;
+    openNewSession({ ...getAxleFields(setups), hasWarmers, pace, trackC });
   }
 
   return (
-    <Button label={`Use for ${dayName}’s session`} variant="secondary" onPress={startSession} />
+    <Button
+      label={`${verbPhrase} for ${dayName}’s session`}
+      variant="secondary"
+      onPress={startSession}
+    />
   );
 }

@@ -27,6 +27,8 @@ import type { SessionForm } from '@/hooks/use-session-form';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { useUnits } from '@/hooks/use-units';
 
+import { AdvisedColdRow } from './advised-cold-row';
+
 const PRESSURE_LABELS = { coldPsi: 'cold', hotPsi: 'hot' };
 /** Where the buttons of a blank field start when the tire has no target. It is not advice. */
 const STEPPER_START_PSI = 30;
@@ -70,10 +72,18 @@ export function SessionTireFields({
     const target = getTirePressures(setup, compounds);
     if (target.kind === 'missing') return null;
     const check = checkPressure(readings, target);
-    const { headline, detail } = describePressureCheck(check, readings, target, pressureUnit);
+    const { headline, detail, nextStart } = describePressureCheck(
+      check,
+      readings,
+      target,
+      pressureUnit,
+    );
     const title = `${AXLE_LABELS[setup.axle]}: ${headline}`;
+    // Without a cold pressure, only `nextStart` names the minimum that limits the air let out.
+    const hasUncheckedMinimum = check.action === 'let_out' && readings.coldPsi === null;
+    const subtitle = hasUncheckedMinimum ? [detail, nextStart].join(' ') : detail;
     return (
-      <ListRow key={setup.axle} leading={<Icon name="gauge" />} title={title} subtitle={detail} />
+      <ListRow key={setup.axle} leading={<Icon name="gauge" />} title={title} subtitle={subtitle} />
     );
   }
 
@@ -92,6 +102,16 @@ export function SessionTireFields({
           ))}
         </SplitRow>
       ))}
+      {carriedSetup &&
+        AXLES.map((axle) => (
+          <AdvisedColdRow
+            key={axle}
+            day={day}
+            values={values}
+            axle={axle}
+            onSelect={(psi) => form.setValue(AXLE_FIELDS[axle].coldPsi, psi, { shouldDirty: true })}
+          />
+        ))}
       {getHotReadings(values, day, bike).map(renderAnswer)}
       {AXLES.map((axle) => (
         <TireField

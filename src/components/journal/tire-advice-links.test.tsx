@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBike, buildLapList, buildSession, buildTrackDay } from '@test/build-records';
-import { renderApp } from '@test/render-app';
+import { renderApp, restartApp } from '@test/render-app';
 import { pressControl, typeText } from '@test/user-actions';
 
 const bike = buildBike();
@@ -37,6 +37,15 @@ it('answers a hot pressure as it is typed', async () => {
   await typeText('Rear hot pressure', '29,5');
 
   expect(screen.getByText(/^Rear: Let out/)).toBeOnTheScreen();
+});
+
+it('names the minimum when air is let out with no cold pressure logged', async () => {
+  await renderApp(`/session-editor?dayId=${day.id}`, { records });
+
+  await typeText('Rear cold pressure', '');
+  await typeText('Rear hot pressure', '29');
+
+  expect(screen.getByText(/never below 23 psi cold/)).toBeOnTheScreen();
 });
 
 it('shows the best session here beside the advice', async () => {
@@ -78,4 +87,111 @@ it('adds the advised session to today’s day when there is one', async () => {
   await pressControl('Use for today’s session');
 
   expect(screen.getByRole('heading', { name: 'Session 2' })).toBeOnTheScreen();
+});
+
+it('starts a session on the fitted tires, at their own cold pressure', async () => {
+  const fittedBike = { ...bike, fittedTireRearId: 'michelin-power-cup-2' };
+  await renderApp('/result', { records: { bike: [fittedBike] }, values });
+
+  await pressControl('Use my tires for today’s session');
+  await pressControl('Save and add session');
+
+  expect(screen.getByRole('button', { name: 'Rear tire, Michelin Power Cup 2' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('22');
+});
+
+it('takes the bike’s tires on the result, and fills both axles from a tire made for both', async () => {
+  await renderApp('/result', { records: { bike: [bike] }, values });
+
+  await pressControl('Front tire, not set');
+  await typeText('Search or type a tire', 'power cup');
+  await pressControl(/Michelin Power Cup 2/, 'radio');
+
+  expect(screen.getByText('On your YZF-R6')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Rear tire, not set' })).not.toBeOnTheScreen();
+});
+
+it('offers the cold pressure that was advised after the previous session', async () => {
+  await renderApp(`/session-editor?dayId=${day.id}`, {
+    records: { ...records, session: [bestSession] },
+  });
+
+  await pressControl(/Rear: 23 psi cold/);
+
+  expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('23');
+});
+
+it('starts a session with the track temperature measured for its day', async () => {
+  const measuredScope = { trackId: day.trackId, date: day.date };
+  await renderApp(`/session-editor?dayId=${day.id}`, {
+    records,
+    values: { 'advice-inputs': { measuredTrackC: 44, measuredScope } },
+  });
+
+  expect(screen.getByLabelText('Track temp')).toHaveDisplayValue('44');
+});
+
+describe('on the day itself', () => {
+  const fittedBike = { ...bike, fittedTireRearId: setup.tireRearId };
+  const renderCheck = (session) =>
+    renderApp('/pressure-check', {
+      records: { bike: [fittedBike], trackDay: [day], session },
+      values,
+    });
+
+  beforeEach(() => {
+    jest.useFakeTimers({ now: Date.parse('2026-05-09T11:00:00-07:00') });
+  });
+
+  it('checks against the session’s cold pressure, and saves the reading to it', async () => {
+    const session = buildSession(setup);
+    const services = await renderCheck([session]);
+
+    await typeText('Rear hot', '29');
+    await pressControl('Save to session 1');
+
+    expect(screen.getByText('Saved to session 1.')).toBeOnTheScreen();
+    expect(screen.getByText('Next time, start at 23 psi cold.')).toBeOnTheScreen();
+    await restartApp(`/journal/sessions/${session.id}`, services);
+    expect(screen.getByText('Next time, start at 23 psi cold.')).toBeOnTheScreen();
+  });
+
+  it('starts the next check from the cold pressure that the saved one advised', async () => {
+    await renderCheck([buildSession(setup)]);
+    await typeText('Rear hot', '29');
+    await pressControl('Save to session 1');
+
+    await typeText('Rear hot', '27');
+    await pressControl('Log as a new session');
+
+    expect(screen.getByRole('heading', { name: 'Session 2' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('23');
+    expect(screen.getByLabelText('Rear hot pressure')).toHaveDisplayValue('27');
+  });
+
+  it('does not check saved readings against a tire that is chosen afterward', async () => {
+    await renderCheck([buildSession(setup)]);
+    await typeText('Rear hot', '29');
+    await pressControl('Save to session 1');
+
+    await pressControl(/^Rear tire/);
+    await typeText('Search or type a tire', 'power cup');
+    await pressControl(/Michelin Power Cup 2/, 'radio');
+
+    expect(screen.getByLabelText('Rear hot')).toHaveDisplayValue('');
+  });
+
+  it('checks the new tire after a change in a session', async () => {
+    const services = await renderCheck([bestSession]);
+    await restartApp(`/session-editor?dayId=${day.id}`, services);
+    await pressControl(/^Rear tire/);
+    await typeText('Search or type a tire', 'power cup');
+    await pressControl(/Michelin Power Cup 2/, 'radio');
+    expect(screen.getByText('Saving also updates the tires on your YZF-R6.')).toBeOnTheScreen();
+    await pressControl('Save session');
+
+    await restartApp('/pressure-check', services);
+
+    expect(screen.getByText('Aim for 23.7–25.7 psi')).toBeOnTheScreen();
+  });
 });

@@ -13,27 +13,36 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { TextButton } from '@/components/ui/text-button';
 import { type Bike, getBikeShortName } from '@/domain/garage/bike';
+import { getDaySessions } from '@/domain/journal/journal-order';
 import { type Axle, AXLES } from '@/domain/tires/axle';
 import { getTirePressures } from '@/domain/tires/calculate-pressures';
 import {
   getFittedTire,
+  getFittedTireFields,
   isSameTire,
   isTireSelected,
   type TireSelection,
 } from '@/domain/tires/tire-selection';
+import { useRecordTables } from '@/hooks/use-records';
 import { useRidingConditions } from '@/hooks/use-riding-conditions';
+import { useRidingDay } from '@/hooks/use-riding-day';
 import { useStores } from '@/hooks/use-stores';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { useWrite } from '@/hooks/use-write';
 
+import { LogReadingsButton } from './log-readings-button';
 import { PressureAnswer } from './pressure-answer';
 import { ReadingFields } from './reading-fields';
 import { usePressureCheckForm } from './use-pressure-check-form';
 
 export function PressureCheckScreen(): ReactNode {
-  const { bike, conditions } = useRidingConditions();
+  const selection = useRidingConditions();
+  const { bike, conditions, date, now } = selection;
+  const { day, openNewSession } = useRidingDay(selection, now.date);
+  const tables = useRecordTables();
+  const session = day && getDaySessions(tables, day.id).at(-1);
   const { compounds } = useTireCatalog();
-  const form = usePressureCheckForm(bike);
+  const form = usePressureCheckForm(bike, session);
   const { hasWarmers, isWet } = conditions;
   const axles = AXLES.map((axle) => {
     const setup = { axle, tire: form.tires[axle], bike, hasWarmers, isWet };
@@ -62,6 +71,7 @@ export function PressureCheckScreen(): ReactNode {
                   pressures={pressures}
                   readings={form.readings[axle]}
                   completeReadings={completeReadings}
+                  coldHint={form.getColdHint(axle)}
                   onChange={(readings) => form.setReadings(axle, readings)}
                   onFocus={(field) => form.setFocusedField({ axle, field })}
                   onBlur={() => form.setFocusedField(null)}
@@ -74,6 +84,15 @@ export function PressureCheckScreen(): ReactNode {
           (setup) =>
             setup.readings &&
             !isWet && <PressureAnswer key={setup.axle} setup={setup} readings={setup.readings} />,
+        )}
+        {bike && (day !== undefined || date === now.date) && (
+          <LogReadingsButton
+            setups={AXLES.map((axle) => ({ axle, tire: form.tires[axle], ...form.readings[axle] }))}
+            session={session}
+            today={now.date}
+            onLog={form.freezeReadings}
+            onOpenNewSession={openNewSession}
+          />
         )}
         <SectionHeading title="Your tires" detail={bike && getBikeShortName(bike)} />
         <Card>
@@ -114,16 +133,10 @@ function SaveFittedTiresLink({ bike, tires }: Readonly<SaveFittedTiresLinkProps>
   const { journal } = useStores();
   const write = useWrite();
   if (AXLES.every((axle) => isSameTire(tires[axle], getFittedTire(bike, axle)))) return null;
-  const changes = {
-    fittedTireFrontId: tires.front.compoundId,
-    fittedTireFrontName: tires.front.name,
-    fittedTireRearId: tires.rear.compoundId,
-    fittedTireRearName: tires.rear.name,
-  };
   return (
     <TextButton
       label={`Save as fitted to your ${getBikeShortName(bike)}`}
-      onPress={() => void write(journal.update('bike', bike.id, changes))}
+      onPress={() => void write(journal.update('bike', bike.id, getFittedTireFields(tires)))}
     />
   );
 }

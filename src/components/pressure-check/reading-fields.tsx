@@ -25,7 +25,8 @@ interface ReadingFieldsProps {
   readings: TypedReadings;
   /** The readings to answer, or null until the hot one is complete. */
   completeReadings: PressureReadings | null;
-  onChange: (readings: TypedReadings) => void;
+  coldHint: string;
+  onChange: (changes: Partial<TypedReadings>) => void;
   onFocus: (field: keyof TypedReadings) => void;
   onBlur: () => void;
 }
@@ -36,6 +37,7 @@ export function ReadingFields({
   pressures,
   readings,
   completeReadings,
+  coldHint,
   onChange,
   onFocus,
   onBlur,
@@ -49,7 +51,7 @@ export function ReadingFields({
           variant="headline"
           unit={pressure}
           value={readings.hotPsi}
-          onChange={(hotPsi) => onChange({ ...readings, hotPsi })}
+          onChange={(hotPsi) => onChange({ hotPsi })}
           onFocus={() => onFocus('hotPsi')}
           onBlur={onBlur}
         />
@@ -57,10 +59,10 @@ export function ReadingFields({
       </Column>
       <NumberField
         label={`${AXLE_LABELS[axle]} cold`}
-        hint="If known"
+        hint={coldHint}
         unit={pressure}
         value={readings.coldPsi}
-        onChange={(coldPsi) => onChange({ ...readings, coldPsi })}
+        onChange={(coldPsi) => onChange({ coldPsi })}
         onFocus={() => onFocus('coldPsi')}
         onBlur={onBlur}
       />

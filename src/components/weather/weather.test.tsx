@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildForecast, buildWeatherResponse } from '@test/build-forecast';
+import { buildBike } from '@test/build-records';
 import { buildServices } from '@test/build-services';
 import { FakeConnection } from '@test/fake-server/fake-connection';
 import { advanceTime, renderApp, restartApp } from '@test/render-app';
@@ -13,12 +14,13 @@ const getDelayedPosition = () =>
   new Promise((resolve) => setTimeout(resolve, 1000, { lat: 39, lon: -122 }));
 
 /** Opens the app for Thunderhill East, at a Pacific `time` on May 8, 2027. */
-async function renderAt(time, { url = '/', inputs, stored, weather, services } = {}) {
+async function renderAt(time, { url = '/', inputs, stored, weather, services, records } = {}) {
   jest.useFakeTimers({ now: Date.parse(`2027-05-08T${time}:00-07:00`) });
   const connection = new FakeConnection();
   connection.server.weather.forecast = buildWeatherResponse(weather);
   const appServices = await renderApp(url, {
     services: { ...connection.services, ...services },
+    records,
     values: {
       'advice-inputs': { trackId: 'thunderhill-east', ...inputs },
       forecasts: { forecasts: stored ? [buildForecast(stored)] : [] },
@@ -190,6 +192,15 @@ describe('Through the day', () => {
 
     expect(screen.getByText('Wet before 10 AM.')).toBeOnTheScreen();
     expect(screen.getByText('Recommended for 8 of 10 hours, marginal for 2')).toBeOnTheScreen();
+  });
+
+  it('says when the track is too cold for the fitted tires', async () => {
+    const records = { bike: [buildBike({ fittedTireRearId: 'michelin-power-cup-2' })] };
+    const stored = { getHour: (hour) => ({ ambientC: hour < 10 ? -8 : 15 }) };
+
+    await renderAt('12:00', { url: '/result', stored, records });
+
+    expect(screen.getByText('Through the day: Too cold before 10 AM.')).toBeOnTheScreen();
   });
 
   it('gives the advice of the hour that is touched', async () => {

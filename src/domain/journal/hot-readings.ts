@@ -1,9 +1,13 @@
 import type { Bike } from '@/domain/garage/bike';
-import type { PressureReadings } from '@/domain/pressure-check/check-pressure';
+import { checkPressure, type PressureReadings } from '@/domain/pressure-check/check-pressure';
 import { psiSchema } from '@/domain/records/measurements';
+import type { RecordTables } from '@/domain/records/record-table';
 import { AXLES } from '@/domain/tires/axle';
-import type { TireSetup } from '@/domain/tires/calculate-pressures';
+import { getTirePressures, type TireSetup } from '@/domain/tires/calculate-pressures';
+import type { TireCompound } from '@/domain/tires/tire-catalog';
+import { isSameTire } from '@/domain/tires/tire-selection';
 
+import type { Session } from './session';
 import { AXLE_FIELDS, getSessionTire, type SessionSettings } from './session-changes';
 import type { TrackDay } from './track-day';
 
@@ -26,4 +30,25 @@ export function getHotReadings(
     const setup = { tire: getSessionTire(session, axle), axle, bike, hasWarmers, isWet };
     return [{ setup, readings: { hotPsi, coldPsi } }];
   });
+}
+
+/**
+ * Returns the cold pressure that the pressure check advised after `session`, or null when it advised
+ * none or the session was ridden on a tire other than `tire`.
+ */
+export function getNextColdPsi(
+  tables: RecordTables,
+  session: Session,
+  { axle, tire }: Pick<TireSetup, 'axle' | 'tire'>,
+  compounds: readonly TireCompound[],
+): number | null {
+  const day = tables.trackDay.get(session.trackDayId);
+  if (!day || !isSameTire(tire, getSessionTire(session, axle))) return null;
+  const bike = tables.bike.getIncludingDeleted(day.bikeId);
+  const reading = getHotReadings(session, day, bike).find(({ setup }) => setup.axle === axle);
+  if (!reading) return null;
+  const target = getTirePressures(reading.setup, compounds);
+  if (target.kind === 'missing') return null;
+  const check = checkPressure(reading.readings, target);
+  return check.action === 'query' ? null : check.nextColdPsi;
 }

@@ -4,6 +4,7 @@ import type { RecordTables } from '@/domain/records/record-table';
 
 import { findLastSessionBeforeDay, getDaySessions } from './journal-order';
 import { type Session, SESSION_NUMBER_RANGE, type Suspension } from './session';
+import { getGarageTireChanges } from './tire-changes';
 import type { TrackDay } from './track-day';
 
 /** What a session takes over from the one before it. Hot pressures are readings, so they do not. */
@@ -55,17 +56,20 @@ function getFirstSetup(bike: Bike | undefined, { hasWarmers, pace }: RidingStyle
 
 /**
  * Returns the day's next session. Its setup comes from the session before `startTime`, or else from
- * the bike's last day, or else from the bike's fitted tires.
+ * the bike's last day, or else from the bike's fitted tires. A tire fitted since then replaces it.
  */
 export function buildNewSession(
   tables: RecordTables,
   { id, day, startTime, ridingStyle }: NewSessionOptions,
 ): RecordInput<'session'> {
   const sessions = getDaySessions(tables, day.id);
-  const setup: SessionSetup =
+  const bike = tables.bike.getIncludingDeleted(day.bikeId);
+  const previous =
     sessions.findLast((session) => session.startTime <= startTime) ??
-    findLastSessionBeforeDay(tables, day) ??
-    getFirstSetup(tables.bike.getIncludingDeleted(day.bikeId), ridingStyle);
+    findLastSessionBeforeDay(tables, day);
+  const setup: SessionSetup = previous
+    ? { ...previous, ...(bike && getGarageTireChanges(bike, previous, startTime)) }
+    : getFirstSetup(bike, ridingStyle);
   return {
     id,
     trackDayId: day.id,

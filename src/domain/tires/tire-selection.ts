@@ -39,6 +39,28 @@ export function getFittedTire(bike: Bike, axle: Axle): TireSelection {
     : { compoundId: bike.fittedTireRearId, name: bike.fittedTireRearName };
 }
 
+/** Returns `tire` on `axle`, and also on the other axle when that is empty and the tire fits both. */
+export function chooseTire(
+  tires: Record<Axle, TireSelection>,
+  { axle, tire }: { axle: Axle; tire: TireSelection },
+  compounds: readonly TireCompound[],
+): Partial<Record<Axle, TireSelection>> {
+  const otherAxle = axle === 'front' ? 'rear' : 'front';
+  const fitsBothAxles = findCompound(compounds, tire.compoundId)?.position === 'both';
+  const fillsOtherAxle = fitsBothAxles && !isTireSelected(tires[otherAxle]);
+  return { [axle]: tire, ...(fillsOtherAxle && { [otherAxle]: tire }) };
+}
+
+/** Returns the fields of a bike that has `tires` fitted. */
+export function getFittedTireFields({ front, rear }: Record<Axle, TireSelection>): Partial<Bike> {
+  return {
+    fittedTireFrontId: front.compoundId,
+    fittedTireFrontName: front.name,
+    fittedTireRearId: rear.compoundId,
+    fittedTireRearName: rear.name,
+  };
+}
+
 export function hasFittedTire(bike: Bike): boolean {
   return AXLES.some((axle) => isTireSelected(getFittedTire(bike, axle)));
 }
