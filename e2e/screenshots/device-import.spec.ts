@@ -102,3 +102,11 @@ test('trace and comparison', async ({ page }) => {
   await page.getByText('This trace isn’t on this phone').waitFor();
   await captureScreen(page, 'traces/not-downloaded');
 });
+
+test('laps ridden the other way', async ({ page }) => {
+  const trackId = 'chuckwalla';
+  await openImportDay(page, { trackId }, { trackDay: [{ ...IMPORT_DAY, trackId }] });
+  await startDownload(page);
+  await page.getByText('You rode clockwise').waitFor({ timeout: 60_000 });
+  await captureScreen(page, 'device-import/other-direction');
+});

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { buildBike } from '@test/build-records';
+import { buildBike, buildSession, buildTrackDay } from '@test/build-records';
 
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
@@ -93,4 +93,17 @@ test('tire picker', async ({ page }) => {
   await page.getByRole('button', { name: 'Rear tire, not set' }).click();
   await page.getByLabel('Search or type a tire').fill('supercorsa');
   await captureScreen(page, 'tires/picker');
+});
+
+test('pressure check saved to a session', async ({ page }) => {
+  const day = buildTrackDay({ bikeId: R6.id, date: '2026-05-09' });
+  const session = buildSession({ trackDayId: day.id, coldPsiFront: 33, coldPsiRear: 19 });
+  await page.clock.setFixedTime('2026-05-09T09:25:00-07:00');
+  await openApp(page, '/pressure-check', {
+    records: { bike: [R6], trackDay: [day], session: [session] },
+  });
+
+  await page.getByLabel('Rear hot').fill('24');
+  await page.getByRole('button', { name: 'Save to session 1' }).click();
+  await captureScreen(page, 'pressure-check/saved');
 });

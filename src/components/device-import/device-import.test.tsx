@@ -75,7 +75,7 @@ describe('import', () => {
     await downloadMemory();
     expect(screen.getByRole('checkbox', { name: /Chuckwalla/ })).not.toBeChecked();
 
-    await pressButton('Change the day to clockwise');
+    await pressAndWait('Change the day to clockwise');
 
     expect(screen.getByRole('checkbox', { name: /Chuckwalla/ })).toBeChecked();
   });
@@ -85,7 +85,7 @@ describe('import', () => {
     await openDay({}, { session: [session] });
 
     await downloadMemory();
-    await pressButton('Import 1 session');
+    await pressAndWait('Import 1 session');
 
     expect(screen.getByRole('button', { name: /^Session 1.*8 laps/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Session 2.*4:00 PM/ })).toBeOnTheScreen();
