@@ -29,6 +29,10 @@ def parse_calendar_date(value: object) -> object:
     return date.fromisoformat(value) if isinstance(value, str) else value
 
 
+MAX_TRACE_OUTLINE_LENGTH = 2000
+POINT_PATTERN = r"-?[0-9]+(?:\.[0-9]+)? -?[0-9]+(?:\.[0-9]+)?"
+POLYLINE_PATTERN = f"^M{POINT_PATTERN}(?:[ML]{POINT_PATTERN})*$"
+
 STORABLE_TEXT = BeforeValidator(replace_unstorable_characters)
 
 # Ids stay text, so that one comes back exactly as the phone wrote it.
@@ -37,6 +41,7 @@ Name = Annotated[str, Field(max_length=MAX_NAME_LENGTH), STORABLE_TEXT]
 RequiredName = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), STORABLE_TEXT]
 ReferenceId = RequiredName
 Notes = Annotated[str, Field(max_length=MAX_NOTES_LENGTH), STORABLE_TEXT]
+TraceOutline = Annotated[str, Field(max_length=MAX_TRACE_OUTLINE_LENGTH, pattern=POLYLINE_PATTERN)]
 CalendarDate = Annotated[date, BeforeValidator(parse_calendar_date)]
 AmbientC = Annotated[float, Field(ge=-10, le=50)]
 TrackC = Annotated[float, Field(ge=-10, le=70)]

@@ -6,7 +6,6 @@ from pydantic import Field
 
 from outlap_server.schemas import Instant, Latitude, Longitude
 from outlap_server.sync.record_fields import (
-    STORABLE_TEXT,
     AmbientC,
     CalendarDate,
     Name,
@@ -17,6 +16,7 @@ from outlap_server.sync.record_fields import (
     RecordPart,
     ReferenceId,
     RequiredName,
+    TraceOutline,
     TrackC,
 )
 
@@ -129,7 +129,7 @@ class Session(Record):
     source: Literal["manual", "device"]
     device_serial: Name | None
     recording_start_time: Instant | None
-    trace_outline: Annotated[str, Field(max_length=2000), STORABLE_TEXT] | None
+    trace_outline: TraceOutline | None
 
 
 class Lap(RecordPart):

@@ -145,3 +145,9 @@ def test_quota_rejects_new_records_and_accepts_edits(create_client, sync):
 
     assert (rejected["id"], rejected["code"]) == (extra_bike["id"], "quota_exceeded")
     assert sync()["records"]["bike"] == [edited_bike]
+
+
+def test_session_with_malformed_trace_outline_is_rejected(push):
+    response = push(session=[build_session(traceOutline="M0 0Q5")])
+
+    assert [record["code"] for record in response["rejected"]] == ["invalid_record"]
