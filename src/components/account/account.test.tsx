@@ -125,7 +125,7 @@ describe('sign-in', () => {
     await requestCode(RIDER_EMAIL);
     await fillField('6-digit code', server.auth.getCode(RIDER_EMAIL));
 
-    await pressButton('Move it to my new account');
+    await pressControl('Move it to my new account');
 
     expect(server.getJournal(server.auth.getUserId(RIDER_EMAIL)).getAll('bike')).toHaveLength(1);
   });
