@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { NumberPlatesDrawing } from '@/components/drawings/number-plates-drawing';
 import { Button } from '@/components/ui/button';
@@ -37,9 +37,11 @@ function ClassResults({
       results: results.filter(({ raceClass }) => raceClass.organizationId === organization.id),
     }))
     .filter((section) => section.results.length > 0);
+  // The header holds the answer, so it paints before the rows below it.
+  const deferredSections = useDeferredValue(sections, []);
   return (
     <ListContent
-      data={sections}
+      data={deferredSections}
       keyExtractor={({ organization }) => organization.id}
       renderItem={({ item }) => <OrganizationSection {...item} />}
       ListHeaderComponent={<ClassResultsHeader bike={bike} results={results} />}
