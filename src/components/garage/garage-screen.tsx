@@ -21,9 +21,7 @@ import { SwipeToDelete } from './swipe-to-delete';
 export function GarageScreen(): ReactNode {
   const router = useRouter();
   // The newest bike comes first, so that it is in view after it is added.
-  const bikes = [...useBikes()].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
+  const bikes = useBikes().toReversed();
   const [bikeToDelete, setBikeToDelete] = useState<Bike | null>(null);
   const addBike = (): void => router.push('/bike-editor');
 
