@@ -9,10 +9,10 @@ import { ContractClient } from '@test/contract/contract-client';
 
 import { API_URL } from '../support/addresses';
 import { openApp } from '../support/open-app';
+import { pressButton } from '../support/press-button';
 import { restoreFile } from '../support/restore-file';
 import { getSignInCode, signIn } from '../support/sign-in';
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function openSecondPhone(browser) {

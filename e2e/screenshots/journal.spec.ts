@@ -1,20 +1,17 @@
-import { type Page, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { buildSampleSeason } from '@dev/sample-season/build-sample-season';
 import { buildBike, buildCustomTrack, buildSession, buildTrackDay } from '@test/build-records';
 
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
+import { pressButton } from '../support/press-button';
 
 const records = buildSampleSeason('2026-05-09');
 const day = records.trackDay.at(-1);
 const bestSession = records.session.find(
   ({ trackDayId, number }) => trackDayId === day.id && number === 3,
 );
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test('empty journal', async ({ page }) => {
   await openApp(page, '/journal');

@@ -5,12 +5,12 @@ import { buildBike } from '@test/build-records';
 
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
+import { pressButton } from '../support/press-button';
 import { restoreFile } from '../support/restore-file';
 import { createEmail, getSignInCode, signIn, submitSignIn } from '../support/sign-in';
 
 const LONG_EMAIL = 'number-forty-six.trackdays@club-racing.example.com';
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const openWithSeason = (page) =>
   openApp(page, '/settings', { records: buildSampleSeason('2026-05-09') });
 const restoreBike = (page) =>
@@ -27,7 +27,7 @@ test('without an account', async ({ page }) => {
   await captureScreen(page, 'settings/erase');
   await pressButton(page, 'Cancel');
 
-  await pressButton(page, 'About Outlap');
+  await pressButton(page, /^About Outlap/);
   await captureScreen(page, 'settings/about');
 });
 
