@@ -39,6 +39,8 @@ module.exports = {
   // On a cold cache the first screen test transforms the whole app.
   testTimeout: 300_000,
   workerIdleMemoryLimit: '1500MB',
+  // Node takes over the default 500 ms to free a heap of that size, which Jest reports as a leak.
+  workerGracefulExitTimeout: 10_000,
   collectCoverageFrom: ['src/{domain,services,utils}/**/*.ts', '!**/*.test.ts'],
   coverageReporters: ['text-summary', 'html'],
   coverageThreshold: {
