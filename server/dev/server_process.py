@@ -6,6 +6,7 @@ import sys
 import time
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager, suppress
+from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
@@ -18,11 +19,22 @@ STARTUP_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.1
 
 
+@dataclass(frozen=True)
+class ServerProcess:
+    url: str
+    process: subprocess.Popen[bytes]
+
+    def kill(self) -> None:
+        """Ends a single-worker server without a graceful shutdown, as a crash does."""
+        self.process.kill()
+        self.process.wait()
+
+
 @contextmanager
 def run_server_process(
     settings: Settings, environment: Mapping[str, str], log_path: Path
-) -> Iterator[str]:
-    """Yields the server's base URL once it is healthy, and stops the server afterwards."""
+) -> Iterator[ServerProcess]:
+    """Yields the server once it is healthy, and stops it afterwards."""
     port = find_free_port()
     full_environment = {
         **os.environ,
@@ -49,7 +61,7 @@ def run_server_process(
             base_url = f"http://{LOOPBACK_HOST}:{port}"
             if not wait_until_healthy(process, base_url):
                 raise RuntimeError(f"The server did not start:\n{log_path.read_text()}")
-            yield base_url
+            yield ServerProcess(base_url, process)
         finally:
             process.terminate()
 

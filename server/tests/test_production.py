@@ -51,13 +51,16 @@ def test_log_holds_no_personal_data(settings, user, tmp_path):
     log_path = tmp_path / "server.log"
     with (
         run_open_meteo_mock(build_source_response(datetime.now(UTC), "UTC")) as source,
-        run_server_process(settings, {"WORKERS": "1", "WEATHER_URL": source.url}, log_path) as url,
-        httpx.Client(base_url=url, headers={"X-Forwarded-For": "192.0.2.77"}) as client,
+        run_server_process(
+            settings, {"WORKERS": "1", "WEATHER_URL": source.url}, log_path
+        ) as server,
+        httpx.Client(base_url=server.url, headers={"X-Forwarded-For": "192.0.2.77"}) as client,
     ):
         client.get("/weather?lat=38.16&lon=-122.46")
         client.post("/auth/request", json={"email": user.email})
         client.get(f"/traces/{user.id}", headers=user.auth_headers)
-        with connect(f"{url.replace('http', 'ws')}/events?token={user.access_token}") as socket:
+        socket_url = server.url.replace("http", "ws")
+        with connect(f"{socket_url}/events?token={user.access_token}") as socket:
             socket.send(f'{{"accessToken": "{user.access_token}"}}')
             socket.recv()
 

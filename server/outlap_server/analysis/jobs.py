@@ -86,8 +86,9 @@ class AnalysisRunner:
                 await asyncio.to_thread(run_analysis, self.database, user_id, analysis_id)
             except UnauthorizedError:
                 logger.info("A wear analysis was dropped because its account is deleted")
-            except SQLAlchemyError:
-                logger.exception("A wear analysis stays pending after a database error")
+            except Exception:
+                # An error that escaped would end `resume_periodically` for every account.
+                logger.exception("A wear analysis stays pending after an error")
 
     async def resume_periodically(self) -> None:
         """Runs the analyses that a restart, a crashed worker or an outage left pending."""

@@ -16,7 +16,12 @@ from outlap_server.photos.service import find_missing_photo_ids
 from outlap_server.schemas import get_current_instant
 from outlap_server.settings import Settings
 from outlap_server.sync.kinds import SESSION, WEAR_ANALYSIS
-from outlap_server.sync.store import MILLISECOND, RecordStore, open_record_store
+from outlap_server.sync.store import (
+    MILLISECOND,
+    RecordStore,
+    describe_record_quota,
+    open_record_store,
+)
 
 CORRECTION_EVIDENCE = "You chose this from the wear guide."
 
@@ -36,8 +41,9 @@ def request_analysis(
             analysis = add_result(analysis, stored.photo_findings)
         else:
             check_photos_uploaded(store, request.photo_ids)
-        if stored is None:
-            reserve_record(store, settings.max_records_per_account)
+        max_record_count = settings.max_records_per_account
+        if stored is None and not store.reserve_record(max_record_count):
+            raise ApiError(ErrorCode.QUOTA_EXCEEDED, describe_record_quota(max_record_count))
         return analysis if analysis == stored else write_analysis(store, analysis)
 
 
@@ -121,13 +127,6 @@ def check_photos_uploaded(store: RecordStore, photo_ids: PhotoIds) -> None:
     if missing_ids := find_missing_photo_ids(store.db, store.user.id, dict(photo_ids).values()):
         message = f"These photos are deleted or have not been uploaded: {', '.join(missing_ids)}."
         raise ApiError(ErrorCode.NOT_FOUND, message)
-
-
-def reserve_record(store: RecordStore, max_record_count: int) -> None:
-    if store.user.record_count >= max_record_count:
-        message = f"The account holds the maximum of {max_record_count} records."
-        raise ApiError(ErrorCode.QUOTA_EXCEEDED, message)
-    store.user.record_count += 1
 
 
 def read_analysis(store: RecordStore, analysis_id: str) -> WearAnalysis | None:

@@ -11,7 +11,7 @@ from outlap_server.sync.kinds import RECORD_KINDS, RecordKind
 from outlap_server.sync.orphans import TombstonesByKind, resolve_orphans
 from outlap_server.sync.record_fields import Record
 from outlap_server.sync.schemas import PushedRecords, RejectedRecord
-from outlap_server.sync.store import RecordsByKind, RecordStore
+from outlap_server.sync.store import RecordsByKind, RecordStore, describe_record_quota
 
 
 @dataclass(frozen=True)
@@ -80,11 +80,10 @@ def write_winners(
         if current is not None:
             if is_later_write(record, current):
                 winners[record.id] = record
-        elif store.user.record_count < max_record_count:
-            store.user.record_count += 1
+        elif store.reserve_record(max_record_count):
             winners[record.id] = record
         else:
-            message = f"The account holds the maximum of {max_record_count} records."
+            message = describe_record_quota(max_record_count)
             rejected.append(
                 RejectedRecord(kind=kind.name, id=record.id, code="quota_exceeded", message=message)
             )

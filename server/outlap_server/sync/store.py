@@ -71,6 +71,13 @@ class RecordStore:
         self.user.revision += len(rows)
         self.written[kind].update((record.id, record) for record in records)
 
+    def reserve_record(self, max_record_count: int) -> bool:
+        """Counts one new record against the quota, or returns False if the account is full."""
+        if self.user.record_count >= max_record_count:
+            return False
+        self.user.record_count += 1
+        return True
+
     def delete_attachments_of_tombstones(self) -> None:
         for kind, records in self.written.items():
             ids = [record.id for record in records.values() if record.deleted]
@@ -99,6 +106,10 @@ def open_record_store(database: Database, user_id: UUID) -> Iterator[RecordStore
         if user.revision > initial_revision:
             store.delete_attachments_of_tombstones()
             notify_user(db, user_id)
+
+
+def describe_record_quota(max_record_count: int) -> str:
+    return f"The account holds the maximum of {max_record_count} records."
 
 
 def is_any_of(column: InstrumentedAttribute[str], values: Collection[str]) -> ColumnElement[bool]:

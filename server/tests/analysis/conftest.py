@@ -1,8 +1,6 @@
 import pytest
 
-from dev.sample_records import (
-    build_analysis_request,
-)
+from dev.sample_records import build_analysis_request
 from dev.tire_textures import create_tire_photo
 from outlap_server.analysis import jobs
 from outlap_server.analysis.schemas import AnalysisRequest

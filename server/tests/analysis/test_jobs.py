@@ -1,12 +1,13 @@
 from threading import Event, Thread
+from unittest.mock import Mock
 
 from sqlalchemy.exc import OperationalError
 
-from dev.sample_records import (
-    build_session,
-    build_wear_photo,
-)
+from dev.sample_records import build_session, build_wear_photo
+from dev.server_process import run_server_process
+from outlap_server.analysis import jobs, service
 from tests.analysis.helpers import get_values
+from tests.faults import drop_blocked_connection, lock_table, wait_until_blocked
 from tests.helpers import WAIT_TIMEOUT_SECONDS, wait_until
 
 
@@ -14,6 +15,54 @@ def test_pending_analysis_resumes_after_a_restart(
     create_client, prepare_request, store_request, pull_analyses
 ):
     store_request(prepare_request())
+
+    create_client()
+
+    wait_until(lambda: get_values(pull_analyses(), "status") == ["done"])
+
+
+def test_analysis_resumes_after_the_server_is_killed_during_it(
+    create_client,
+    prepare_request,
+    store_request,
+    pull_analyses,
+    settings,
+    database,
+    execute_sql,
+    tmp_path,
+):
+    store_request(prepare_request())
+    with (
+        lock_table(database, "photo_files"),
+        run_server_process(settings, {"WORKERS": "1"}, tmp_path / "log") as server,
+    ):
+        wait_until_blocked(execute_sql)
+        server.kill()
+
+    create_client()
+
+    wait_until(lambda: get_values(pull_analyses(), "status") == ["done"])
+
+
+def test_analysis_resumes_after_its_connection_is_dropped(
+    create_client, prepare_request, store_request, pull_analyses, database, execute_sql, monkeypatch
+):
+    store_request(prepare_request())
+    monkeypatch.setattr(jobs, "RESUME_INTERVAL_SECONDS", 0.05)
+
+    with lock_table(database, "photo_files"):
+        create_client()
+        drop_blocked_connection(execute_sql)
+
+    wait_until(lambda: get_values(pull_analyses(), "status") == ["done"])
+
+
+def test_resuming_continues_after_an_unexpected_error(
+    create_client, prepare_request, store_request, pull_analyses, monkeypatch
+):
+    store_request(prepare_request())
+    monkeypatch.setattr(jobs, "RESUME_INTERVAL_SECONDS", 0.05)
+    monkeypatch.setattr(service, "select_suggestions", Mock(side_effect=[ValueError(), []]))
 
     create_client()
 
