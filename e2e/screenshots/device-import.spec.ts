@@ -1,10 +1,12 @@
 import { test } from '@playwright/test';
 
+import { DEV_NAMESPACE } from '@dev/namespace';
 import { buildLapList, buildSession } from '@test/build-records';
 
 import { captureScreen } from '../support/capture-screen';
 import {
   IMPORT_DAY,
+  IMPORT_DAY_URL,
   importAndOpenSession,
   openImportDay,
   startDownload,
@@ -37,6 +39,21 @@ test('interrupted download from another track', async ({ page }) => {
   await startDownload(page);
   await page.getByRole('checkbox').click();
   await captureScreen(page, 'device-import/interrupted');
+});
+
+test('missing trace', async ({ page }) => {
+  await openImportDay(page);
+  await importAndOpenSession(page);
+  await page.evaluate((key) => localStorage.removeItem(key), `${DEV_NAMESPACE}/trace-files`);
+  await page.reload();
+  await page.getByText('This trace isn’t on this phone').waitFor();
+  await captureScreen(page, 'device-import/trace-missing');
+  await page.goto(IMPORT_DAY_URL);
+  await startDownload(page);
+  await page.getByRole('button', { name: 'Add 1 trace' }).waitFor();
+  await captureScreen(page, 'device-import/trace-refill');
+  await page.getByRole('button', { name: 'Add 1 trace' }).click();
+  await page.getByText('Added 1 trace').waitFor();
 });
 
 test('attach, then duplicate', async ({ page }) => {

@@ -88,10 +88,15 @@ export class FakeWear {
   private putAnalysis(userId: string, analysis: WearAnalysis): WearAnalysis {
     const stored = this.findAnalysis(userId, analysis);
     const updatedAt = getNextUpdatedAt(stored?.updatedAt, this.server.getNowMs());
-    const record = { ...analysis, id: stored?.id ?? analysis.id, updatedAt };
+    const record = { ...analysis, id: stored?.id ?? getAnalysisId(analysis), updatedAt };
     this.server.getJournal(userId).put('wearAnalysis', record);
     return record;
   }
+}
+
+/** Like the server's, the id depends only on the session and the tire. */
+function getAnalysisId({ sessionId, tire }: AnalysisRequest): string {
+  return `${sessionId.slice(0, -1)}${tire === 'front' ? 0 : 1}`;
 }
 
 /** Picks one of three suggestions, enough to show that a correction or a reading has arrived. */

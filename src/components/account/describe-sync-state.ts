@@ -39,6 +39,11 @@ const FAILURE_TEXTS: Record<SyncFailure, Omit<SyncText, 'headline'>> = {
     label: 'Sync failed',
     message: 'The server refused some changes. They’re safe here, and updating Outlap may fix it.',
   },
+  photo: {
+    tone: 'danger',
+    label: 'Upload failed',
+    message: 'A tire photo wasn’t accepted. Retry or retake it in its session.',
+  },
   outdatedApp: {
     tone: 'warning',
     label: 'Update Outlap',

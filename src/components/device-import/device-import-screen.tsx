@@ -50,6 +50,7 @@ function DeviceImport({
           // The preselection depends on the direction.
           key={day.direction}
           day={day}
+          lapDevice={flow.lapDevice}
           download={state}
           candidates={candidates}
           session={session}

@@ -60,6 +60,22 @@ describe('import', () => {
     expect(screen.getAllByRole('button', { name: /^Session \d/ })).toHaveLength(1);
   });
 
+  it('adds the missing trace of a session that was imported before', async () => {
+    const services = await openDay();
+    await downloadMemory();
+    await pressAndWait('Import 1 session');
+    await services.files.deleteAllFiles();
+    await services.storage.removeKeys(['trace-files']);
+    await restartApp(DAY_URL, services);
+
+    await downloadMemory();
+    await pressAndWait('Add 1 trace');
+    await pressAndWait('Done');
+    await pressAndWait(/^Session 1/);
+
+    expect(screen.getByRole('img', { name: /^Trace of lap 5/ })).toBeOnTheScreen();
+  });
+
   it('names another track and leaves its session unselected', async () => {
     await openDay({ trackId: 'sonoma' });
 

@@ -10,15 +10,18 @@ import {
 } from '@/domain/laps/plan-import';
 import type { RecordingImporter } from '@/hooks/use-recording-import';
 import type { ListedState } from '@/services/lap-device/download-flow';
+import type { LapDevice } from '@/services/lap-device/lap-device';
 import { toggleItem } from '@/utils/toggle-item';
 
 import { DirectionBanner } from './direction-banner';
 import { DownloadSummary } from './download-summary';
 import { ImportFooter } from './import-footer';
+import { MissingTracesBanner } from './missing-traces-banner';
 import { RecordingCard } from './recording-card';
 
 interface RecordingListProps {
   day: TrackDay;
+  lapDevice: LapDevice;
   download: ListedState;
   candidates: readonly ImportCandidate[];
   /** The session to attach one recording to. Without it, any number can be imported. */
@@ -38,6 +41,7 @@ function getInitialIds(
 
 export function RecordingList({
   day,
+  lapDevice,
   download,
   candidates,
   session,
@@ -87,6 +91,7 @@ export function RecordingList({
           <>
             <DownloadSummary download={download} onRetry={onRetry} />
             <DirectionBanner day={day} candidates={candidates} />
+            <MissingTracesBanner lapDevice={lapDevice} recordings={download.listing.sessions} />
           </>
         }
       />

@@ -20,12 +20,13 @@ const FAILURE_TEXTS: Record<TraceFailure, { title: string; message: string }> = 
   },
   signedOut: {
     title: 'This trace isn’t on this phone',
-    message: 'If it was synced, sign in to get it. Export files hold lap times but no traces.',
+    message:
+      'If it was synced, sign in to get it. If it’s still on your lap timer, use Import from device.',
   },
   notUploaded: {
     title: 'This trace isn’t in your account',
     message:
-      'If the phone that imported it still has it, sync there. Export files hold lap times but no traces.',
+      'Sync the phone that imported it. If it’s still on your lap timer, use Import from device.',
   },
   failed: { title: 'Couldn’t load the trace', message: 'Your lap times aren’t affected.' },
 };

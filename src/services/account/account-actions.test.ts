@@ -45,6 +45,48 @@ describe('sign-in', () => {
   });
 });
 
+/** The second phone has already pushed the restored server's revision up to this phone's cursor. */
+async function signInAfterDatabaseRestore() {
+  const phone = await loadSignedInPhone();
+  await phone.journal.save('bike', buildBike({ nickname: 'Lost' }));
+  await phone.sync.syncNow();
+  phone.server.journalsByUserId.clear();
+  phone.server.auth.revokeAllLogins();
+  getServerJournal(phone, RIDER_EMAIL).put('bike', buildBike({ nickname: 'Second phone' }));
+  await phone.sync.syncNow();
+  const restarted = await reloadPhone(phone);
+  await verifyEmail(restarted, RIDER_EMAIL);
+  return restarted;
+}
+
+describe('sign-in after a refused login', () => {
+  it('uploads the records that the server has lost', async () => {
+    const phone = await signInAfterDatabaseRestore();
+
+    await phone.sync.syncNow();
+
+    expect(getServerJournal(phone, RIDER_EMAIL).size).toBe(2);
+  });
+
+  it('pulls the records below its earlier cursor', async () => {
+    const phone = await signInAfterDatabaseRestore();
+
+    await phone.sync.syncNow();
+
+    expect(getNicknames(phone)).toEqual(['Lost', 'Second phone']);
+  });
+
+  it('queues nothing at the following sign-in', async () => {
+    const phone = await signInAfterDatabaseRestore();
+    await phone.sync.syncNow();
+    await phone.account.signOut();
+
+    await verifyEmail(phone, RIDER_EMAIL);
+
+    expect(phone.journal.countPending('bike')).toBe(0);
+  });
+});
+
 describe('a different account', () => {
   it('changes nothing until the rider agrees', async () => {
     const phone = await loadSignedOutPhone();

@@ -49,7 +49,9 @@ export class AccountActions {
     const isOtherAccount = (id: string | null): boolean => id !== null && id !== userId;
 
     if (!isOtherAccount(owner.userId) && !records.some((stored) => isOtherAccount(stored.userId))) {
-      await account.signIn(tokens);
+      // A database restore invalidates newer tokens. The cursor cannot reveal it once another phone
+      // has pushed the revision back up.
+      await (owner.isLoginRefused ? this.signInAndRequeue(tokens) : account.signIn(tokens));
       return null;
     }
     if (records.length === 0 && journal.state.getState().unreadableCount === 0) {
@@ -59,7 +61,7 @@ export class AccountActions {
     return {
       previousEmail: owner.email,
       confirm: () => this.replaceJournal(tokens),
-      transferJournal: owner.email === tokens.email ? () => this.transferJournal(tokens) : null,
+      transferJournal: owner.email === tokens.email ? () => this.signInAndRequeue(tokens) : null,
       cancel: () => account.revokeLogin(tokens.refreshToken),
     };
   }
@@ -81,8 +83,8 @@ export class AccountActions {
     await account.owner.reset();
   }
 
-  /** The owner changes last, so after an interruption the next sign-in asks again. */
-  private async transferJournal(tokens: ApiSchemas['AuthTokens']): Promise<void> {
+  /** The owner changes last, so after an interruption the next sign-in repeats this. */
+  private async signInAndRequeue(tokens: ApiSchemas['AuthTokens']): Promise<void> {
     const { account, journal, fileSyncs } = this.options;
     await requeueJournal(journal, fileSyncs);
     await account.owner.update({ cursor: 0, unreadablePageCursor: null, lastSyncedAt: null });

@@ -57,7 +57,7 @@ export class AccountStore {
   async signIn({ accessToken, refreshToken, email }: ApiSchemas['AuthTokens']): Promise<void> {
     const { userId } = decodeAccessToken(accessToken);
     await this.services.tokenStorage.write(JSON.stringify({ accessToken, refreshToken }));
-    await this.owner.update({ userId, email, isSignedIn: true });
+    await this.owner.update({ userId, email, isSignedIn: true, isLoginRefused: false });
     this.openLogin({ accessToken, refreshToken });
   }
 
@@ -95,9 +95,10 @@ export class AccountStore {
 
   private expireLogin(): void {
     this.closeLogin('expired');
-    this.services.tokenStorage
-      .remove()
-      .catch((error: unknown) => this.services.crashReporter.reportError('tokens.remove', error));
+    const { crashReporter, tokenStorage } = this.services;
+    Promise.all([this.owner.update({ isLoginRefused: true }), tokenStorage.remove()]).catch(
+      (error: unknown) => crashReporter.reportError('login.expire', error),
+    );
   }
 
   /** An unreadable keychain must not keep the rider from the journal, so it counts as empty. */

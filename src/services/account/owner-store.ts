@@ -9,6 +9,8 @@ const journalOwnerSchema = z.object({
   email: z.string(),
   /** Is false once the rider has chosen to sign out. */
   isSignedIn: z.boolean(),
+  /** Is true from the server's refusal of the login until the next sign-in. */
+  isLoginRefused: z.boolean(),
   cursor: z.int().min(0),
   /** The cursor of the first pulled page with a record that this version could not read. */
   unreadablePageCursor: z.int().min(0).nullable(),
@@ -27,6 +29,7 @@ export function createOwnerStore(storage: KeyValueStorage): PersistedStore<Journ
       userId: null,
       email: '',
       isSignedIn: false,
+      isLoginRefused: false,
       cursor: 0,
       unreadablePageCursor: null,
       lastSyncedAt: null,

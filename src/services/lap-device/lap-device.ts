@@ -52,7 +52,7 @@ export interface LapDevice {
   /** Downloads the whole memory, which is the only way to learn its sessions, and disconnects. */
   listSessions: (options: ListSessionsOptions) => Promise<SessionListing>;
   /** Builds the trace of a listed session. `onProgress` receives a fraction from 0 to 1. */
-  importSession: (id: string, onProgress: (fraction: number) => void) => Promise<Trace>;
+  importSession: (id: string, onProgress?: (fraction: number) => void) => Promise<Trace>;
   /** Stops the scan, connection attempt or download in progress, and disconnects. */
   cancel: () => void;
 }

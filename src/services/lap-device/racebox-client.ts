@@ -115,13 +115,13 @@ export class RaceBoxClient implements LapDevice {
     return { ...download, sessions, corruptFrameCount: connection.corruptFrameCount };
   }
 
-  async importSession(id: string, onProgress: (fraction: number) => void): Promise<Trace> {
+  async importSession(id: string, onProgress?: (fraction: number) => void): Promise<Trace> {
     const fixes = this.fixesBySessionId.get(id);
     if (!fixes) throw new RangeError('importSession requires an id that listSessions returned.');
     const trace = createEmptyTrace();
     while (trace.t.length < fixes.length) {
       extendTrace(trace, fixes, trace.t.length + FIXES_PER_TASK);
-      onProgress(trace.t.length / fixes.length);
+      onProgress?.(trace.t.length / fixes.length);
       await yieldToEventLoop();
     }
     return trace;

@@ -105,17 +105,22 @@ export class SyncEngine {
     const { journal, account, fileSyncs } = this.options;
     const rejectionCodes = await syncRecords(journal, account, fileSyncs);
     await account.owner.update({ lastSyncedAt: new Date().toISOString() });
-    // A failed upload of one kind of file does not hold back the others.
-    const uploads = await Promise.allSettled(fileSyncs.map((fileSync) => fileSync.upload()));
-    const failedUpload = uploads.find((upload) => upload.status === 'rejected');
-    if (failedUpload) throw failedUpload.reason;
+    const uploadFailure = await this.uploadFiles();
 
     const hasUnreadableRecords = account.owner.state.getState().unreadablePageCursor !== null;
     this.failureCount = 0;
     this.setFailure(
-      classifyOutcome(rejectionCodes, hasUnreadableRecords),
-      new Error('Some records could not be synced.'),
+      classifyOutcome(rejectionCodes, hasUnreadableRecords) ?? uploadFailure,
+      new Error('Some records or files could not be synced.'),
     );
+  }
+
+  /** A failed upload of one kind of file does not hold back the others. */
+  private async uploadFiles(): Promise<SyncFailure | null> {
+    const uploads = this.options.fileSyncs.map((fileSync) => fileSync.upload());
+    await Promise.allSettled(uploads);
+    const failures = await Promise.all(uploads);
+    return failures.find(Boolean) ?? null;
   }
 
   private handleError(error: unknown): void {

@@ -3,7 +3,8 @@ import { ApiError } from '@/services/api/api-error';
 import type { RejectionCode } from './sync-records';
 
 /** Why the last sync did not finish. */
-export type SyncFailure = 'offline' | 'server' | 'storage' | 'quota' | 'rejected' | 'outdatedApp';
+export type SyncFailure =
+  'offline' | 'server' | 'storage' | 'quota' | 'rejected' | 'photo' | 'outdatedApp';
 
 export function classifyError(error: unknown): SyncFailure {
   if (!(error instanceof ApiError)) return 'storage';

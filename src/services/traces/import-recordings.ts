@@ -1,6 +1,8 @@
+import type { MissingTrace } from '@/domain/laps/find-missing-traces';
 import type { LapDevice } from '@/services/lap-device/lap-device';
 
 import { type RecordingImport, type RecordingStores, saveRecording } from './save-recording';
+import type { TraceStore } from './trace-store';
 
 /** Saves each of `imports` in turn, and resolves to the number that were not duplicates. */
 export async function importRecordings(
@@ -17,4 +19,15 @@ export async function importRecordings(
     if (await saveRecording(stores, { ...recordingImport, trace })) importedCount++;
   }
   return importedCount;
+}
+
+/** Stores each missing trace from the lap timer, and changes no record. */
+export async function refillTraces(
+  traces: TraceStore,
+  lapDevice: LapDevice,
+  missingTraces: readonly MissingTrace[],
+): Promise<void> {
+  for (const { sessionId, recordingId } of missingTraces) {
+    await traces.refillTrace(sessionId, recordingId, await lapDevice.importSession(recordingId));
+  }
 }

@@ -57,8 +57,13 @@ export class TraceFiles {
   }
 
   async writeTrace(sessionId: string, entry: TraceEntry, trace: Trace): Promise<void> {
-    await this.setEntry(sessionId, entry);
-    await this.services.files.writeText(getFileName(sessionId), JSON.stringify(trace));
+    try {
+      await this.setEntry(sessionId, entry);
+      await this.services.files.writeText(getFileName(sessionId), JSON.stringify(trace));
+    } catch (error) {
+      await this.deleteTraces(new Set([sessionId]));
+      throw error;
+    }
   }
 
   async deleteTraces(sessionIds: ReadonlySet<string>): Promise<void> {

@@ -257,6 +257,47 @@ describe('sync', () => {
   });
 });
 
+const getIndexedIds = (phone) => Object.keys(phone.traces.index.state.getState().entries);
+
+/** Returns a phone that has a synced session, whose trace neither it nor the server has. */
+async function loadPhoneWithoutTrace() {
+  const { phone, id } = await loadPhoneWithImport();
+  await phone.traces.reset();
+  await phone.services.files.deleteAllFiles();
+  await phone.sync.syncNow();
+  return { phone, id };
+}
+
+describe('refill', () => {
+  it('uploads the trace for the other phones', async () => {
+    const { phone, id } = await loadPhoneWithoutTrace();
+
+    await phone.traces.refillTrace(id, recording.id, trace);
+    await phone.sync.syncNow();
+
+    const otherPhone = await loadSignedInPhone(phone.server);
+    expect(await otherPhone.traces.getTrace(id, recording.id)).toMatchObject({ status: 'loaded' });
+  });
+
+  it('still counts the trace as missing when its file cannot be written', async () => {
+    const { phone, id } = await loadPhoneWithoutTrace();
+    phone.services.files.writeText = () => Promise.reject(new Error('ENOSPC'));
+
+    await expect(phone.traces.refillTrace(id, recording.id, trace)).rejects.toThrow('ENOSPC');
+
+    expect(getIndexedIds(phone)).toEqual([]);
+  });
+
+  it('counts a trace as missing once its file is found damaged', async () => {
+    const { phone, id } = await loadPhoneWithImport();
+    await phone.services.files.writeText(`trace-${id}.json`, '{"version"');
+
+    await phone.traces.getTrace(id, recording.id);
+
+    expect(getIndexedIds(phone)).toEqual([]);
+  });
+});
+
 describe('deletion', () => {
   it.each([
     ['its session', (phone, id) => phone.journal.remove('session', id)],

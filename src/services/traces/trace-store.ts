@@ -29,6 +29,9 @@ function createInitialState(): { pendingCount: number } {
 export class TraceStore implements FileSync {
   readonly state = createStore(createInitialState);
 
+  /** Names the sessions whose trace is on this phone. */
+  readonly index: TraceFiles['index'];
+
   private readonly files: TraceFiles;
   private readonly enqueue = createTaskQueue();
 
@@ -38,11 +41,12 @@ export class TraceStore implements FileSync {
     private readonly account: AccountStore,
   ) {
     this.files = new TraceFiles(services);
+    this.index = this.files.index;
   }
 
   /** Must run after the journal has loaded. */
   async load(): Promise<void> {
-    await this.files.index.load();
+    await this.index.load();
     this.journal.state.subscribe(({ tables }, previous) => {
       if (tables.session !== previous.tables.session) void this.deleteOrphans();
     });
@@ -62,11 +66,16 @@ export class TraceStore implements FileSync {
     }).finally(() => this.deleteOrphans());
   }
 
+  /** Stores and queues the trace of a session that names the recording but lacks its file. */
+  refillTrace(sessionId: string, recordingId: string, trace: Trace): Promise<void> {
+    return this.addTrace(sessionId, recordingId, trace, () => Promise.resolve());
+  }
+
   /** Reads the session's trace from the phone, or else from the server. Never rejects. */
   async getTrace(sessionId: string, recordingId: string): Promise<TraceResult> {
     try {
       const isStored = this.files.getEntry(sessionId)?.recordingId === recordingId;
-      const storedTrace = isStored ? await this.files.readTrace(sessionId) : null;
+      const storedTrace = isStored ? await this.readTrace(sessionId) : null;
       return {
         status: 'loaded',
         trace: storedTrace ?? (await this.downloadTrace(sessionId, recordingId)),
@@ -82,7 +91,7 @@ export class TraceStore implements FileSync {
     }
   }
 
-  async upload(): Promise<void> {
+  async upload(): Promise<null> {
     for (const [sessionId, entry] of this.getPendingEntries()) {
       // The server accepts a trace only for a session that it has.
       if (this.journal.getStored('session', sessionId)?.isPending) continue;
@@ -93,6 +102,7 @@ export class TraceStore implements FileSync {
       });
       this.updatePendingCount();
     }
+    return null;
   }
 
   async requeueUploads(): Promise<void> {
@@ -101,13 +111,24 @@ export class TraceStore implements FileSync {
   }
 
   async reset(): Promise<void> {
-    await this.enqueue(this.files.index.reset);
+    await this.enqueue(this.index.reset);
     this.updatePendingCount();
+  }
+
+  /** Removes a missing or damaged file from the index, so that an import can refill it. */
+  private async readTrace(sessionId: string): Promise<Trace | null> {
+    const trace = await this.enqueue(async () => {
+      const storedTrace = await this.files.readTrace(sessionId);
+      if (!storedTrace) await this.files.deleteTraces(new Set([sessionId]));
+      return storedTrace;
+    });
+    this.updatePendingCount();
+    return trace;
   }
 
   /** Resolves to false when the upload should be tried again after the next sync. */
   private async uploadTrace(sessionId: string): Promise<boolean> {
-    const trace = await this.files.readTrace(sessionId);
+    const trace = await this.readTrace(sessionId);
     if (!trace) return true;
     try {
       await this.account.request('put', '/traces/{session_id}', {

@@ -5,6 +5,7 @@ import { getTireKey, type QueuedRequest } from '@/domain/wear/tire-wear';
 import {
   type AnalysisRequest,
   analysisRequestSchema,
+  type WearAnalysis,
   wearAnalysisSchema,
 } from '@/domain/wear/wear-analysis';
 import type { AccountStore } from '@/services/account/account-store';
@@ -13,6 +14,7 @@ import type { JournalStore } from '@/services/journal/journal-store';
 import { createPersistedStore, type PersistedStore } from '@/services/persisted-store';
 import type { Services } from '@/services/services';
 import type { FileSync } from '@/services/sync/file-sync';
+import type { SyncFailure } from '@/services/sync/sync-failure';
 
 import type { PhotoStore } from './photo-store';
 
@@ -62,7 +64,8 @@ export class AnalysisQueue implements FileSync {
     await this.addRequest(request);
   }
 
-  async upload(): Promise<void> {
+  async upload(): Promise<SyncFailure | null> {
+    await this.queueUnsyncedAnalyses();
     await this.photos.uploadPhotos();
     for (const [key, entry] of Object.entries(this.getEntries())) {
       const photoIds = Object.values(entry.request.photoIds);
@@ -70,6 +73,7 @@ export class AnalysisQueue implements FileSync {
       if (!this.hasLivePhotos(entry.request)) await this.settleEntry(key, entry, null);
       else if (isReady && !entry.isRefused) await this.sendEntry(key, entry);
     }
+    return this.photos.getUploadFailure();
   }
 
   requeueUploads(): Promise<void> {
@@ -78,6 +82,31 @@ export class AnalysisQueue implements FileSync {
 
   reset(): Promise<void> {
     return this.queue.reset();
+  }
+
+  /**
+   * A restore or a move to a new account leaves analyses that the server lacks. A phone cannot push
+   * one, so it repeats the request, which holds the rider's corrections.
+   */
+  private async queueUnsyncedAnalyses(): Promise<void> {
+    const unsynced = this.journal
+      .getPending('wearAnalysis')
+      .filter(({ record }) => !record.deleted);
+    for (const { record } of unsynced) {
+      if (this.needsRequest(record)) await this.addRequest(analysisRequestSchema.parse(record));
+    }
+    await this.journal.write(() =>
+      unsynced
+        .filter((stored) => this.journal.getStored('wearAnalysis', stored.record.id) === stored)
+        .map((stored) => ({ ...stored, isPending: false })),
+    );
+  }
+
+  /** A pending analysis is requested even without its photos, so that a refusal ends the wait. */
+  private needsRequest(analysis: WearAnalysis): boolean {
+    if (getTireKey(analysis) in this.getEntries()) return false;
+    const hasFiles = Object.values(analysis.photoIds).every((id) => this.photos.hasFile(id));
+    return analysis.status === 'pending' || (analysis.status === 'done' && hasFiles);
   }
 
   private async sendEntry(key: string, entry: QueuedRequest): Promise<void> {

@@ -12,6 +12,7 @@ import { isApiError, isFinalRefusal } from '@/services/api/api-error';
 import type { JournalStore } from '@/services/journal/journal-store';
 import { createPersistedStore, type PersistedStore } from '@/services/persisted-store';
 import type { Services } from '@/services/services';
+import type { SyncFailure } from '@/services/sync/sync-failure';
 import { createTaskQueue } from '@/utils/create-task-queue';
 
 const indexSchema = z.object({ uploadStates: z.record(z.string(), z.enum(UPLOAD_STATES)) });
@@ -99,6 +100,17 @@ export class PhotoStore {
     }
   }
 
+  hasFile(photoId: string): boolean {
+    return photoId in this.getUploadStates();
+  }
+
+  /** Returns why a photo waits for the rider's retry, or null if none does. */
+  getUploadFailure(): SyncFailure | null {
+    const uploadStates = Object.values(this.getUploadStates());
+    if (uploadStates.includes('overQuota')) return 'quota';
+    return uploadStates.includes('failed') ? 'photo' : null;
+  }
+
   /** Lists the photos on this phone that the server does not have, failed ones included. */
   getUnsentIds(): string[] {
     return Object.entries(this.getUploadStates())
@@ -173,7 +185,7 @@ export class PhotoStore {
   /** Does nothing for a photo whose file has been deleted, or was never on this phone. */
   private changeUploadState(photoId: string, uploadState: UploadState): Promise<void> {
     return this.enqueue(async () => {
-      if (photoId in this.getUploadStates()) await this.setUploadState(photoId, uploadState);
+      if (this.hasFile(photoId)) await this.setUploadState(photoId, uploadState);
     });
   }
 

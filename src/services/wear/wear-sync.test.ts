@@ -1,5 +1,8 @@
 import { mapZones, ZONES } from '@/domain/wear/wear-photo';
+import { serializeJournal } from '@/services/export/journal-export';
+import { restoreJournal } from '@/services/export/restore-journal';
 import { buildSession } from '@test/build-records';
+import { RIDER_EMAIL } from '@test/build-signed-in-phone';
 import { buildAnalysisRequest, CENTRE_GRAINING } from '@test/build-wear';
 import { FakeHttpError } from '@test/fake-server/fake-route';
 import { loadSignedInPhone, reloadPhone } from '@test/load-phone';
@@ -207,6 +210,19 @@ describe('analysis queue', () => {
     expect(countRequests(phone, '/analysis')).toBe(0);
   });
 
+  it.each([
+    ['photo', new FakeHttpError(422, 'invalid_request')],
+    ['quota', new FakeHttpError(403, 'quota_exceeded')],
+  ])('reports the sync failure %s while a refused photo waits', async (failure, fault) => {
+    const phone = await capture();
+    phone.connection.failNextRequest(fault, '/photos');
+    await phone.sync.syncNow();
+
+    await phone.sync.syncNow();
+
+    expect(phone.sync.state.getState().failure).toBe(failure);
+  });
+
   it('marks a photo failed when its file is missing', async () => {
     const phone = await capture();
     await phone.services.files.deleteFile(`wear-photo-${phone.request.photoIds.right}.jpg`);
@@ -273,5 +289,97 @@ describe('recovery', () => {
 
     expect(getTables(phone).wearPhoto.getAll()).toHaveLength(3);
     expect(getAnalysis(phone)).toMatchObject({ deleted: false });
+  });
+});
+
+function restoreEmptyDatabase({ server }) {
+  server.journalsByUserId.clear();
+  server.wear.photoKeys.clear();
+}
+
+async function moveToNewAccount({ accountActions, server, sync }) {
+  server.auth.deleteUser(server.auth.getUserId(RIDER_EMAIL));
+  await sync.syncNow();
+  await accountActions.requestCode(RIDER_EMAIL);
+  const code = server.auth.getCode(RIDER_EMAIL);
+  const accountSwitch = await accountActions.verifyCode(RIDER_EMAIL, code);
+  await accountSwitch.transferJournal();
+}
+
+async function finishAnalysis(phone) {
+  await phone.sync.syncNow();
+  await jest.advanceTimersByTimeAsync(1000);
+  await phone.sync.syncNow();
+}
+
+/** Returns a phone of another account that has restored the export of `phone`, without its files. */
+async function restoreExport(phone) {
+  const text = serializeJournal(phone.journal, new Date());
+  const otherPhone = await loadSignedInPhone();
+  await restoreJournal(otherPhone.journal, { sizeBytes: text.length, readText: async () => text });
+  return otherPhone;
+}
+
+describe('an analysis that the server lacks', () => {
+  it.each([
+    ['a database restore', restoreEmptyDatabase],
+    ['a move to a new account', moveToNewAccount],
+  ])('finishes when it was pending at %s', async (_, loseAnalysis) => {
+    const phone = await capture();
+    await phone.sync.syncNow();
+    await phone.sync.syncNow();
+    await loseAnalysis(phone);
+
+    await finishAnalysis(phone);
+
+    expect(getTables(phone).wearAnalysis.getAll()).toMatchObject([{ status: 'done' }]);
+  });
+
+  it('reaches the other phones again with its corrections', async () => {
+    const phone = await capture();
+    const corrections = { left: 'hot_tear', centre: null, right: null };
+    await phone.analysisQueue.addRequest({ ...phone.request, corrections });
+    await finishAnalysis(phone);
+    restoreEmptyDatabase(phone);
+    await finishAnalysis(phone);
+    const otherPhone = await loadSignedInPhone(phone.server);
+
+    await otherPhone.sync.syncNow();
+
+    expect(getAnalysis(otherPhone)).toMatchObject({ status: 'done', corrections });
+  });
+
+  it('does not replace a correction that is still queued', async () => {
+    const phone = await capture();
+    await finishAnalysis(phone);
+    const corrections = { left: 'hot_tear', centre: null, right: null };
+    await phone.analysisQueue.addRequest({ ...phone.request, corrections });
+    restoreEmptyDatabase(phone);
+
+    await finishAnalysis(phone);
+
+    expect(getAnalysis(phone).corrections).toEqual(corrections);
+  });
+
+  it('is refused once when it was pending in an export, which has no photos', async () => {
+    const phone = await capture();
+    await phone.sync.syncNow();
+    const otherPhone = await restoreExport(phone);
+
+    await finishAnalysis(otherPhone);
+
+    const { requestsByTire } = otherPhone.analysisQueue.queue.state.getState();
+    expect(Object.values(requestsByTire)).toMatchObject([{ isRefused: true }]);
+    expect(countRequests(otherPhone, '/analysis')).toBe(1);
+  });
+
+  it('is not requested when it was done in an export', async () => {
+    const phone = await capture();
+    await finishAnalysis(phone);
+    const otherPhone = await restoreExport(phone);
+
+    await otherPhone.sync.syncNow();
+
+    expect(countRequests(otherPhone, '/analysis')).toBe(0);
   });
 });
