@@ -21,12 +21,12 @@ const FAILURE_TEXTS: Record<TraceFailure, { title: string; message: string }> = 
   signedOut: {
     title: 'This trace isn’t on this phone',
     message:
-      'If it was synced, sign in to get it. If it’s still on your lap timer, use Import from device.',
+      'If it was synced, sign in to get it. If it’s still on your lap timer, import it again from the track day.',
   },
   notUploaded: {
     title: 'This trace isn’t in your account',
     message:
-      'Sync the phone that imported it. If it’s still on your lap timer, use Import from device.',
+      'Sync the phone that imported it. If it’s still on your lap timer, import it again from the track day.',
   },
   failed: { title: 'Couldn’t load the trace', message: 'Your lap times aren’t affected.' },
 };
