@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import { type ColorScheme, THEME_COLORS, type ThemeColors } from '@/constants/theme';
+import { COLOR_STYLES, type ColorStyles } from '@/constants/theme-styles';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 
@@ -10,4 +11,8 @@ export function useColorSchemeName(): ColorScheme {
 
 export function useColors(): ThemeColors {
   return THEME_COLORS[useColorSchemeName()];
+}
+
+export function useColorStyles(): ColorStyles {
+  return COLOR_STYLES[useColorSchemeName()];
 }

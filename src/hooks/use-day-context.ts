@@ -20,8 +20,9 @@ export interface DayContext {
 /** Resolves the track and bike that a day names, including deleted ones. */
 export function useDayContext({ trackId, bikeId, direction }: PersonalBestScope): DayContext {
   const { locale } = useServices();
-  const track = useTracks().getTrack(trackId);
+  const { getTrack } = useTracks();
   const bike = useRecords('bike').getIncludingDeleted(bikeId);
+  const track = getTrack(trackId);
   const bikeName = bike ? getBikeShortName(bike) : 'Unknown bike';
   const isOneWay = !track || (!track.runsBothDirections && track.direction === direction);
   return {

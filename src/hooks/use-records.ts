@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import type { RecordKind } from '@/domain/records/record-kinds';
@@ -10,7 +11,10 @@ export function useRecords<Kind extends RecordKind>(kind: Kind): RecordTables[Ki
   return useStore(useStores().journal.state, (state) => state.tables[kind]);
 }
 
-/** Returns the records of every kind, and renders again when any of them changes. */
+/**
+ * Returns the records of every kind, and renders again when any of them changes. That render is
+ * deferred, so a run of writes is shown once and the screens below an editor do not delay its save.
+ */
 export function useRecordTables(): RecordTables {
-  return useStore(useStores().journal.state, (state) => state.tables);
+  return useDeferredValue(useStore(useStores().journal.state, (state) => state.tables));
 }

@@ -46,8 +46,8 @@ function useTemperatureField(
   onClear?: () => void,
 ): TemperatureField {
   const unit = useUnits().temperature;
-  const schema = createNumberInputSchema(range, unit);
   const [draft, setDraft] = useState<InvalidDraft | null>(null);
+  const schema = createNumberInputSchema(range, unit);
 
   function changeValue(value: number | null): void {
     const validC = schema.safeParse(value).data;

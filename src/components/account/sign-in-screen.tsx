@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { ModalScreen } from '@/components/ui/modal-screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { FormContent } from '@/components/ui/scroll-content';
 import { useAccount } from '@/hooks/use-account';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useServices } from '@/hooks/use-services';
@@ -27,7 +27,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <ModalScreen title="Sign in" leadingAction={{ label: 'Cancel', onPress: goBack }}>
-      <ScrollContent>
+      <FormContent>
         {step === 'email' && (
           <EmailStep
             initialEmail={email}
@@ -54,7 +54,7 @@ export function SignInScreen(): ReactNode {
             onCancel={goBack}
           />
         )}
-      </ScrollContent>
+      </FormContent>
     </ModalScreen>
   );
 }

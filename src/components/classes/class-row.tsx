@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,6 @@ import { getRulebookLabel } from '@/domain/classes/rulebook-basis';
 import { getEligibilityVerdict } from './eligibility-verdict';
 
 export function ClassRow({ raceClass, status, reason }: Readonly<ClassResult>): ReactNode {
-  const router = useRouter();
   const reasonLines = reason.replaceAll('. ', '.\n').split(' · ');
   const riderRequirement = status === 'eligible' && raceClass.riderRequirement;
   return (

@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
 
 import { NumberPlatesDrawing } from '@/components/drawings/number-plates-drawing';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListContent } from '@/components/ui/list-content';
 import { TabScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
@@ -12,6 +11,7 @@ import { checkClasses } from '@/domain/classes/class-results';
 import type { RaceClass } from '@/domain/classes/race-class';
 import type { BikeDetails } from '@/domain/garage/bike';
 import { useClassFinder } from '@/hooks/use-class-finder';
+import { useIncrementalCount } from '@/hooks/use-incremental-count';
 
 import { ClassResultsHeader } from './class-results-header';
 import { OrganizationSection } from './organization-section';
@@ -38,15 +38,23 @@ function ClassResults({
     }))
     .filter((section) => section.results.length > 0);
   // The header holds the answer, so it paints before the rows below it.
-  const deferredSections = useDeferredValue(sections, []);
+  const deferredSections = useDeferredValue(sections);
   return (
-    <ListContent
-      data={deferredSections}
-      keyExtractor={({ organization }) => organization.id}
-      renderItem={({ item }) => <OrganizationSection {...item} />}
-      ListHeaderComponent={<ClassResultsHeader bike={bike} results={results} />}
-    />
+    <ScrollContent>
+      <ClassResultsHeader bike={bike} results={results} />
+      <OrganizationList sections={deferredSections} />
+    </ScrollContent>
   );
+}
+
+/** The few cards are each taller than the screen, so recycling them would stall a scroll. */
+function OrganizationList({
+  sections,
+}: Readonly<{ sections: readonly ComponentProps<typeof OrganizationSection>[] }>): ReactNode {
+  const mountedCount = useIncrementalCount(sections.length);
+  return sections
+    .slice(0, mountedCount)
+    .map((section) => <OrganizationSection key={section.organization.id} {...section} />);
 }
 
 function BikePrompt(): ReactNode {

@@ -45,8 +45,6 @@ export function OrganizationSection({
         ))}
         {closedResults.length > 0 && (
           <Disclosure
-            // The list reuses a section for another organization, which must start collapsed.
-            key={organization.id}
             title={`${closedResults.length} you ${isConfirmed ? '' : 'likely '}can’t enter`}
           >
             {closedResults.map((result, index) => (

@@ -8,7 +8,7 @@ import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { NumberField } from '@/components/ui/number-field';
 import { DetailScreen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { FormContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
@@ -65,7 +65,7 @@ function WhatIf({
       backHref="/classes"
       action={{ label: 'Reset', onPress: () => setEdits({}) }}
     >
-      <ScrollContent>
+      <FormContent>
         <Card>
           <ListRow
             title={getBikeFullName(bike)}
@@ -107,7 +107,7 @@ function WhatIf({
           ),
         )}
         <RulesNotice />
-      </ScrollContent>
+      </FormContent>
     </DetailScreen>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { FieldError } from '@/components/ui/field-error';
 import { FormTextField } from '@/components/ui/form-fields';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { FormContent } from '@/components/ui/scroll-content';
 import { securityCodeSchema } from '@/domain/laps/security-code';
 import type { UnlockAttempt } from '@/services/lap-device/download-flow';
 
@@ -23,7 +23,7 @@ export function UnlockCard({
     if (attempt !== 'pending') void form.handleSubmit(({ code }) => onUnlock(code))();
   };
   return (
-    <ScrollContent>
+    <FormContent>
       <EmptyState
         drawing={<LapTimerDrawing scene="locked" />}
         title="Its memory is locked"
@@ -42,6 +42,6 @@ export function UnlockCard({
         )}
         <Button label="Unlock" isBusy={attempt === 'pending'} onPress={submit} />
       </EmptyState>
-    </ScrollContent>
+    </FormContent>
   );
 }

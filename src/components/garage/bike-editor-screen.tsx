@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { MissingScreen } from '@/components/navigation/missing-screen';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormTextField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -63,16 +64,18 @@ function BikeEditor({ bike }: Readonly<{ bike?: Bike }>): ReactNode {
       />
       <SectionHeading title="Color" />
       <BikeColorField form={form} />
-      <BikeEngineFields form={form} />
-      <BikeTireFields form={form} />
-      <BikeModFields form={form} />
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        placeholder="Gearing, spring rates, parts to order"
-        multiline
-      />
+      <DeferredContent>
+        <BikeEngineFields form={form} />
+        <BikeTireFields form={form} />
+        <BikeModFields form={form} />
+        <FormTextField
+          control={control}
+          name="notes"
+          label="Notes"
+          placeholder="Gearing, spring rates, parts to order"
+          multiline
+        />
+      </DeferredContent>
     </EditorScreen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ImportButton } from '@/components/device-import/import-button';
 import { MissingScreen } from '@/components/navigation/missing-screen';
 import { Button } from '@/components/ui/button';
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { DetailScreen, ScreenFooter } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { AddWearPhotosButton } from '@/components/wear/add-wear-photos-button';
@@ -31,15 +32,17 @@ export function DayScreen({ dayId }: Readonly<{ dayId: string }>): ReactNode {
     >
       <ScrollContent>
         <DaySummaryCard day={day} />
-        <DaySessions day={day} />
-        <ImportButton dayId={dayId} />
-        <AddWearPhotosButton dayId={dayId} />
-        <NotesCard notes={day.notes} />
-        <DeleteButton
-          subject="track day"
-          consequence="Its sessions, laps and photos go with it."
-          onDelete={() => void deleteDay('/journal')}
-        />
+        <DeferredContent>
+          <DaySessions day={day} />
+          <ImportButton dayId={dayId} />
+          <AddWearPhotosButton dayId={dayId} />
+          <NotesCard notes={day.notes} />
+          <DeleteButton
+            subject="track day"
+            consequence="Its sessions, laps and photos go with it."
+            onDelete={() => void deleteDay('/journal')}
+          />
+        </DeferredContent>
       </ScrollContent>
       <ScreenFooter>
         <Button

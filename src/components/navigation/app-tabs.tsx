@@ -1,67 +1,38 @@
-import { type BottomTabNavigationOptions, Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useEffect, useState } from 'react';
 
-import { LineGlyph } from '@/components/ui/line-glyph';
-import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
-import { useServices } from '@/hooks/use-services';
+import { useIncrementalCount } from '@/hooks/use-incremental-count';
 
-const TAB_BAR_HEIGHT = 58;
+import { TabBar } from './tab-bar';
+import { TABS } from './tabs';
 
-const TABS = [
-  {
-    name: '(tires)',
-    title: 'Tires',
-    iconPath: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18M12 8a4 4 0 1 0 0 8 4 4 0 0 0 0-8',
-  },
-  { name: 'classes', title: 'Classes', iconPath: 'M5 21V4h15l-3 5 3 5H5' },
-  {
-    name: 'journal',
-    title: 'Journal',
-    iconPath: 'M12 7a7 7 0 1 0 0 14 7 7 0 0 0 0-14M12 11v3M9 3h6',
-  },
-  { name: 'garage', title: 'Garage', iconPath: 'M3 20V9l9-5 9 5v11M7.5 20v-8h9v8M7.5 16h9' },
-  { name: 'settings', title: 'Settings', iconPath: 'M4 7h16M4 17h16M9 4v6M15 14v6' },
-];
+/** Leaves the time after start-up to the first screen and the first sync. */
+const PRELOAD_DELAY_MS = 1000;
 
 export function AppTabs(): ReactNode {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const { haptics } = useServices();
+  const preloadedCount = usePreloadedTabCount();
   return (
-    <Tabs
-      screenListeners={{ tabPress: haptics.playSelection }}
-      screenOptions={{
-        headerShown: false,
-        tabBarActiveTintColor: colors.link,
-        tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelPosition: 'below-icon',
-        tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
-          paddingTop: SPACING.xs / 2,
-          backgroundColor: colors.surface,
-          borderTopColor: colors.divider,
-        },
-      }}
-    >
-      {TABS.map(({ name, title, iconPath }) => (
-        <Tabs.Screen key={name} name={name} options={getTabOptions(title, iconPath)} />
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {TABS.map(({ name, title }, index) => (
+        <Tabs.Screen key={name} name={name} options={{ title, lazy: index >= preloadedCount }} />
       ))}
     </Tabs>
   );
 }
 
-function getTabOptions(title: string, iconPath: string): BottomTabNavigationOptions {
-  return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ color }) => <LineGlyph path={iconPath} size={24} color={color} />,
-    tabBarLabel: ({ focused }) => (
-      <Text variant="tick" color={focused ? 'link' : 'textMuted'}>
-        {title}
-      </Text>
-    ),
-  };
+/**
+ * The tabs mount one after another in the background, so that a first visit has no wait. They leave
+ * the thread to a sheet that is open over them.
+ */
+function usePreloadedTabCount(): number {
+  const isFocused = useIsFocused();
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return useIncrementalCount(isFocused && hasDelayElapsed ? TABS.length : 0);
 }

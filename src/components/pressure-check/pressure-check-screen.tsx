@@ -9,7 +9,7 @@ import { Card, CardSection } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/layout';
 import { DetailScreen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { FormContent } from '@/components/ui/scroll-content';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { TextButton } from '@/components/ui/text-button';
 import { type Bike, getBikeShortName } from '@/domain/garage/bike';
@@ -53,7 +53,7 @@ export function PressureCheckScreen(): ReactNode {
 
   return (
     <DetailScreen title="Pressure check" backLabel="Tires" backHref="/">
-      <ScrollContent>
+      <FormContent>
         {isWet && (
           <Banner
             tone="warning"
@@ -118,7 +118,7 @@ export function PressureCheckScreen(): ReactNode {
             message="Type what the gauge says, after at least two laps. You’ll see whether to keep it, add air or let some out, and where to start next time."
           />
         )}
-      </ScrollContent>
+      </FormContent>
     </DetailScreen>
   );
 }

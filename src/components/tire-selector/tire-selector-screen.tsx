@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { ScreenFooter } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { FormContent } from '@/components/ui/scroll-content';
 import { ForecastCredit } from '@/components/weather/forecast-credit';
 import { LocationDeniedSheet } from '@/components/weather/location-denied-sheet';
 import { SPACING } from '@/constants/theme';
@@ -54,7 +54,7 @@ export function TireSelectorScreen(): ReactNode {
     <View style={styles.screen}>
       {isSkyVisible && <StatusBar style={isDark ? 'light' : 'dark'} />}
       <View style={{ height: insets.top, backgroundColor: skyColor }} />
-      <ScrollContent contentStyle={styles.content}>
+      <FormContent contentStyle={styles.content}>
         <SceneHeader
           selection={selection}
           onChooseTrack={() => setOpenSheet('track')}
@@ -72,7 +72,7 @@ export function TireSelectorScreen(): ReactNode {
             <ForecastCredit forecast={selection.forecastContext.forecast} />
           )}
         </View>
-      </ScrollContent>
+      </FormContent>
       <ScreenFooter>
         <Row isWrapping align="stretch">
           <View style={styles.secondaryAction}>

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/layout';
@@ -15,6 +15,7 @@ import { COMPARE_ROWS, NameCell, WideColumnsContext } from './compare-cells';
 /** A column this many times its minimum width has room for the larger type. */
 const WIDE_COLUMN_RATIO = 1.56;
 const NARROW_CELL_PADDING = 1;
+const ESTIMATED_WORD_WIDTH = 71;
 
 interface CompareTableProps {
   columns: readonly CompoundAdvice[];
@@ -32,12 +33,13 @@ export function CompareTable({
   fittedId,
 }: Readonly<CompareTableProps>): ReactNode {
   const colors = useColors();
-  const [tableWidth, onTableLayout] = useLayoutWidth();
-  const [wordWidth, onWordLayout] = useLayoutWidth();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [tableWidth, onTableLayout] = useLayoutWidth(windowWidth - 2 * SPACING.lg);
+  const [wordWidth, onWordLayout] = useLayoutWidth(ESTIMATED_WORD_WIDTH * fontScale);
   const minColumnWidth = wordWidth + 2 * NARROW_CELL_PADDING;
   const columnWidth = Math.max(tableWidth / columns.length, minColumnWidth);
   const isWide = columnWidth >= minColumnWidth * WIDE_COLUMN_RATIO;
-  const cellStyle = [styles.cell, isWide && styles.wideCell, { width: columnWidth }];
+  const cellStyle = [styles.cell, isWide && styles.wideCell];
   const fittedIndex = columns.findIndex(({ compoundId }) => compoundId === fittedId);
   const highlightStyle = {
     left: fittedIndex * columnWidth,
@@ -53,7 +55,7 @@ export function CompareTable({
         </Text>
         <ScrollView horizontal bounces={false}>
           <WideColumnsContext value={isWide}>
-            <View>
+            <View style={{ width: columnWidth * columns.length }}>
               {fittedIndex !== -1 && <View style={[styles.highlight, highlightStyle]} />}
               <View style={[styles.row, styles.header]}>
                 {columns.map((advice) => (
@@ -91,6 +93,6 @@ const styles = StyleSheet.create({
   header: { paddingTop: SPACING.md, alignItems: 'flex-end' },
   row: { flexDirection: 'row', paddingBottom: SPACING.md },
   rowLabel: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
-  cell: { alignItems: 'center', gap: 2, paddingHorizontal: NARROW_CELL_PADDING },
+  cell: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: NARROW_CELL_PADDING },
   wideCell: { alignItems: 'flex-start', paddingLeft: SPACING.md, paddingRight: SPACING.xs },
 });

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
 import { LastTimeHere } from '@/components/journal/last-time-here';
 import { SessionFromAdviceButton } from '@/components/journal/session-from-advice-button';
@@ -20,6 +20,7 @@ import { describeConditions, summarizeRanking } from '@/domain/tires/summarize-r
 import { TIRE_TYPE_LABELS } from '@/domain/tires/tire-catalog';
 import { hasFittedTire } from '@/domain/tires/tire-selection';
 import { isSetFitted, type TireSet } from '@/domain/tires/tire-set';
+import { useIncrementalCount } from '@/hooks/use-incremental-count';
 import { useTireAdviceInputs } from '@/hooks/use-tire-advice-inputs';
 
 import { FittedTiresCard } from './fitted-tires-card';
@@ -29,11 +30,26 @@ import { TireSummaryCard } from './tire-summary-card';
 
 export function ResultScreen(): ReactNode {
   const router = useRouter();
+  const { conditions, options } = useTireAdviceInputs();
+  return (
+    <DetailScreen
+      title={describeConditions(conditions, options.units.temperature)}
+      backLabel="Tires"
+      backHref="/"
+      action={{ label: 'Compare', onPress: () => router.push('/compare') }}
+    >
+      <RankedSets />
+    </DetailScreen>
+  );
+}
+
+function RankedSets(): ReactNode {
+  const router = useRouter();
   const { bike, conditions, compounds, options } = useTireAdviceInputs();
+  // The top set is painted first, then the rest of the header, and then the rows below the fold.
+  const areRowsMounted = useIncrementalCount(2) === 2;
   const sets = rankTireSets(conditions, compounds, options);
   const { topSet, equalSetNames, rows } = summarizeRanking(sets, conditions);
-  // The rows start below the fold, so the top set is painted without them.
-  const deferredRows = useDeferredValue(rows, []);
   const isTopSetFitted = bike !== undefined && topSet !== null && isSetFitted(topSet, bike);
   const hasOtherTires = bike !== undefined && !isTopSetFitted && hasFittedTire(bike);
   const coldDayNote = describeColdDay(conditions);
@@ -74,46 +90,35 @@ export function ResultScreen(): ReactNode {
   );
 
   return (
-    <DetailScreen
-      title={describeConditions(conditions, options.units.temperature)}
-      backLabel="Tires"
-      backHref="/"
-      action={{ label: 'Compare', onPress: () => router.push('/compare') }}
-    >
-      <ListContent
-        data={deferredRows}
-        keyExtractor={({ set }) => set.id}
-        ListHeaderComponent={header}
-        renderItem={({ item: { set, heading } }) => (
-          <Column gap="md">
-            {heading !== null && <SectionHeading title={heading} />}
-            <TireSummaryCard
-              label={`${set.maker} · ${TIRE_TYPE_LABELS[set.type]}`}
-              title={set.name}
-              verdict={set.verdict}
-              reason={set.reason}
-              window={set.window}
-              trackC={conditions.trackC}
-              tires={[set.front, set.rear]}
-              onPress={() => openSet(set)}
-            />
-          </Column>
-        )}
-        ListFooterComponent={
-          <>
-            <Button
-              label="All sources"
-              variant="secondary"
-              onPress={() => router.push('/sources')}
-            />
-            <Text variant="caption" color="textMuted">
-              {allowance !== null && `Cold includes ${allowance} `}
-              These are starting points for the track. The maker’s current sheet and your tire
-              vendor come first. Go back to road pressures before you ride home.
-            </Text>
-          </>
-        }
-      />
-    </DetailScreen>
+    <ListContent
+      data={areRowsMounted ? rows : []}
+      keyExtractor={({ set }) => set.id}
+      ListHeaderComponent={header}
+      renderItem={({ item: { set, heading } }) => (
+        <Column gap="md">
+          {heading !== null && <SectionHeading title={heading} />}
+          <TireSummaryCard
+            label={`${set.maker} · ${TIRE_TYPE_LABELS[set.type]}`}
+            title={set.name}
+            verdict={set.verdict}
+            reason={set.reason}
+            window={set.window}
+            trackC={conditions.trackC}
+            tires={[set.front, set.rear]}
+            onPress={() => openSet(set)}
+          />
+        </Column>
+      )}
+      ListFooterComponent={
+        <>
+          <Button label="All sources" variant="secondary" onPress={() => router.push('/sources')} />
+          <Text variant="caption" color="textMuted">
+            {allowance !== null && `Cold includes ${allowance} `}
+            These are starting points for the track. The maker’s current sheet and your tire vendor
+            come first. Go back to road pressures before you ride home.
+          </Text>
+        </>
+      }
+    />
   );
 }

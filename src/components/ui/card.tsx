@@ -2,6 +2,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
+import { GAP_STYLES } from '@/constants/theme-styles';
 import { useColors } from '@/hooks/use-colors';
 
 import { Divider, Row } from './layout';
@@ -73,7 +74,7 @@ export function CardSection({
   style,
   ...viewProps
 }: Readonly<CardSectionProps>): ReactNode {
-  return <View style={[styles.section, { gap: SPACING[gap] }, style]} {...viewProps} />;
+  return <View style={[styles.section, GAP_STYLES[gap], style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

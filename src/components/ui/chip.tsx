@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { useColorStyles } from '@/hooks/use-colors';
 
 import { Text } from './text';
 
 /** A status in a word and a color. */
 export function Chip({ tone, label }: Readonly<{ tone: Tone; label: string }>): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const { fill, text } = TONE_COLORS[tone];
-  const borderColor = tone === 'neutral' ? colors.border : colors.onStatus;
+  const border = tone === 'neutral' ? 'border' : 'onStatus';
   return (
-    <View style={[styles.chip, { backgroundColor: colors[fill], borderColor }]}>
+    <View style={[styles.chip, colorStyles.fill[fill], colorStyles.border[border]]}>
       <Text variant="label" color={text} style={styles.label}>
         {label}
       </Text>

@@ -1,7 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 
-/** Mounts content that starts below the fold after the screen's first paint, without blocking it. */
+import { useIncrementalCount } from '@/hooks/use-incremental-count';
+
+/** Mounts its children one render after their surroundings, without blocking a paint or a tap. */
 export function DeferredContent({ children }: Readonly<{ children: ReactNode }>): ReactNode {
-  const isMounted = useDeferredValue(true, false);
-  return isMounted ? children : null;
+  return useIncrementalCount(1) > 0 ? children : null;
 }

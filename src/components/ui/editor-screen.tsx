@@ -6,9 +6,10 @@ import type { Editor } from '@/hooks/use-editor';
 import { Banner } from './banner';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
+import { DeferredContent } from './deferred-content';
 import { ModalScreen } from './modal-screen';
 import { ScreenFooter } from './screen';
-import { ScrollContent } from './scroll-content';
+import { FormContent } from './scroll-content';
 
 interface EditorScreenProps {
   title: string;
@@ -41,13 +42,15 @@ export function EditorScreen({
         isDisabled: editor.isSaving,
       }}
     >
-      <ScrollContent>{children}</ScrollContent>
-      <ScreenFooter>
-        {editor.hasFailed && (
-          <Banner tone="danger" title={SAVE_FAILURE_TITLE} message={SAVE_FAILURE_MESSAGE} />
-        )}
-        <Button label={saveLabel} onPress={onSave} isBusy={editor.isSaving} />
-      </ScreenFooter>
+      <DeferredContent>
+        <FormContent>{children}</FormContent>
+        <ScreenFooter>
+          {editor.hasFailed && (
+            <Banner tone="danger" title={SAVE_FAILURE_TITLE} message={SAVE_FAILURE_MESSAGE} />
+          )}
+          <Button label={saveLabel} onPress={onSave} isBusy={editor.isSaving} />
+        </ScreenFooter>
+      </DeferredContent>
       {editor.discardPrompt && (
         <ConfirmDialog
           title="Discard your changes?"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
-import { SIZES, SPACING } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { SIZES, type SPACING } from '@/constants/theme';
+import { GAP_STYLES } from '@/constants/theme-styles';
+import { useColorStyles } from '@/hooks/use-colors';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -17,15 +18,13 @@ export function Column({
   ...viewProps
 }: Readonly<ColumnProps>): ReactNode {
   return (
-    <View
-      style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]}
-      {...viewProps}
-    />
+    <View style={[gap && GAP_STYLES[gap], isFlexible && styles.flexible, style]} {...viewProps} />
   );
 }
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof SPACING;
+  /** The default is "center". */
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   /** Moves children to a new line when large text or a narrow screen leaves no room. */
@@ -34,35 +33,32 @@ interface RowProps extends ViewProps {
 
 export function Row({
   gap = 'sm',
-  align = 'center',
+  align,
   justify,
   isWrapping = false,
   style,
   ...viewProps
 }: Readonly<RowProps>): ReactNode {
-  const rowStyle: ViewStyle = {
-    flexDirection: 'row',
-    flexWrap: isWrapping ? 'wrap' : 'nowrap',
-    alignItems: align,
-    justifyContent: justify,
-    gap: SPACING[gap],
-  };
+  const rowStyle = [
+    styles.row,
+    GAP_STYLES[gap],
+    isWrapping && styles.wrapping,
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+  ];
   return <View style={[rowStyle, style]} {...viewProps} />;
 }
 
 export function Divider({ isVertical = false }: Readonly<{ isVertical?: boolean }>): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
-    <View
-      style={[
-        isVertical ? styles.vertical : styles.horizontal,
-        { backgroundColor: colors.divider },
-      ]}
-    />
+    <View style={[isVertical ? styles.vertical : styles.horizontal, colorStyles.fill.divider]} />
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
   flexible: { flex: 1 },
   horizontal: { height: SIZES.divider },
   vertical: { width: SIZES.divider, alignSelf: 'stretch' },

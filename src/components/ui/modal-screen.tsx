@@ -6,11 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
+import { DeferredContent } from './deferred-content';
 import { type HeaderAction, HeaderBar } from './header-bar';
 import { useKeyboardDismissal } from './use-keyboard-dismissal';
 
 interface ModalScreenProps extends ComponentProps<typeof HeaderBar> {
-  /** Ends the screen above the keyboard, for a ListContent. ScrollContent makes its own room. */
+  /** Ends the screen above the keyboard, for a ListContent. FormContent makes its own room. */
   isAboveKeyboard?: boolean;
   children: ReactNode;
 }
@@ -97,7 +98,7 @@ export function Sheet({
         trailingAction={action}
         isAboveKeyboard={isAboveKeyboard}
       >
-        {children}
+        <DeferredContent>{children}</DeferredContent>
       </ModalScreen>
     </SheetFrame>
   );

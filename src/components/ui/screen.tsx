@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
+import { DeferredContent } from './deferred-content';
 import { type HeaderAction, HeaderBar } from './header-bar';
 import { Row } from './layout';
 import { Text } from './text';
@@ -39,7 +40,7 @@ export function TabScreen({ title, action, children }: Readonly<TabScreenProps>)
         </Text>
         {action}
       </Row>
-      {children}
+      <DeferredContent>{children}</DeferredContent>
     </Screen>
   );
 }
@@ -54,7 +55,7 @@ interface DetailScreenProps {
   children: ReactNode;
 }
 
-/** A screen that is pushed inside a tab. */
+/** A screen that is pushed inside a tab. It starts to slide in before its body has mounted. */
 export function DetailScreen({
   title,
   backLabel,
@@ -71,7 +72,7 @@ export function DetailScreen({
         leadingAction={{ label: backLabel, isBack: true, onPress: goBack }}
         trailingAction={action}
       />
-      {children}
+      <DeferredContent>{children}</DeferredContent>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING } from '@/constants/theme';
@@ -12,8 +12,20 @@ interface ScrollContentProps {
   contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** A screen's scrolling body. It keeps the focused field above the keyboard. */
+/** A screen's scrolling body. A body that has text fields needs FormContent. */
 export function ScrollContent({ children, contentStyle }: Readonly<ScrollContentProps>): ReactNode {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, contentStyle]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A scrolling body that keeps the focused field above the keyboard. */
+export function FormContent({ children, contentStyle }: Readonly<ScrollContentProps>): ReactNode {
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}

@@ -8,7 +8,7 @@ import {
   TEXT_STYLES,
   type TextVariant,
 } from '@/constants/theme';
-import { useColors } from '@/hooks/use-colors';
+import { useColorStyles } from '@/hooks/use-colors';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,9 +24,9 @@ export function Text({
   style,
   ...textProps
 }: Readonly<TextProps>): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const defaultColor = variant === 'label' ? 'textMuted' : 'text';
-  const textStyle = TEXT_STYLES[variant];
+  const textStyle = variantStyles[variant];
   const isItalic =
     (StyleSheet.flatten(style)?.fontFamily ?? textStyle.fontFamily) === FONTS.display;
   return (
@@ -35,7 +35,7 @@ export function Text({
       style={[
         styles.text,
         textStyle,
-        { color: colors[color ?? defaultColor] },
+        colorStyles.text[color ?? defaultColor],
         isItalic && styles.italic,
         isTabular && styles.tabular,
         style,
@@ -47,6 +47,8 @@ export function Text({
 
 /** How far the display face's last glyph leans past its advance, at the largest size. */
 const ITALIC_OVERHANG = 4;
+
+const variantStyles = StyleSheet.create(TEXT_STYLES);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { DeferredContent } from '@/components/ui/deferred-content';
 import { ModalScreen } from '@/components/ui/modal-screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
@@ -16,7 +17,9 @@ export function WearGuideScreen(): ReactNode {
           Check hot pressure first, then warmers, then compound, and suspension last. Ask your tire
           vendor before riding on a torn or blistered tire.
         </Text>
-        <WearGuide />
+        <DeferredContent>
+          <WearGuide />
+        </DeferredContent>
       </ScrollContent>
     </ModalScreen>
   );

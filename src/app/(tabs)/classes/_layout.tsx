@@ -1,9 +1,3 @@
-import type { ReactNode } from 'react';
-
-import { TabStack } from '@/components/navigation/tab-stack';
+export { TabStack as default } from '@/components/navigation/tab-stack';
 
 export const unstable_settings = { anchor: 'index' };
-
-export default function ClassesLayout(): ReactNode {
-  return <TabStack listRouteName="index" />;
-}
