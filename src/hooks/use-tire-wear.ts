@@ -2,16 +2,27 @@ import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 
 import type { Session } from '@/domain/journal/session';
+import { getSessionTire } from '@/domain/journal/session-changes';
 import type { TrackDay } from '@/domain/journal/track-day';
 import type { Axle } from '@/domain/tires/axle';
-import { getRefreshRequest, getTireKey, getTireWear, type TireWear } from '@/domain/wear/tire-wear';
+import { findCompound } from '@/domain/tires/tire-catalog';
+import { getSessionVerdict, type SessionVerdict } from '@/domain/wear/session-verdict';
+import {
+  findAnalysis,
+  getRefreshRequest,
+  getTireKey,
+  getTireWear,
+  type TireWear,
+} from '@/domain/wear/tire-wear';
 import type { WearPattern } from '@/domain/wear/wear-analysis';
 import { getAdviceKey, getWearContext } from '@/domain/wear/wear-context';
 import type { Zone } from '@/domain/wear/wear-photo';
 
+import { useDayContext } from './use-day-context';
 import { useRecordTables } from './use-records';
 import { useStores } from './use-stores';
 import { useTireCatalog } from './use-tire-catalog';
+import { useTrackForecast } from './use-track-forecast';
 import { useWrite } from './use-write';
 
 export interface WearSubject {
@@ -22,6 +33,7 @@ export interface WearSubject {
 
 export interface TireWearControls {
   wear: TireWear;
+  sessionVerdict: SessionVerdict;
   analyze: () => void;
   retry: () => void;
   /** A null `pattern` returns to the photo's finding. */
@@ -39,8 +51,26 @@ export function useTireWear({ day, session, tire }: WearSubject): TireWearContro
   const sessionTire = { sessionId: session.id, tire };
   const queued = useStore(analysisQueue.queue.state).requestsByTire[getTireKey(sessionTire)];
 
-  const bike = tables.bike.getIncludingDeleted(day.bikeId);
-  const context = getWearContext({ session, axle: tire, day, bike, compounds, pressureUnit });
+  const { bike, track } = useDayContext(day);
+  const { forecastContext } = useTrackForecast(track);
+
+  const sessionVerdict = getSessionVerdict({
+    session,
+    day,
+    compound: findCompound(compounds, getSessionTire(session, tire).compoundId),
+    forecastContext,
+    analysis: findAnalysis(tables.wearAnalysis, sessionTire),
+  });
+  const { verdict } = sessionVerdict;
+  const context = getWearContext({
+    session,
+    axle: tire,
+    day,
+    bike,
+    compounds,
+    verdict,
+    pressureUnit,
+  });
   const wear = getTireWear({ ...sessionTire, tables, context, queued, uploadStates });
   const { request } = wear;
 
@@ -59,6 +89,7 @@ export function useTireWear({ day, session, tire }: WearSubject): TireWearContro
 
   return {
     wear,
+    sessionVerdict,
     analyze() {
       if (request) syncAfter(analysisQueue.addRequest(request));
     },

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { BasisRow } from '@/components/tires/sources-footer';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
 import { Sheet } from '@/components/ui/modal-screen';
@@ -11,9 +12,11 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import type { Tone } from '@/constants/theme';
 import { AXLE_FIELDS } from '@/domain/journal/session-changes';
-import type { TireWear } from '@/domain/wear/tire-wear';
+import { describeVerdictBasis } from '@/domain/wear/session-verdict';
+import { hasTemperatureWear } from '@/domain/wear/tire-wear';
 import type { WearSuggestion } from '@/domain/wear/wear-analysis';
-import type { WearSubject } from '@/hooks/use-tire-wear';
+import type { TireWearControls, WearSubject } from '@/hooks/use-tire-wear';
+import { useUnits } from '@/hooks/use-units';
 import { formatCount } from '@/utils/format-count';
 
 import { NextSessionButton } from './next-session-button';
@@ -28,36 +31,40 @@ const BANDS: Record<WearSuggestion['kind'], { tone: Tone; label: string }> = {
 
 interface SuggestionsProps {
   subject: WearSubject;
-  wear: TireWear;
+  controls: TireWearControls;
 }
 
-export function Suggestions({ subject, wear }: Readonly<SuggestionsProps>): ReactNode {
+export function Suggestions({
+  subject,
+  controls: { wear, sessionVerdict },
+}: Readonly<SuggestionsProps>): ReactNode {
   const router = useRouter();
+  const { temperature } = useUnits();
   const { day, session, tire } = subject;
   const [first, ...others] = wear.suggestions;
   if (!first) return null;
   const lacksHotPressure = session[AXLE_FIELDS[tire].hotPsi] === null;
+  const basisNote = describeVerdictBasis(sessionVerdict, temperature);
+  const editSession = (): void =>
+    router.push({ pathname: '/session-editor', params: { dayId: day.id, sessionId: session.id } });
   return (
     <>
       <SectionHeading title={first.kind === 'stop' ? 'Before you ride' : 'Try next session'} />
       <SuggestionCard suggestion={first} isLeading />
       <NextSessionButton session={session} tire={tire} suggestion={first} />
       {lacksHotPressure && first.kind !== 'stop' && (
-        <Button
-          label="Log hot pressure"
-          variant="secondary"
-          icon="gauge"
-          onPress={() =>
-            router.push({
-              pathname: '/session-editor',
-              params: { dayId: day.id, sessionId: session.id },
-            })
-          }
-        />
+        <Button label="Log hot pressure" variant="secondary" icon="gauge" onPress={editSession} />
       )}
       {others.map((suggestion) => (
         <SuggestionCard key={suggestion.title} suggestion={suggestion} />
       ))}
+      {basisNote !== null && first.kind !== 'stop' && hasTemperatureWear(wear) && (
+        <Banner
+          tone="info"
+          message={basisNote}
+          action={{ label: 'Log track temperature', onPress: editSession }}
+        />
+      )}
     </>
   );
 }

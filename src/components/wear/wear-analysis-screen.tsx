@@ -56,7 +56,7 @@ function WearAnalysis({ subject }: Readonly<{ subject: WearSubject }>): ReactNod
           />
         )}
         <AnalysisStatus controls={controls} onCapture={() => openCapture()} />
-        <Suggestions subject={subject} wear={wear} />
+        <Suggestions subject={subject} controls={controls} />
         <Text variant="caption" color="textMuted">
           {WEAR_DISCLAIMER}
         </Text>

@@ -10,7 +10,7 @@ export function describeSessionConditions(
   temperatureUnit: DisplayUnit,
 ): string {
   const trackC = session.trackC ?? day.trackC;
-  const estimateMark = session.trackC === null && day.isTrackCEstimated ? ' (est.)' : '';
+  const estimateMark = session.trackC === null && day.isTrackCEstimated ? ' (day’s est.)' : '';
   return [
     trackC !== null && `${formatDegrees(trackC, temperatureUnit)} track${estimateMark}`,
     day.ambientC !== null && `${formatDegrees(day.ambientC, temperatureUnit)} air`,

@@ -36,7 +36,7 @@ it('does not list a difference too small to show', () => {
 });
 
 it.each([
-  [null, '37° track (est.) · 22° air · Warmers'],
+  [null, '37° track (day’s est.) · 22° air · Warmers'],
   [44, '44° track · 22° air · Warmers'],
 ])('describes a session whose own track temperature is %s', (trackC, expected) => {
   const day = buildTrackDay({ isTrackCEstimated: true });

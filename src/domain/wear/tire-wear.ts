@@ -20,6 +20,8 @@ export const UPLOAD_STATES = ['pending', 'uploaded', 'failed', 'overQuota'] as c
 
 export type UploadState = (typeof UPLOAD_STATES)[number];
 
+const TEMPERATURE_PATTERNS = new Set<WearPattern | null>(['cold_tear', 'hot_tear', 'graining']);
+
 export interface SessionTire {
   sessionId: string;
   tire: Axle;
@@ -64,6 +66,18 @@ export function getTireKey({ sessionId, tire }: SessionTire): string {
 
 export function getZoneCondition({ correction, photoFinding }: ZoneWear): WearPattern | null {
   return correction ?? photoFinding?.condition ?? null;
+}
+
+export function findAnalysis(
+  analyses: RecordTables['wearAnalysis'],
+  { sessionId, tire }: SessionTire,
+): WearAnalysis | undefined {
+  return analyses.getChildren(sessionId).find((analysis) => analysis.tire === tire);
+}
+
+/** Is true when a zone shows wear for which the suggestions depend on the tire's verdict. */
+export function hasTemperatureWear({ zones }: TireWear): boolean {
+  return ZONES.some((zone) => TEMPERATURE_PATTERNS.has(getZoneCondition(zones[zone])));
 }
 
 /** Lists the zone's photos, newest first. Two phones can each have taken one. */
@@ -134,8 +148,8 @@ function getStatus(
 
 /** Combines one tire's photos, its queued request and the server's analysis. */
 export function getTireWear(inputs: TireWearInputs): TireWear {
-  const { tables, sessionId, tire, queued } = inputs;
-  const analysis = tables.wearAnalysis.getChildren(sessionId).find((item) => item.tire === tire);
+  const { tables, queued } = inputs;
+  const analysis = findAnalysis(tables.wearAnalysis, inputs);
   const zones = mapZones((zone) => getZoneWear(inputs, analysis, zone));
   const request = createRequest(inputs, zones);
   const status = getStatus(request, zones, analysis, queued);

@@ -6,7 +6,6 @@ import { checkPressure, type PressureCheck } from '@/domain/pressure-check/check
 import type { Axle } from '@/domain/tires/axle';
 import { getTirePressures, type TirePressures } from '@/domain/tires/calculate-pressures';
 import { findCompound, type TireCompound } from '@/domain/tires/tire-catalog';
-import { getVerdict } from '@/domain/tires/verdict';
 
 import type { WearContext } from './wear-analysis';
 
@@ -18,6 +17,7 @@ interface WearContextInputs {
   day: TrackDay;
   bike: Bike | undefined;
   compounds: readonly TireCompound[];
+  verdict: WearContext['verdict'];
   pressureUnit: WearContext['pressureUnit'];
 }
 
@@ -47,20 +47,17 @@ export function getWearContext({
   day,
   bike,
   compounds,
+  verdict,
   pressureUnit,
 }: WearContextInputs): WearContext {
-  const { hasWarmers, pace } = session;
+  const { hasWarmers } = session;
   const { isWet } = day;
   const tire = getSessionTire(session, axle);
   const compound = findCompound(compounds, tire.compoundId);
-  const trackC = session.trackC ?? day.trackC;
   const target = getTirePressures({ tire, axle, bike, hasWarmers, isWet }, compounds);
   return {
     pressureCheck: getPressureCheck(session, axle, target),
-    verdict:
-      compound && trackC !== null
-        ? getVerdict(compound, { trackC, hasWarmers, isWet, pace })
-        : 'unknown',
+    verdict,
     hasWarmers,
     warmersRequired: compound?.warmersRequired ?? false,
     pressureUnit,
