@@ -75,7 +75,7 @@ export function WeatherSection({
       </OriginRow>
       {failure !== null && failure !== 'locationDenied' && (
         <View style={styles.note}>
-          <WeatherFailureBanner failure={failure} />
+          <WeatherFailureBanner failure={failure} isForecastInUse={weather.isAmbientFromForecast} />
         </View>
       )}
       <ReadingRow selection={selection} onChange={fields.track.discardDraft} />

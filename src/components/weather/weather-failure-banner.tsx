@@ -27,15 +27,27 @@ const FAILURE_TEXTS: Record<WeatherFailure, { title: string; message: string }> 
   },
 };
 
+const SAVED_FORECAST_MESSAGE =
+  'The forecast on your phone still applies. Update it once you have a signal.';
+
+interface WeatherFailureBannerProps {
+  failure: WeatherFailure;
+  /** Is true when the temperatures on the screen come from a stored forecast. */
+  isForecastInUse?: boolean;
+}
+
 export function WeatherFailureBanner({
   failure,
-}: Readonly<{ failure: WeatherFailure }>): ReactNode {
+  isForecastInUse = false,
+}: Readonly<WeatherFailureBannerProps>): ReactNode {
   const openSystemSettings = useOpenSystemSettings();
+  const { title, message } = FAILURE_TEXTS[failure];
   const action = { label: 'Open Settings', onPress: openSystemSettings };
   return (
     <Banner
       tone="warning"
-      {...FAILURE_TEXTS[failure]}
+      title={title}
+      message={isForecastInUse && failure === 'offline' ? SAVED_FORECAST_MESSAGE : message}
       action={failure === 'locationDenied' ? action : undefined}
     />
   );
