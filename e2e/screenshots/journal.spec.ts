@@ -84,7 +84,7 @@ test('tire result with history', async ({ page }) => {
     .getByText('Your best session')
     .evaluate((band) => band.scrollIntoView({ block: 'center' }));
   await captureScreen(page, 'journal/last-time-here');
-  await pressButton(page, 'Use for today’s session');
+  await pressButton(page, 'Fit these for today’s session');
   await captureScreen(page, 'journal/day-editor-from-advice');
 });
 

@@ -24,6 +24,7 @@ import { isSameScope } from '@/domain/weather/resolve-weather';
 import { saveSession } from '@/services/save-session';
 import { pickChangedFields } from '@/utils/pick-changed-fields';
 
+import { showNotice } from './notices';
 import { useDayContext } from './use-day-context';
 import { type Editor, useEditor } from './use-editor';
 import { useGoBack } from './use-go-back';
@@ -106,8 +107,13 @@ export function useSessionForm({
         saveSession(journal, { session: initialSession, isNew: !session, changes, laps, today }),
       () => {
         const best = findNewBest(journal.state.getState().tables, day, previousBest);
-        if (best) setNewBest(best);
-        else goBack();
+        if (best) {
+          setNewBest(best);
+          return;
+        }
+        goBack();
+        // The Tires tab, to which the editor then returns, does not list sessions.
+        if (advisedSetup) showNotice('success', `Session ${values.number} is in your journal`);
       },
     );
   }

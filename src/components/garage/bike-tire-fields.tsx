@@ -28,6 +28,8 @@ export function BikeTireFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
       'fittedTireRearName',
     ],
   });
+  const frontTire = { compoundId: frontId, name: frontName };
+  const rearTire = { compoundId: rearId, name: rearName };
   return (
     <>
       <SectionHeading
@@ -52,14 +54,16 @@ export function BikeTireFields({ form }: Readonly<BikeFieldsProps>): ReactNode {
       <Card>
         <TireField
           axle="front"
-          value={{ compoundId: frontId, name: frontName }}
+          value={frontTire}
+          otherTire={rearTire}
           onChange={({ compoundId, name }) =>
             setBikeFields(form, { fittedTireFrontId: compoundId, fittedTireFrontName: name })
           }
         />
         <TireField
           axle="rear"
-          value={{ compoundId: rearId, name: rearName }}
+          value={rearTire}
+          otherTire={frontTire}
           onChange={({ compoundId, name }) =>
             setBikeFields(form, { fittedTireRearId: compoundId, fittedTireRearName: name })
           }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PressureAnswer } from '@/components/pressure-check/pressure-answer';
+import { MissingWarmersBanner } from '@/components/tires/missing-warmers-banner';
 import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -9,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { describeSessionConditions } from '@/domain/journal/describe-conditions';
 import { getHotReadings } from '@/domain/journal/hot-readings';
 import type { Session } from '@/domain/journal/session';
+import { getSessionTire } from '@/domain/journal/session-changes';
 import { ADJUSTERS, formatSuspensionSetting } from '@/domain/journal/suspension';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { AXLE_LABELS, AXLES } from '@/domain/tires/axle';
@@ -56,6 +58,10 @@ export function SessionSetup({
           </Text>
         </CardSection>
       </Card>
+      <MissingWarmersBanner
+        getTire={(axle) => getSessionTire(session, axle)}
+        hasWarmers={session.hasWarmers}
+      />
       {getHotReadings(session, day, bike).map((reading) => (
         <PressureAnswer key={reading.setup.axle} {...reading} />
       ))}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { MissingWarmersBanner } from '@/components/tires/missing-warmers-banner';
 import { TireField } from '@/components/tires/tire-field';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -16,16 +17,18 @@ import {
 } from '@/domain/journal/session-changes';
 import type { SessionFormValues } from '@/domain/journal/session-form';
 import type { TrackDay } from '@/domain/journal/track-day';
-import { checkPressure } from '@/domain/pressure-check/check-pressure';
+import { checkPressure, type PressureReadings } from '@/domain/pressure-check/check-pressure';
 import { describePressureCheck } from '@/domain/pressure-check/describe-pressure-check';
+import { describeReadings } from '@/domain/pressure-check/describe-readings';
 import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
-import { type Axle, AXLE_LABELS, AXLES } from '@/domain/tires/axle';
-import { getTirePressures } from '@/domain/tires/calculate-pressures';
+import { type Axle, AXLE_LABELS, AXLES, getOtherAxle } from '@/domain/tires/axle';
+import { getTirePressures, type TirePressures } from '@/domain/tires/calculate-pressures';
 import { isSameTire, type TireSelection } from '@/domain/tires/tire-selection';
 import { useDayContext } from '@/hooks/use-day-context';
 import type { SessionForm } from '@/hooks/use-session-form';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
 import { useUnits } from '@/hooks/use-units';
+import type { DisplayUnit } from '@/utils/units';
 
 import { AdvisedColdRow } from './advised-cold-row';
 
@@ -38,6 +41,23 @@ interface SessionTireFieldsProps {
   day: TrackDay;
   /** The settings that a new session started from, or null for a saved session. */
   carriedSetup: SessionSettings | null;
+}
+
+/** Returns null for a tire with no target, unless its readings call for a warning. */
+function getBriefAnswer(
+  readings: PressureReadings,
+  target: TirePressures,
+  unit: DisplayUnit,
+): { headline: string; detail: string } | null {
+  if (target.kind === 'missing') {
+    const description = describeReadings(readings, unit);
+    return target.cause === 'wet' || description.severity === 'neutral' ? null : description;
+  }
+  const check = checkPressure(readings, target);
+  const { headline, detail, nextStart } = describePressureCheck(check, readings, target, unit);
+  // Without a cold pressure, only `nextStart` names the minimum that limits the air let out.
+  const hasUncheckedMinimum = check.action === 'let_out' && readings.coldPsi === null;
+  return { headline, detail: hasUncheckedMinimum ? [detail, nextStart].join(' ') : detail };
 }
 
 /** Pressures with the pressure check's answer in brief, then tires and warmers. */
@@ -70,63 +90,67 @@ export function SessionTireFields({
 
   function renderAnswer({ setup, readings }: HotReading): ReactNode {
     const target = getTirePressures(setup, compounds);
-    if (target.kind === 'missing') return null;
-    const check = checkPressure(readings, target);
-    const { headline, detail, nextStart } = describePressureCheck(
-      check,
-      readings,
-      target,
-      pressureUnit,
-    );
-    const title = `${AXLE_LABELS[setup.axle]}: ${headline}`;
-    // Without a cold pressure, only `nextStart` names the minimum that limits the air let out.
-    const hasUncheckedMinimum = check.action === 'let_out' && readings.coldPsi === null;
-    const subtitle = hasUncheckedMinimum ? [detail, nextStart].join(' ') : detail;
+    const answer = getBriefAnswer(readings, target, pressureUnit);
+    if (!answer) return null;
     return (
-      <ListRow key={setup.axle} leading={<Icon name="gauge" />} title={title} subtitle={subtitle} />
+      <ListRow
+        key={setup.axle}
+        leading={<Icon name="gauge" />}
+        title={`${AXLE_LABELS[setup.axle]}: ${answer.headline}`}
+        subtitle={answer.detail}
+      />
     );
   }
 
   return (
-    <Card>
-      {(['coldPsi', 'hotPsi'] as const).map((pressure) => (
-        <SplitRow key={pressure}>
-          {AXLES.map((axle) => (
-            <PressureStepper
+    <>
+      <Card>
+        {(['coldPsi', 'hotPsi'] as const).map((pressure) => (
+          <SplitRow key={pressure}>
+            {AXLES.map((axle) => (
+              <PressureStepper
+                key={axle}
+                form={form}
+                axle={axle}
+                pressure={pressure}
+                startPsi={getStartPsi(axle, pressure)}
+              />
+            ))}
+          </SplitRow>
+        ))}
+        {carriedSetup &&
+          AXLES.map((axle) => (
+            <AdvisedColdRow
               key={axle}
-              form={form}
+              day={day}
+              values={values}
               axle={axle}
-              pressure={pressure}
-              startPsi={getStartPsi(axle, pressure)}
+              onSelect={(psi) =>
+                form.setValue(AXLE_FIELDS[axle].coldPsi, psi, { shouldDirty: true })
+              }
             />
           ))}
-        </SplitRow>
-      ))}
-      {carriedSetup &&
-        AXLES.map((axle) => (
-          <AdvisedColdRow
+        {getHotReadings(values, day, bike).map(renderAnswer)}
+        {AXLES.map((axle) => (
+          <TireField
             key={axle}
-            day={day}
-            values={values}
             axle={axle}
-            onSelect={(psi) => form.setValue(AXLE_FIELDS[axle].coldPsi, psi, { shouldDirty: true })}
+            value={getSessionTire(values, axle)}
+            otherTire={getSessionTire(values, getOtherAxle(axle))}
+            onChange={(tire) => selectTire(axle, tire)}
           />
         ))}
-      {getHotReadings(values, day, bike).map(renderAnswer)}
-      {AXLES.map((axle) => (
-        <TireField
-          key={axle}
-          axle={axle}
-          value={getSessionTire(values, axle)}
-          onChange={(tire) => selectTire(axle, tire)}
+        <SwitchRow
+          label="Tire warmers"
+          value={hasWarmers}
+          onChange={(value) => form.setValue('hasWarmers', value, { shouldDirty: true })}
         />
-      ))}
-      <SwitchRow
-        label="Tire warmers"
-        value={hasWarmers}
-        onChange={(value) => form.setValue('hasWarmers', value, { shouldDirty: true })}
+      </Card>
+      <MissingWarmersBanner
+        getTire={(axle) => getSessionTire(values, axle)}
+        hasWarmers={hasWarmers}
       />
-    </Card>
+    </>
   );
 }
 

@@ -121,6 +121,25 @@ it('offers the cold pressure that was advised after the previous session', async
   expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('23');
 });
 
+it('offers a new tire’s starting pressure', async () => {
+  await renderApp(`/session-editor?dayId=${day.id}`, { records });
+  await pressControl(/^Rear tire/);
+  await typeText('Search or type a tire', 'power cup');
+  await pressControl(/Michelin Power Cup 2/, 'radio');
+
+  await pressControl(/Rear: 22 psi cold/);
+
+  expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('22');
+});
+
+it('warns when a session’s tire needs warmers and has none', async () => {
+  await renderApp(`/session-editor?dayId=${day.id}`, {
+    records: { ...records, session: [buildSession({ ...setup, hasWarmers: false })] },
+  });
+
+  expect(screen.getByText('The rear tire needs warmers')).toBeOnTheScreen();
+});
+
 it('starts a session with the track temperature measured for its day', async () => {
   const measuredScope = { trackId: day.trackId, date: day.date };
   await renderApp(`/session-editor?dayId=${day.id}`, {
@@ -167,6 +186,37 @@ describe('on the day itself', () => {
     expect(screen.getByRole('heading', { name: 'Session 2' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('23');
     expect(screen.getByLabelText('Rear hot pressure')).toHaveDisplayValue('27');
+  });
+
+  it('keeps the logged cold pressure of a tire with no target', async () => {
+    const session = buildSession({
+      ...setup,
+      tireRearId: null,
+      tireRearName: 'GPR-300',
+      hotPsiRear: 28,
+    });
+    await renderApp('/pressure-check', {
+      records: {
+        bike: [{ ...bike, fittedTireRearName: 'GPR-300' }],
+        trackDay: [day],
+        session: [session],
+      },
+      values,
+    });
+
+    expect(screen.getByLabelText('Rear cold')).toHaveDisplayValue('24');
+  });
+
+  it('starts a later session on the fitted tires from the last cold pressure', async () => {
+    const session = buildSession({ ...setup, coldPsiRear: 25, hotPsiRear: 27 });
+    await renderApp('/result', {
+      records: { bike: [fittedBike], trackDay: [day], session: [session] },
+      values,
+    });
+
+    await pressControl('Use my tires for today’s session');
+
+    expect(screen.getByLabelText('Rear cold pressure')).toHaveDisplayValue('25');
   });
 
   it('does not check saved readings against a tire that is chosen afterward', async () => {

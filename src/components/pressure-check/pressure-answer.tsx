@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import { GuidanceCard } from '@/components/tires/guidance-card';
 import { RangeBar } from '@/components/tires/range-bar';
@@ -21,13 +21,15 @@ import {
   describeTargetOrigin,
   formatHotRange,
 } from '@/domain/pressure-check/describe-pressure-check';
+import { describeReadings } from '@/domain/pressure-check/describe-readings';
 import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
 import {
   getTirePressures,
+  type MissingPressures,
   type PressureTarget,
   type TireSetup,
 } from '@/domain/tires/calculate-pressures';
-import { describeMissingPressures } from '@/domain/tires/describe-pressures';
+import { describeMissingCause } from '@/domain/tires/describe-pressures';
 import { type Guidance, PRESSURE_CHECK_GUIDANCE } from '@/domain/tires/guidance';
 import { isTireSelected } from '@/domain/tires/tire-selection';
 import { useTireCatalog } from '@/hooks/use-tire-catalog';
@@ -41,26 +43,63 @@ const BAR_HALF_SPAN_PSI = MAX_TARGET_DISTANCE_PSI + 1;
 interface PressureAnswerProps {
   setup: TireSetup;
   readings: PressureReadings;
+  /** The tires whose vendor's targets are entered together. The default is the tire of `setup`. */
+  vendorTires?: ComponentProps<typeof VendorTargetLink>['tires'];
 }
 
 /** A card that says whether to keep, add or let out air, or why that cannot be said. */
-export function PressureAnswer({ setup, readings }: Readonly<PressureAnswerProps>): ReactNode {
-  const { pressure } = useUnits();
+export function PressureAnswer({
+  setup,
+  readings,
+  vendorTires,
+}: Readonly<PressureAnswerProps>): ReactNode {
   const pressures = getTirePressures(setup, useTireCatalog().compounds);
-  const { axle, tire, bike, isWet } = setup;
-  if (pressures.kind !== 'missing') {
-    return <CheckCard axle={axle} readings={readings} target={pressures} />;
-  }
+  return pressures.kind === 'missing' ? (
+    <NoTargetCard
+      setup={setup}
+      readings={readings}
+      pressures={pressures}
+      vendorTires={vendorTires}
+    />
+  ) : (
+    <CheckCard axle={setup.axle} readings={readings} target={pressures} />
+  );
+}
+
+/** Omits the generic starting range, which beside a hot reading would be taken for its target. */
+function NoTargetCard({
+  setup: { axle, tire, bike, isWet },
+  readings,
+  pressures,
+  vendorTires = [{ axle, tire, pressures }],
+}: Readonly<PressureAnswerProps & { pressures: MissingPressures }>): ReactNode {
+  const { pressure } = useUnits();
+  // The limits of a normal rise hold only on a dry track.
+  const description = isWet ? null : describeReadings(readings, pressure);
   const hasTire = isTireSelected(tire);
   return (
-    <Card band={{ tone: 'neutral', label: AXLE_LABELS[axle], detail: 'No target' }}>
-      <CardSection>
-        <Text>
+    <Card
+      band={{
+        tone: description?.severity ?? 'neutral',
+        label: AXLE_LABELS[axle],
+        detail: 'No target',
+      }}
+    >
+      <CardSection aria-live="polite">
+        {description && (
+          <>
+            <Text role="heading" variant="headline">
+              {description.headline}
+            </Text>
+            <Text>{description.detail}</Text>
+          </>
+        )}
+        <Text variant="caption" color="textMuted">
           {hasTire || isWet
-            ? describeMissingPressures(pressures, pressure)
+            ? `${describeMissingCause(pressures)} Ask your tire vendor.`
             : `Choose the ${axle} tire to check this reading against its target.`}
         </Text>
-        {hasTire && !isWet && <VendorTargetLink bike={bike} tires={[{ axle, tire, pressures }]} />}
+        {hasTire && !isWet && <VendorTargetLink bike={bike} tires={vendorTires} />}
       </CardSection>
     </Card>
   );

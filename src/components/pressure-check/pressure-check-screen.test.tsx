@@ -115,3 +115,36 @@ it('checks an unlisted tire against a vendor’s target, which survives a restar
   expect(screen.getByRole('heading', { name: 'Add 1 psi' })).toBeOnTheScreen();
   expect(screen.getByText(/^Your vendor’s target. The ±1 psi/)).toBeOnTheScreen();
 });
+
+it('warns about race tires without warmers', async () => {
+  await renderCheck(PIRELLI_BIKE, { 'advice-inputs': { hasWarmers: false } });
+
+  expect(screen.getByText('These tires need warmers')).toBeOnTheScreen();
+});
+
+it('gives the rise, and not the generic range, for a tire with no target', async () => {
+  await renderCheck(buildBike({ fittedTireRearName: 'GPR-300' }));
+
+  await typeText('Rear hot', '34');
+  await typeText('Rear cold', '30');
+
+  expect(screen.getByRole('heading', { name: 'Up 4 psi' })).toBeOnTheScreen();
+  expect(screen.queryByText(/30–32/)).not.toBeOnTheScreen();
+});
+
+it('offers the typed front tire for the rear', async () => {
+  await renderCheck(buildBike({ fittedTireFrontName: 'GPR-300' }));
+
+  await pressControl('Rear tire, not set');
+  await pressControl(/Same as the front/);
+
+  expect(screen.getByRole('button', { name: 'Rear tire, GPR-300' })).toBeOnTheScreen();
+});
+
+it('does not offer a front compound for the rear', async () => {
+  await renderCheck();
+
+  await pressControl(/^Rear tire/);
+
+  expect(screen.queryByText('Same as the front')).not.toBeOnTheScreen();
+});

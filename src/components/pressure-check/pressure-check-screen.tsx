@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GaugeDrawing } from '@/components/drawings/gauge-drawing';
+import { MissingWarmersBanner } from '@/components/tires/missing-warmers-banner';
 import { TireField } from '@/components/tires/tire-field';
 import { VendorTargetLink } from '@/components/tires/vendor-target-link';
 import { Banner } from '@/components/ui/banner';
@@ -14,7 +15,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { TextButton } from '@/components/ui/text-button';
 import { type Bike, getBikeShortName } from '@/domain/garage/bike';
 import { getDaySessions } from '@/domain/journal/journal-order';
-import { type Axle, AXLES } from '@/domain/tires/axle';
+import { type Axle, AXLES, getOtherAxle } from '@/domain/tires/axle';
 import { getTirePressures } from '@/domain/tires/calculate-pressures';
 import {
   getFittedTire,
@@ -43,7 +44,8 @@ export function PressureCheckScreen(): ReactNode {
   const session = day && getDaySessions(tables, day.id).at(-1);
   const { compounds } = useTireCatalog();
   const form = usePressureCheckForm(bike, session);
-  const { hasWarmers, isWet } = conditions;
+  const { isWet } = conditions;
+  const { hasWarmers } = session ?? conditions;
   const axles = AXLES.map((axle) => {
     const setup = { axle, tire: form.tires[axle], bike, hasWarmers, isWet };
     const pressures = getTirePressures(setup, compounds);
@@ -80,10 +82,18 @@ export function PressureCheckScreen(): ReactNode {
             </Row>
           </CardSection>
         </Card>
+        <MissingWarmersBanner getTire={(axle) => form.tires[axle]} hasWarmers={hasWarmers} />
         {axles.map(
           (setup) =>
             setup.readings &&
-            !isWet && <PressureAnswer key={setup.axle} setup={setup} readings={setup.readings} />,
+            !isWet && (
+              <PressureAnswer
+                key={setup.axle}
+                setup={setup}
+                readings={setup.readings}
+                vendorTires={axlesWithTire}
+              />
+            ),
         )}
         {bike && (day !== undefined || date === now.date) && (
           <LogReadingsButton
@@ -101,6 +111,7 @@ export function PressureCheckScreen(): ReactNode {
               key={axle}
               axle={axle}
               value={form.tires[axle]}
+              otherTire={form.tires[getOtherAxle(axle)]}
               onChange={(tire) => form.setTire(axle, tire)}
             />
           ))}
@@ -115,7 +126,7 @@ export function PressureCheckScreen(): ReactNode {
           <EmptyState
             drawing={<GaugeDrawing />}
             title="Just came in?"
-            message="Type what the gauge says, after at least two laps. You’ll see whether to keep it, add air or let some out, and where to start next time."
+            message={`Type what the gauge says, after at least ${hasWarmers ? 'two' : 'four'} laps. You’ll see whether to keep it, add air or let some out, and where to start next time.`}
           />
         )}
       </FormContent>

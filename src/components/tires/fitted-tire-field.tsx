@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Bike } from '@/domain/garage/bike';
-import type { Axle } from '@/domain/tires/axle';
+import { type Axle, getOtherAxle } from '@/domain/tires/axle';
 import {
   chooseTire,
   getFittedTire,
@@ -29,5 +29,12 @@ export function FittedTireField({ bike, axle }: Readonly<{ bike: Bike; axle: Axl
     void write(journal.update('bike', bike.id, changes));
   }
 
-  return <TireField axle={axle} value={tires[axle]} onChange={saveTire} />;
+  return (
+    <TireField
+      axle={axle}
+      value={tires[axle]}
+      otherTire={tires[getOtherAxle(axle)]}
+      onChange={saveTire}
+    />
+  );
 }

@@ -102,6 +102,9 @@ function GenericStart({ label }: Readonly<{ label: string }>): ReactNode {
         value={`${formatValue(minPsi, pressure)}–${formatValue(maxPsi, pressure)}`}
         unit={`${pressure.symbol}, not specific to this tire`}
       />
+      <Text variant="caption" color="textMuted">
+        Hot or cold isn’t stated, so don’t let air out of a hot tire to reach it.
+      </Text>
       {source && (
         <TextButton
           label={sourceName}

@@ -10,11 +10,18 @@ import { TirePickerSheet } from './tire-picker-sheet';
 interface TireFieldProps {
   axle: Axle;
   value: TireSelection;
+  /** The tire on the other axle, which the picker offers first. */
+  otherTire: TireSelection;
   onChange: (tire: TireSelection) => void;
 }
 
 /** A Card row that shows the tire on `axle` and opens the picker. */
-export function TireField({ axle, value, onChange }: Readonly<TireFieldProps>): ReactNode {
+export function TireField({
+  axle,
+  value,
+  otherTire,
+  onChange,
+}: Readonly<TireFieldProps>): ReactNode {
   const { compounds } = useTireCatalog();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = `${AXLE_LABELS[axle]} tire`;
@@ -33,6 +40,7 @@ export function TireField({ axle, value, onChange }: Readonly<TireFieldProps>): 
         <TirePickerSheet
           axle={axle}
           value={value}
+          otherTire={otherTire}
           onSelect={(tire) => {
             setIsPickerOpen(false);
             onChange(tire);

@@ -1,17 +1,28 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/modal-screen';
+import { SPACING } from '@/constants/theme';
 import { MAX_NAME_LENGTH } from '@/domain/records/record-fields';
-import { type Axle, AXLE_LABELS } from '@/domain/tires/axle';
-import { isTireSelected, NO_TIRE, type TireSelection } from '@/domain/tires/tire-selection';
+import { type Axle, AXLE_LABELS, getOtherAxle } from '@/domain/tires/axle';
+import {
+  canFitAxle,
+  getTireLabel,
+  isSameTire,
+  isTireSelected,
+  NO_TIRE,
+  type TireSelection,
+} from '@/domain/tires/tire-selection';
+import { useTireCatalog } from '@/hooks/use-tire-catalog';
 
 import { CompoundList } from './compound-list';
 
 interface TirePickerSheetProps {
   axle: Axle;
   value: TireSelection;
+  otherTire: TireSelection;
   onSelect: (tire: TireSelection) => void;
   onClose: () => void;
 }
@@ -20,10 +31,13 @@ interface TirePickerSheetProps {
 export function TirePickerSheet({
   axle,
   value,
+  otherTire,
   onSelect,
   onClose,
 }: Readonly<TirePickerSheetProps>): ReactNode {
-  const [query, setQuery] = useState(value.name);
+  const [query, setQuery] = useState('');
+  const { compounds } = useTireCatalog();
+  const offersOtherTire = canFitAxle(otherTire, axle, compounds) && !isSameTire(otherTire, value);
   const typedName = query.trim().replaceAll(/\s+/g, ' ');
   const isNameTooLong = typedName.length > MAX_NAME_LENGTH;
   const clearAction = { label: 'Clear', onPress: () => onSelect(NO_TIRE) };
@@ -34,6 +48,18 @@ export function TirePickerSheet({
       onClose={onClose}
       action={isTireSelected(value) ? clearAction : undefined}
     >
+      {offersOtherTire && (
+        <View style={styles.otherTire}>
+          <Card>
+            <ListRow
+              label={`Same as the ${getOtherAxle(axle)}`}
+              title={getTireLabel(otherTire, compounds) ?? ''}
+              icon="add"
+              onPress={() => onSelect(otherTire)}
+            />
+          </Card>
+        </View>
+      )}
       <CompoundList
         axle={axle}
         role="radio"
@@ -59,3 +85,7 @@ export function TirePickerSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  otherTire: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

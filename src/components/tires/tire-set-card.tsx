@@ -41,6 +41,10 @@ export function TireSetCard({
     ...advice,
     tire: { compoundId: advice.compoundId, name: '' },
   }));
+  const isFitted = bike !== undefined && isSetFitted(set, bike);
+  const isSizeUnknown = tires.some(
+    ({ pressures }) => pressures.kind === 'missing' && pressures.cause === 'small_bike',
+  );
   const band = {
     tone: VERDICT_TONES[set.verdict],
     label: VERDICT_LABELS[set.verdict],
@@ -51,9 +55,7 @@ export function TireSetCard({
       <CardSection>
         <Row isWrapping justify="space-between">
           <Text variant="label">{set.maker}</Text>
-          {bike && isSetFitted(set, bike) && (
-            <Chip tone="warning" label={`On your ${getBikeShortName(bike)}`} />
-          )}
+          {isFitted && <Chip tone="warning" label={`On your ${getBikeShortName(bike)}`} />}
         </Row>
         <Row isWrapping justify="space-between" style={styles.titleRow}>
           <Text role="heading" variant="headline">
@@ -71,6 +73,12 @@ export function TireSetCard({
           {set.reason}
         </Text>
         <WindowBar hasLabels window={set.window} trackC={conditions.trackC} verdict={set.verdict} />
+        {isSizeUnknown && !isFitted && (
+          <Text variant="caption">
+            Before you buy, check that it comes in your bike’s sizes.
+            {conditions.pace === 'novice' && ' Stock tires are enough for a first trackday.'}
+          </Text>
+        )}
       </CardSection>
       <PressureSections tires={tires} bike={bike} hasWarmers={conditions.hasWarmers} />
       <SourcesFooter name={set.name} tires={tires} />

@@ -65,8 +65,9 @@ function VendorTargetEditor({ bike, tires }: Readonly<VendorTargetEditorProps>):
       onSave={() => void saveTargets()}
     >
       <Text color="textMuted">
-        Saved on your {getBikeShortName(bike)} for these tires, and used in place of Outlap’s dry
-        pressures. Leave a tire’s fields blank to remove its target.
+        Ask whether each figure is hot or cold. They are saved on your {getBikeShortName(bike)} for
+        these tires, and used in place of Outlap’s dry pressures. Leave a tire’s fields blank to
+        remove its target.
       </Text>
       {AXLES.filter((axle) => isTireSelected(tires[axle])).map((axle) => (
         <Card key={axle}>
@@ -82,6 +83,7 @@ function VendorTargetEditor({ bike, tires }: Readonly<VendorTargetEditorProps>):
                   name={`${axle}.hotPsi`}
                   label="Hot"
                   aria-label={`${AXLE_LABELS[axle]} hot target`}
+                  hint="Just off the track"
                   unit={pressure}
                   returnKeyType="next"
                 />
@@ -92,7 +94,7 @@ function VendorTargetEditor({ bike, tires }: Readonly<VendorTargetEditorProps>):
                   name={`${axle}.coldPsi`}
                   label="Cold"
                   aria-label={`${AXLE_LABELS[axle]} cold target`}
-                  hint="Optional"
+                  hint="Before riding, optional"
                   unit={pressure}
                 />
               </Column>

@@ -34,3 +34,17 @@ export function getStartingColdPsi(
     ? session[AXLE_FIELDS[axleTire.axle].coldPsi]
     : getNextColdPsi(tables, session, axleTire, compounds);
 }
+
+/** Replaces the starting cold pressure of `setup` with the one that `session` reached on that tire. */
+export function carryColdPsi(
+  tables: RecordTables,
+  session: Session,
+  setup: AxleSetup,
+  compounds: readonly TireCompound[],
+): AxleSetup {
+  if (!isSameTire(getSessionTire(session, setup.axle), setup.tire)) return setup;
+  return {
+    ...setup,
+    coldPsi: getStartingColdPsi(tables, session, setup, compounds) ?? setup.coldPsi,
+  };
+}

@@ -33,8 +33,8 @@ export function getHotReadings(
 }
 
 /**
- * Returns the cold pressure that the pressure check advised after `session`, or null when it advised
- * none or the session was ridden on a tire other than `tire`.
+ * Returns the cold pressure that the pressure check advised after `session`, or the logged one for a
+ * tire with no target. It is null when the check advised none or `session` names another tire.
  */
 export function getNextColdPsi(
   tables: RecordTables,
@@ -48,7 +48,7 @@ export function getNextColdPsi(
   const reading = getHotReadings(session, day, bike).find(({ setup }) => setup.axle === axle);
   if (!reading) return null;
   const target = getTirePressures(reading.setup, compounds);
-  if (target.kind === 'missing') return null;
+  if (target.kind === 'missing') return reading.readings.coldPsi;
   const check = checkPressure(reading.readings, target);
   return check.action === 'query' ? null : check.nextColdPsi;
 }

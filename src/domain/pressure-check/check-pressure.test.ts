@@ -154,3 +154,17 @@ it.each([
 ])('labels the origin of target %#', (target, expectedText) => {
   expect(describeTargetOrigin(target, psi)).toBe(expectedText);
 });
+
+it.each([
+  [24.5, 23, true],
+  [25, 23, false],
+  [26, 25, false],
+  [24.5, null, false],
+])(
+  'for %d hot from %s cold, warns that the tire may not be getting hot: %s',
+  (hotPsi, coldPsi, expected) => {
+    expect(describeReadings(hotPsi, coldPsi).detail.includes('may not be getting hot')).toBe(
+      expected,
+    );
+  },
+);

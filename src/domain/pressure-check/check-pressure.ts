@@ -2,6 +2,7 @@ import { isInRange, PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
 import type { PressureTarget } from '@/domain/tires/calculate-pressures';
 
 export const MAX_ADJUSTMENT_PSI = 2;
+export const MIN_NORMAL_RISE_PSI = 2;
 const MAX_NORMAL_RISE_PSI = 8;
 export const MAX_TARGET_DISTANCE_PSI = 5;
 /** The smallest change that a paddock gauge can set. Adjustments are multiples of it. */
@@ -15,9 +16,12 @@ export interface PressureReadings {
   coldPsi: number | null;
 }
 
-export interface PressureQuery {
+/** A reason to distrust readings that needs no target. */
+export type ReadingFault = 'implausible_hot' | 'implausible_cold' | 'hot_below_cold';
+
+interface PressureQuery {
   action: 'query';
-  cause: 'implausible_hot' | 'implausible_cold' | 'hot_below_cold' | 'far_from_target';
+  cause: ReadingFault | 'far_from_target';
 }
 
 export interface PressureAdvice {
@@ -27,6 +31,8 @@ export interface PressureAdvice {
   position: 'below' | 'inside' | 'above';
   /** True after a rise above MAX_NORMAL_RISE_PSI, when no air is let out. */
   isRiseHigh: boolean;
+  /** True after a rise below MIN_NORMAL_RISE_PSI that ended under the target's `hotPsi`. */
+  isRiseLow: boolean;
   /** True when the minimum cold pressure reduced the amount to let out, possibly to 0. */
   isLimitedByMinimum: boolean;
   isStartBelowMinimum: boolean;
@@ -48,15 +54,28 @@ function exceedsLimit(psi: number, limitPsi: number): boolean {
   return psi > limitPsi + READING_TOLERANCE_PSI;
 }
 
-function findQueryCause(
-  { hotPsi, coldPsi }: PressureReadings,
-  target: PressureTarget,
-): PressureQuery['cause'] | null {
+export function findReadingFault({ hotPsi, coldPsi }: PressureReadings): ReadingFault | null {
   if (!isPlausible(hotPsi)) return 'implausible_hot';
   if (coldPsi !== null && !isPlausible(coldPsi)) return 'implausible_cold';
-  if (coldPsi !== null && exceedsLimit(coldPsi, hotPsi)) return 'hot_below_cold';
-  const isFar = exceedsLimit(Math.abs(hotPsi - target.hotPsi), MAX_TARGET_DISTANCE_PSI);
-  return isFar ? 'far_from_target' : null;
+  return coldPsi !== null && exceedsLimit(coldPsi, hotPsi) ? 'hot_below_cold' : null;
+}
+
+function findQueryCause(
+  readings: PressureReadings,
+  target: PressureTarget,
+): PressureQuery['cause'] | null {
+  const isFar = exceedsLimit(Math.abs(readings.hotPsi - target.hotPsi), MAX_TARGET_DISTANCE_PSI);
+  return findReadingFault(readings) ?? (isFar ? 'far_from_target' : null);
+}
+
+/** Classifies the rise from cold to hot. Returns null without a cold reading. */
+export function classifyRise({
+  hotPsi,
+  coldPsi,
+}: PressureReadings): 'low' | 'normal' | 'high' | null {
+  if (coldPsi === null) return null;
+  if (exceedsLimit(MIN_NORMAL_RISE_PSI, hotPsi - coldPsi)) return 'low';
+  return exceedsLimit(hotPsi - coldPsi, MAX_NORMAL_RISE_PSI) ? 'high' : 'normal';
 }
 
 function getPosition(hotPsi: number, { hotRange }: PressureTarget): PressureAdvice['position'] {
@@ -103,7 +122,7 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
   const { hotPsi, coldPsi } = readings;
   const minColdPsi = getMinColdPsi(target);
   const position = getPosition(hotPsi, target);
-  const isRiseHigh = coldPsi !== null && exceedsLimit(hotPsi - coldPsi, MAX_NORMAL_RISE_PSI);
+  const isRiseHigh = classifyRise(readings) === 'high';
 
   const addedPsi = position === 'below' ? getAdjustmentPsi(target.hotRange.min - hotPsi) : 0;
   const excessPsi =
@@ -116,6 +135,7 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
     amountPsi: addedPsi + releasedPsi,
     position,
     isRiseHigh,
+    isRiseLow: classifyRise(readings) === 'low' && exceedsLimit(target.hotPsi, hotPsi),
     isLimitedByMinimum: releasedPsi < excessPsi,
     isStartBelowMinimum: coldPsi !== null && exceedsLimit(minColdPsi, coldPsi),
     nextColdPsi: getNextColdPsi(coldPsi, addedPsi - releasedPsi, isRiseHigh, target),

@@ -1,4 +1,3 @@
-import { PRESSURE_RANGE_PSI } from '@/domain/records/measurements';
 import { type PressureTarget, TARGET_TOLERANCE_PSI } from '@/domain/tires/calculate-pressures';
 import { describeTargetScope, HOT_REFERENCE_TEXTS } from '@/domain/tires/describe-pressures';
 import { type DisplayUnit, formatMeasurement, formatRange } from '@/utils/units';
@@ -7,9 +6,14 @@ import {
   MAX_ADJUSTMENT_PSI,
   type PressureAdvice,
   type PressureCheck,
-  type PressureQuery,
   type PressureReadings,
 } from './check-pressure';
+import {
+  describeHighRise,
+  describeLowRise,
+  describeReadingFault,
+  QUERY_HEADLINE,
+} from './describe-readings';
 
 interface PressureCheckTexts {
   headline: string;
@@ -20,35 +24,10 @@ interface PressureCheckTexts {
 
 type PsiFormatter = (psi: number) => string;
 
-function describeImplausibleReading(name: string, psi: number, unit: DisplayUnit): string {
-  if (Number.isNaN(psi)) return `The ${name} reading isn’t a number.`;
-  const reading = formatMeasurement(psi, unit);
-  const direction = psi < PRESSURE_RANGE_PSI.min ? 'low' : 'high';
-  return `${reading} ${name} is too ${direction} to be real. Check the decimal point, and that your gauge reads in ${unit.symbol}.`;
-}
-
-function describeQuery(
-  { cause }: PressureQuery,
-  { hotPsi, coldPsi }: PressureReadings,
-  target: PressureTarget,
-  unit: DisplayUnit,
-): string {
-  switch (cause) {
-    case 'implausible_hot': {
-      return describeImplausibleReading('hot', hotPsi, unit);
-    }
-    case 'implausible_cold': {
-      return describeImplausibleReading('cold', coldPsi ?? Number.NaN, unit);
-    }
-    case 'hot_below_cold': {
-      return 'Hot is lower than cold. Are the two swapped? If not, check the tire for a leak before you ride.';
-    }
-    case 'far_from_target': {
-      const distance = formatMeasurement(Math.abs(hotPsi - target.hotPsi), unit);
-      const isLow = hotPsi < target.hotPsi;
-      return `That is ${distance} ${isLow ? 'under' : 'over'} the ${formatMeasurement(target.hotPsi, unit)} target. Check that it’s the right tire and axle, and measure again.${isLow ? ' If it holds, look for a leak.' : ''}`;
-    }
-  }
+function describeTargetDistance(hotPsi: number, target: PressureTarget, unit: DisplayUnit): string {
+  const distance = formatMeasurement(Math.abs(hotPsi - target.hotPsi), unit);
+  const isLow = hotPsi < target.hotPsi;
+  return `That is ${distance} ${isLow ? 'under' : 'over'} the ${formatMeasurement(target.hotPsi, unit)} target. Check that it’s the right tire and axle, and measure again.${isLow ? ' If it holds, look for a leak.' : ''}`;
 }
 
 function getHeadline(
@@ -67,7 +46,7 @@ function describeLimit(
   format: PsiFormatter,
 ): string | null {
   if (advice.isRiseHigh && coldPsi !== null) {
-    return `It rose ${format(hotPsi - coldPsi)} from cold, so it probably started too low. Recheck after the next session.`;
+    return `${describeHighRise(format(hotPsi - coldPsi))} Recheck after the next session.`;
   }
   if (advice.isLimitedByMinimum) {
     const amount = advice.action === 'keep' ? 'Letting air out' : 'Any more';
@@ -131,15 +110,18 @@ export function describePressureCheck(
   unit: DisplayUnit,
 ): PressureCheckTexts {
   if (check.action === 'query') {
-    const detail = describeQuery(check, readings, target, unit);
-    return { headline: 'Check that reading', detail, nextStart: null };
+    const detail =
+      check.cause === 'far_from_target'
+        ? describeTargetDistance(readings.hotPsi, target, unit)
+        : describeReadingFault(check.cause, readings, unit);
+    return { headline: QUERY_HEADLINE, detail, nextStart: null };
   }
   const format: PsiFormatter = (psi) => formatMeasurement(psi, unit);
   const position = `${format(readings.hotPsi)} is ${check.position} the ${formatHotRange(target, unit)} target range.`;
   const limit = describeLimit(check, readings, target, format);
   return {
     headline: getHeadline(check, format),
-    detail: limit === null ? position : `${position} ${limit}`,
+    detail: [position, limit, check.isRiseLow && describeLowRise(unit)].filter(Boolean).join(' '),
     nextStart: describeNextStart(check, readings, target, format),
   };
 }

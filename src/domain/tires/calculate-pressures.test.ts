@@ -94,9 +94,21 @@ describe('unknown pressures', () => {
     const pressures = calculateRear({ requiresVendorPressure: true, minPace: 'novice' });
 
     expect(describeMissingPressures(pressures, PRESSURE_UNITS.psi)).toBe(
-      'No reliable pressure is known for this tire. Ask your tire vendor. A generic street-tire start is 30–32 psi (AMA Pro Racing).',
+      'No reliable pressure is known for this tire. Ask your tire vendor. A generic street-tire start is 30–32 psi (AMA Pro Racing; hot or cold isn’t stated).',
     );
   });
+
+  it.each([
+    [false, true],
+    [true, false],
+  ])(
+    'for an unlisted tire with hasWarmers %s, sets hasGenericRange to %s',
+    (hasWarmers, expected) => {
+      const pressures = calculatePressures(undefined, 'rear', buildConditions({ hasWarmers }));
+
+      expect(pressures.hasGenericRange).toBe(expected);
+    },
+  );
 
   it('quotes no generic range for a race tire', () => {
     const pressures = calculateRear({ minPace: 'advanced' }, { displacementCc: 399 });

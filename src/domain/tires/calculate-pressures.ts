@@ -140,7 +140,8 @@ export function calculatePressures(
     const makerMinColdPsi = compound?.isColdPsiMinimum ? sizePressures?.coldPsi : undefined;
     return createVendorPressures(vendorTarget, makerMinColdPsi);
   }
-  if (!compound) return createMissingPressures('unlisted');
+  // An unlisted tire on warmers is probably a race tire, to which the generic range does not apply.
+  if (!compound) return createMissingPressures('unlisted', !conditions.hasWarmers);
   if (!sizePressures) {
     const cause = isLightweight(conditions) ? 'small_bike' : 'unsourced';
     return createMissingPressures(cause, compound.minPace === 'novice');

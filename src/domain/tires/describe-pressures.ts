@@ -56,7 +56,7 @@ export function describeMissingPressures(
   const text = `${MISSING_PRESSURE_CAUSES[pressures.cause]} Ask your tire vendor.`;
   if (!pressures.hasGenericRange) return text;
   const { minPsi, maxPsi, sourceName } = GENERIC_START;
-  return `${text} A generic street-tire start is ${formatRange(minPsi, maxPsi, unit)} (${sourceName}).`;
+  return `${text} A generic street-tire start is ${formatRange(minPsi, maxPsi, unit)} (${sourceName}; hot or cold isn’t stated).`;
 }
 
 /** Completes the sentence "Hot means …". */

@@ -5,7 +5,7 @@ export interface Guidance {
   sourceIds: readonly string[];
 }
 
-/** The generic starting range for a street tire that has no known track pressure. */
+/** The generic starting range for a street tire. The cited passage names neither hot nor cold. */
 export const GENERIC_START = {
   minPsi: 30,
   maxPsi: 32,
@@ -18,6 +18,11 @@ export const TIRE_CHOICE_GUIDANCE: readonly Guidance[] = [
     title: 'Riding without warmers',
     text: 'Slicks and DOT race tires depend on heat to be safe, so choose a tire that is made to run without warmers. Build heat by braking and accelerating upright. The extra cold pressure that Outlap adds is its own rule, and doesn’t replace warmers.',
     sourceIds: ['cycleworld-cold-tires', 'rw-no-warmer-list'],
+  },
+  {
+    title: 'A first trackday',
+    text: 'Stock tires are enough for a first trackday.',
+    sourceIds: ['rw-trackday-or-race'],
   },
   {
     title: 'Pace',
@@ -36,7 +41,7 @@ export const TIRE_CHOICE_GUIDANCE: readonly Guidance[] = [
   },
   {
     title: 'The generic starting pressure',
-    text: 'Where a street tire has no known track pressure, Outlap quotes a generic starting range. It isn’t specific to your tire.',
+    text: 'Where a street tire has no known track pressure, Outlap quotes a generic starting range. It isn’t specific to your tire, and it is given without saying hot or cold, so don’t let air out of a hot tire to reach it. The source puts the trackside tire vendor’s advice first.',
     sourceIds: [GENERIC_START.sourceId],
   },
 ];
@@ -44,12 +49,12 @@ export const TIRE_CHOICE_GUIDANCE: readonly Guidance[] = [
 export const PRESSURE_CHECK_GUIDANCE: readonly Guidance[] = [
   {
     title: 'Aim for the hot pressure',
-    text: 'Read it as soon as you come in, after at least two laps, and move the cold pressure to reach it. The size of each step is Outlap’s own limit.',
+    text: 'Read it as soon as you come in, after at least two laps on warmers or four without, and move the cold pressure to reach it. The size of each step is Outlap’s own limit.',
     sourceIds: ['apexwizard-pressure', 'bostonmoto-pressure', 'cyclenews-pressure'],
   },
   {
     title: 'The rise from cold to hot',
-    text: 'A large rise suggests that the tire started too low and is overheating, so letting air out would make it worse. Sources differ on what is normal, and the limit is Outlap’s estimate.',
+    text: 'A large rise suggests that the tire started too low and is overheating, so letting air out would make it worse. A very small rise suggests that it isn’t getting hot. Sources differ on what is normal, and both limits are Outlap’s estimates.',
     sourceIds: ['40tude-wear-guide', 'ksrc-pressure-rise'],
   },
   {

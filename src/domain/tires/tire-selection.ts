@@ -1,7 +1,7 @@
 import type { Bike } from '@/domain/garage/bike';
 
-import { type Axle, AXLES } from './axle';
-import { findCompound, getCompoundName, type TireCompound } from './tire-catalog';
+import { type Axle, AXLES, getOtherAxle } from './axle';
+import { findCompound, fitsAxle, getCompoundName, type TireCompound } from './tire-catalog';
 
 /** A catalog tire has an id and an empty name; a typed tire has a name and a null id. */
 export interface TireSelection {
@@ -45,10 +45,20 @@ export function chooseTire(
   { axle, tire }: { axle: Axle; tire: TireSelection },
   compounds: readonly TireCompound[],
 ): Partial<Record<Axle, TireSelection>> {
-  const otherAxle = axle === 'front' ? 'rear' : 'front';
+  const otherAxle = getOtherAxle(axle);
   const fitsBothAxles = findCompound(compounds, tire.compoundId)?.position === 'both';
   const fillsOtherAxle = fitsBothAxles && !isTireSelected(tires[otherAxle]);
   return { [axle]: tire, ...(fillsOtherAxle && { [otherAxle]: tire }) };
+}
+
+/** Is true for a typed tire, and for a catalog tire that is made for `axle`. */
+export function canFitAxle(
+  tire: TireSelection,
+  axle: Axle,
+  compounds: readonly TireCompound[],
+): boolean {
+  const compound = findCompound(compounds, tire.compoundId);
+  return compound ? fitsAxle(compound, axle) : tire.name !== '';
 }
 
 /** Returns the fields of a bike that has `tires` fitted. */

@@ -15,7 +15,10 @@ const OTHER_TARGET = buildVendorTarget({ tireId: 'other-tire' });
 it.each([
   [BLANK, undefined],
   [{ hotPsi: 26, coldPsi: null }, undefined],
-  [{ hotPsi: null, coldPsi: 23 }, 'Enter the hot target too.'],
+  [
+    { hotPsi: null, coldPsi: 23 },
+    'Ask for the hot target too. A cold one alone goes in your session.',
+  ],
   [{ hotPsi: 26, coldPsi: 26 }, 'Cold should be lower than hot.'],
   [{ hotPsi: 2.1, coldPsi: null }, 'Enter a number from 10 to 60 psi.'],
 ])('answers %j with the error %s', (rear, expectedMessage) => {

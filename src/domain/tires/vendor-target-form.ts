@@ -26,7 +26,7 @@ export function createVendorTargetFormSchema(
     .object({ hotPsi: psiSchema, coldPsi: psiSchema })
     .refine(({ hotPsi, coldPsi }) => coldPsi === null || hotPsi !== null, {
       path: ['hotPsi'],
-      error: 'Enter the hot target too.',
+      error: 'Ask for the hot target too. A cold one alone goes in your session.',
     })
     .refine(({ hotPsi, coldPsi }) => coldPsi === null || hotPsi === null || coldPsi < hotPsi, {
       path: ['coldPsi'],

@@ -45,7 +45,8 @@ export const DEFAULT_ADVICE_INPUTS: AdviceInputs = {
   wetScope: null,
   measuredScope: null,
   hasWarmers: false,
-  pace: 'intermediate',
+  // The slowest pace is the safe default, because it never recommends a race tire.
+  pace: 'novice',
   tireType: 'both',
 };
 
