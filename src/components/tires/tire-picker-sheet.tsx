@@ -37,7 +37,9 @@ export function TirePickerSheet({
 }: Readonly<TirePickerSheetProps>): ReactNode {
   const [query, setQuery] = useState('');
   const { compounds } = useTireCatalog();
-  const offersOtherTire = canFitAxle(otherTire, axle, compounds) && !isSameTire(otherTire, value);
+  // A search hides the offer, which leaves room for the matches above the keyboard.
+  const offersOtherTire =
+    query === '' && canFitAxle(otherTire, axle, compounds) && !isSameTire(otherTire, value);
   const typedName = query.trim().replaceAll(/\s+/g, ' ');
   const isNameTooLong = typedName.length > MAX_NAME_LENGTH;
   const clearAction = { label: 'Clear', onPress: () => onSelect(NO_TIRE) };
