@@ -148,3 +148,20 @@ describe('start', () => {
     expect(getStatus(await reloadPhone(phone))).toBe('expired');
   });
 });
+
+it('loads an owner that release 1.0.0 stored, without isLoginRefused', async () => {
+  const phone = await loadSignedInPhone();
+  const owner = {
+    userId: phone.server.auth.getUserId('rider@example.com'),
+    email: 'rider@example.com',
+    isSignedIn: true,
+    cursor: 7,
+    unreadablePageCursor: null,
+    lastSyncedAt: '2026-06-01T10:00:00.000Z',
+  };
+  await phone.services.storage.setEntries([['journal-owner', JSON.stringify(owner)]]);
+
+  const { account } = await reloadPhone(phone);
+
+  expect(account.owner.state.getState()).toEqual({ ...owner, isLoginRefused: false });
+});
