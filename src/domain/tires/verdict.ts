@@ -83,10 +83,9 @@ function getUnguardedVerdict(compound: TireCompound, conditions: VerdictConditio
   return score >= MIN_MARGINAL_SCORE ? 'marginal' : 'not_recommended';
 }
 
-/** Returns the best verdict that the wet, warmer, pace and cold-track guards allow. */
+/** Returns the best verdict that the wet, pace and cold-track guards allow. */
 function getVerdictLimit(compound: TireCompound, conditions: VerdictConditions): Verdict {
   if (conditions.isWet) return compound.minPace === 'novice' ? 'marginal' : 'not_recommended';
-  if (conditions.pace === 'novice' && lacksWarmers(compound, conditions)) return 'not_recommended';
   const isUnderheated = compound.warmersRequired && conditions.trackC < compound.minTrackC;
   return isUnderheated || isBelowMinPace(compound, conditions) ? 'marginal' : 'recommended';
 }
