@@ -70,9 +70,10 @@ export function useDayForm({ day, isFromAdvice, onCreated }: DayFormOptions): Da
   const [initialValues] = useState(() =>
     day ? getDayFormValues(day) : getNewDayValues(selection, isFromAdvice),
   );
+  const units = useUnits();
   const form = useForm({
     defaultValues: initialValues,
-    resolver: zodResolver(createDayFormSchema(useUnits())),
+    resolver: zodResolver(createDayFormSchema(units)),
   });
   const { control } = form;
   const editor = useEditor(useFormState({ control }).isDirty);

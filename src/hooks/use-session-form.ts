@@ -83,9 +83,10 @@ export function useSessionForm({
   const [initialValues] = useState(() =>
     getSessionFormValues(initialSession, getSessionLaps(tables, initialSession.id), timeZone),
   );
+  const units = useUnits();
   const form = useForm({
     defaultValues: initialValues,
-    resolver: zodResolver(createSessionFormSchema(useUnits())),
+    resolver: zodResolver(createSessionFormSchema(units)),
   });
   const editor = useEditor(useFormState({ control: form.control }).isDirty);
   const [newBest, setNewBest] = useState<NewBest | null>(null);

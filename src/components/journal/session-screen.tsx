@@ -12,7 +12,6 @@ import { getSessionLaps } from '@/domain/journal/best-lap';
 import { toggleLap } from '@/domain/journal/lap-edits';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDeletableRecord } from '@/hooks/use-deletable-record';
-import { usePreviousRouteName } from '@/hooks/use-previous-route-name';
 import { useRecordTables } from '@/hooks/use-records';
 import { useStores } from '@/hooks/use-stores';
 import { useWrite } from '@/hooks/use-write';
@@ -25,12 +24,8 @@ import { SessionSetup } from './session-setup';
 import { SessionSummaryCard } from './session-summary-card';
 import { SettingChangesCard } from './setting-changes';
 
-/** The routes other than its day that a session can open above. */
-const BACK_LABELS: Partial<Record<string, string>> = { index: 'Journal', bests: 'Bests' };
-
 export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): ReactNode {
   const router = useRouter();
-  const backLabel = BACK_LABELS[usePreviousRouteName() ?? ''];
   const { journal } = useStores();
   const write = useWrite();
   const tables = useRecordTables();
@@ -51,7 +46,8 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
   return (
     <DetailScreen
       title={`Session ${session.number}`}
-      backLabel={backLabel ?? formatCalendarDate(day.date, 'MMM d')}
+      backLabel={formatCalendarDate(day.date, 'MMM d')}
+      backLabelsByRoute={{ index: 'Journal', bests: 'Bests' }}
       backHref={getDayHref(day.id)}
       action={{ label: 'Edit', onPress: editSession }}
     >

@@ -57,7 +57,8 @@ export function SettingChangesCard({
   note = '',
 }: Readonly<SettingChangesCardProps>): ReactNode {
   const formats = useSettingFormats();
-  const previous = findPreviousSession(useRecordTables(), day, session);
+  const tables = useRecordTables();
+  const previous = findPreviousSession(tables, day, session);
   const changes = previous ? listSettingChanges(previous, session, formats) : [];
   if (changes.length === 0 && note === '') return null;
   const since = previous?.trackDayId === day.id ? `session ${previous.number}` : 'last time out';

@@ -44,7 +44,8 @@ export function CompareScreen(): ReactNode {
   return (
     <DetailScreen
       title={`Compare ${axle}s`}
-      backLabel="Back"
+      backLabel="Result"
+      backLabelsByRoute={{ 'tire-set': 'Tire set' }}
       backHref="/result"
       action={{ label: 'Edit', onPress: () => setIsPickerOpen(true) }}
     >

@@ -40,7 +40,8 @@ export function CompoundList({
   onPress,
   footer,
 }: Readonly<CompoundListProps>): ReactNode {
-  const matches = searchCompounds(useTireCatalog().compounds, axle, query);
+  const { compounds } = useTireCatalog();
+  const matches = searchCompounds(compounds, axle, query);
   const productLines = [...new Set(matches.map((compound) => compound.productLine))];
   return (
     <>

@@ -22,7 +22,12 @@ export function SourcesScreen(): ReactNode {
   const { conditions } = useRidingConditions();
   const requestedCompounds = ids.split(',').flatMap((id) => findCompound(compounds, id) ?? []);
   return (
-    <DetailScreen title="Sources" backLabel="Back" backHref="/result">
+    <DetailScreen
+      title="Sources"
+      backLabel="Result"
+      backLabelsByRoute={{ compare: 'Compare', 'tire-set': 'Tire set' }}
+      backHref="/result"
+    >
       <ListContent
         data={requestedCompounds.length > 0 ? requestedCompounds : compounds}
         keyExtractor={(compound) => compound.id}

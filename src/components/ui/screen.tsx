@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { usePreviousRouteName } from '@/hooks/use-previous-route-name';
 
 import { DeferredContent } from './deferred-content';
 import { type HeaderAction, HeaderBar } from './header-bar';
@@ -48,6 +49,8 @@ export function TabScreen({ title, action, children }: Readonly<TabScreenProps>)
 interface DetailScreenProps {
   title: string;
   backLabel: string;
+  /** Replaces `backLabel` above one of these routes, by route name. */
+  backLabelsByRoute?: Partial<Record<string, string>>;
   /** Where Back leads when a link opened this screen with no history. */
   backHref: Href;
   action?: HeaderAction;
@@ -59,17 +62,19 @@ interface DetailScreenProps {
 export function DetailScreen({
   title,
   backLabel,
+  backLabelsByRoute = {},
   backHref,
   action,
   children,
 }: Readonly<DetailScreenProps>): ReactNode {
   const router = useRouter();
+  const label = backLabelsByRoute[usePreviousRouteName() ?? ''] ?? backLabel;
   const goBack = (): void => (router.canDismiss() ? router.back() : router.replace(backHref));
   return (
     <Screen>
       <HeaderBar
         title={title}
-        leadingAction={{ label: backLabel, isBack: true, onPress: goBack }}
+        leadingAction={{ label, isBack: true, onPress: goBack }}
         trailingAction={action}
       />
       <DeferredContent>{children}</DeferredContent>

@@ -12,7 +12,6 @@ import { AXLE_LABELS } from '@/domain/tires/axle';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { PATTERN_GUIDES, WEAR_DISCLAIMER } from '@/domain/wear/wear-guide';
 import type { Zone } from '@/domain/wear/wear-photo';
-import { usePreviousRouteName } from '@/hooks/use-previous-route-name';
 import { useTireWear, type WearSubject } from '@/hooks/use-tire-wear';
 
 import { AnalysisStatus } from './analysis-status';
@@ -32,7 +31,6 @@ export function WearAnalysisScreen(): ReactNode {
 function WearAnalysis({ subject }: Readonly<{ subject: WearSubject }>): ReactNode {
   const router = useRouter();
   const { day, session, tire } = subject;
-  const isAboveDay = usePreviousRouteName() === 'days/[dayId]';
   const controls = useTireWear(subject);
   const { wear } = controls;
   const [correctedZone, setCorrectedZone] = useState<Zone | null>(null);
@@ -42,7 +40,8 @@ function WearAnalysis({ subject }: Readonly<{ subject: WearSubject }>): ReactNod
   return (
     <DetailScreen
       title={`${AXLE_LABELS[tire]} tire wear`}
-      backLabel={isAboveDay ? formatCalendarDate(day.date, 'MMM d') : 'Session'}
+      backLabel="Session"
+      backLabelsByRoute={{ 'days/[dayId]': formatCalendarDate(day.date, 'MMM d') }}
       backHref={getSessionHref(session.id)}
       action={{ label: 'Retake', onPress: () => openCapture() }}
     >
