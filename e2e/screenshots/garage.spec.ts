@@ -5,6 +5,7 @@ import { buildTrackDay } from '@test/build-records';
 
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
+import { pressButton } from '../support/press-button';
 
 const R6 = buildCatalogBike('yamaha-yzf-r6', {
   year: 2019,
@@ -24,7 +25,7 @@ test('empty garage and new bike', async ({ page }) => {
   await openApp(page, '/garage');
   await captureScreen(page, 'garage/empty');
 
-  await page.getByRole('button', { name: 'Add a bike' }).click();
+  await pressButton(page, 'Add a bike');
   await page.getByRole('button', { name: 'Save bike' }).click();
   await page.getByLabel('Model').fill('ninja');
   await captureScreen(page, 'garage/new-bike');

@@ -9,6 +9,7 @@ import {
 
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
+import { pressButton } from '../support/press-button';
 import { createEmail, submitSignIn } from '../support/sign-in';
 import {
   EVEN_WEAR_PHOTO,
@@ -58,7 +59,7 @@ test('capture and result', async ({ page, context }) => {
   await page.getByRole('button', { name: 'Analyze' }).click();
   await captureScreen(page, 'wear/signed-out');
 
-  await page.getByRole('button', { name: 'Sign in' }).click();
+  await pressButton(page, 'Sign in');
   await submitSignIn(page, createEmail());
   await page.getByText('Try next session').waitFor();
   await captureScreen(page, 'wear/result');
