@@ -1,6 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { captureScreen } from '../support/capture-screen';
+import { tapChartHour } from '../support/day-chart';
 import { openApp } from '../support/open-app';
 import { openWithForecast } from '../support/open-with-forecast';
 
@@ -27,7 +28,7 @@ for (const [day, date] of Object.entries(DATES_BY_DAY)) {
 
 test('one hour of a cold morning', async ({ page }) => {
   await openWithForecast(page, '/result', { date: '2027-05-14' });
-  await page.getByRole('button', { name: /^8 AM/ }).click();
+  await tapChartHour(page, '8 AM');
   await scrollToSection(page);
   await captureScreen(page, 'through-the-day/hour');
 });

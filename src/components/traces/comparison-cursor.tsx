@@ -1,25 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { DRAWING_COLORS, RADII } from '@/constants/theme';
 import type { PlanePoint } from '@/domain/traces/geometry';
 import { useColors } from '@/hooks/use-colors';
+import { useScrubGesture } from '@/hooks/use-scrub-gesture';
 
 import { CHART_MARGINS } from './comparison-charts';
 
 const MARKER_SIZE = 18;
 const LINE_WIDTH = 2;
 const HANDLE_SIZE = 12;
-
-/** A drag must go this far sideways first, so that a vertical one still scrolls the screen. */
-const DRAG_THRESHOLD = 6;
 
 interface CursorTrackProps {
   cursorIndex: SharedValue<number>;
@@ -40,14 +33,10 @@ export function CursorTrack({
   const { left, right } = CHART_MARGINS;
   const stepWidth = Math.max(width - left - right, 1) / maxIndex;
 
-  const moveCursor = ({ x }: { x: number }): void => {
+  const gesture = useScrubGesture(({ x }) => {
     'worklet';
     cursorIndex.set(Math.min(Math.max(Math.round((x - left) / stepWidth), 0), maxIndex));
-  };
-  const gesture = useCompetingGestures(
-    usePanGesture({ activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD], onUpdate: moveCursor }),
-    useTapGesture({ onActivate: moveCursor }),
-  );
+  });
   const lineStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: left + cursorIndex.get() * stepWidth }],
   }));

@@ -59,14 +59,12 @@ export function DayAdvice({ topSet, sets, hours, forecast }: Readonly<DayAdviceP
             points={points}
             window={chartedSet.window}
             selectedHour={selectedHour}
-            onSelectHour={(touchedHour) =>
-              setSelectedHour(touchedHour === selectedHour ? null : touchedHour)
-            }
+            onSelectHour={setSelectedHour}
           />
           <CardSection gap="sm" style={styles.legend}>
             {!hour && coldMorningNote && <WeatherNote text={coldMorningNote} />}
             <Text variant="caption" color="textMuted">
-              Estimated track temperature, with the set’s window in green. Tap an hour for its
+              Estimated track temperature, with the set’s window in green. Tap or drag for an hour’s
               advice.
             </Text>
           </CardSection>

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildForecast, buildWeatherResponse } from '@test/build-forecast';
 import { buildBike } from '@test/build-records';
@@ -10,6 +10,9 @@ import { pressControl, typeText } from '@test/user-actions';
 const getAirInput = () => screen.getByLabelText('Air temperature');
 const getTrackInput = () => screen.getByLabelText('Track temperature');
 const getWetSwitch = () => screen.getByRole('switch', { name: /Wet track/ });
+const getDayChart = () => screen.getByRole('slider', { name: 'Hour of the day' });
+const adjustDayChart = (actionName) =>
+  fireEvent(getDayChart(), 'accessibilityAction', { nativeEvent: { actionName } });
 const getDelayedPosition = () =>
   new Promise((resolve) => setTimeout(resolve, 1000, { lat: 39, lon: -122 }));
 
@@ -203,13 +206,32 @@ describe('Through the day', () => {
     expect(screen.getByText('Through the day: Too cold before 10 AM.')).toBeOnTheScreen();
   });
 
-  it('gives the advice of the hour that is touched', async () => {
+  it('gives the advice of the hour that is selected', async () => {
     const inputs = { hasWarmers: true, pace: 'advanced' };
     await renderAt('12:00', { url: '/result', stored: wetMorning, inputs });
 
-    await pressControl(/^8 AM.*wet, Not recommended/);
+    await adjustDayChart('increment');
 
     expect(screen.getByText('Better at 8 AM')).toBeOnTheScreen();
+  });
+
+  it("reads the next hour's weather and verdict to a screen reader", async () => {
+    const inputs = { hasWarmers: true, pace: 'advanced' };
+    await renderAt('12:00', { url: '/result', stored: wetMorning, inputs });
+    await adjustDayChart('increment');
+
+    await adjustDayChart('increment');
+
+    expect(getDayChart()).toHaveAccessibilityValue({ text: /^9 AM.*wet, Not recommended/ });
+  });
+
+  it('selects no hour before the first riding hour', async () => {
+    await renderAt('12:00', { url: '/result', stored: wetMorning });
+    await adjustDayChart('increment');
+
+    await adjustDayChart('decrement');
+
+    expect(getDayChart()).toHaveAccessibilityValue({ text: /^8 AM/ });
   });
 
   it('fetches a missing forecast from the result', async () => {
