@@ -42,36 +42,38 @@ export function CalendarSheet({ onClose, ...dayProps }: Readonly<CalendarSheetPr
       action={{ label: 'Today', onPress: () => onSelect(today) }}
     >
       <ScrollContent>
-        <Card>
-          <PeriodStepper
-            period="year"
-            label={format(month, 'yyyy')}
-            onStep={(step) => setMonth(addMonths(month, step * MONTHS_PER_YEAR))}
-          />
-          <PeriodStepper
-            period="month"
-            label={format(month, 'MMMM')}
-            onStep={(step) => setMonth(addMonths(month, step))}
-          />
-          <CardSection style={styles.grid}>
-            <View aria-hidden style={styles.week}>
-              {WEEKDAY_LABELS.map((label) => (
-                <Text key={label} variant="tick" color="textMuted" style={styles.weekday}>
-                  {label}
-                </Text>
-              ))}
-            </View>
-            {weekStarts.map((start) => (
-              <View key={start.getTime()} style={styles.week}>
-                {eachDayOfInterval({ start, end: endOfWeek(start) }).map((day) => (
-                  <View key={day.getDay()} style={styles.cell}>
-                    {isSameMonth(day, month) && <DayButton day={day} {...dayProps} />}
-                  </View>
+        <View style={styles.calendar}>
+          <Card>
+            <PeriodStepper
+              period="year"
+              label={format(month, 'yyyy')}
+              onStep={(step) => setMonth(addMonths(month, step * MONTHS_PER_YEAR))}
+            />
+            <PeriodStepper
+              period="month"
+              label={format(month, 'MMMM')}
+              onStep={(step) => setMonth(addMonths(month, step))}
+            />
+            <CardSection style={styles.grid}>
+              <View aria-hidden style={styles.week}>
+                {WEEKDAY_LABELS.map((label) => (
+                  <Text key={label} variant="tick" color="textMuted" style={styles.weekday}>
+                    {label}
+                  </Text>
                 ))}
               </View>
-            ))}
-          </CardSection>
-        </Card>
+              {weekStarts.map((start) => (
+                <View key={start.getTime()} style={styles.week}>
+                  {eachDayOfInterval({ start, end: endOfWeek(start) }).map((day) => (
+                    <View key={day.getDay()} style={styles.cell}>
+                      {isSameMonth(day, month) && <DayButton day={day} {...dayProps} />}
+                    </View>
+                  ))}
+                </View>
+              ))}
+            </CardSection>
+          </Card>
+        </View>
       </ScrollContent>
     </Sheet>
   );
@@ -114,29 +116,39 @@ function DayButton({
       aria-checked={isSelected}
       aria-label={format(day, 'EEEE, MMMM d, yyyy')}
       onPress={() => onSelect(date)}
-      style={[
-        styles.day,
-        date === today && { borderWidth: SIZES.border, borderColor: colors.link },
-        isSelected && { backgroundColor: colors.text, borderColor: colors.text },
-      ]}
+      style={styles.target}
     >
-      <Text
-        variant="subheading"
-        color={isSelected ? 'surface' : 'text'}
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      <View
+        style={[
+          styles.day,
+          date === today && { borderWidth: SIZES.border, borderColor: colors.link },
+          isSelected && { backgroundColor: colors.text, borderColor: colors.text },
+        ]}
       >
-        {day.getDate()}
-      </Text>
+        <Text
+          variant="subheading"
+          color={isSelected ? 'surface' : 'text'}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
+          {day.getDate()}
+        </Text>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  // On the narrowest phones the card extends into the screen margins, to keep full touch targets.
+  calendar: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAY_LABELS.length * SIZES.touchTarget + 2 * SIZES.border,
+  },
   stepper: { padding: SPACING.xs },
-  grid: { paddingHorizontal: SPACING.xs },
+  grid: { paddingHorizontal: 0 },
   week: { flexDirection: 'row' },
   weekday: { flex: 1, textAlign: 'center' },
   cell: { flex: 1 },
-  // Seven columns of 44 points do not fit the narrowest phones.
-  day: { minWidth: 0, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
+  target: { padding: 3 },
+  day: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.control },
 });
