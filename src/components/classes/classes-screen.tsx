@@ -13,6 +13,7 @@ import type { BikeDetails } from '@/domain/garage/bike';
 import { useClassFinder } from '@/hooks/use-class-finder';
 import { useIncrementalCount } from '@/hooks/use-incremental-count';
 
+import { ClassFinderOverview } from './class-finder-overview';
 import { ClassResultsHeader } from './class-results-header';
 import { OrganizationSection } from './organization-section';
 import { RulesNotice } from './rules-notice';
@@ -68,6 +69,7 @@ function BikePrompt(): ReactNode {
       >
         <Button label="Check a bike" onPress={() => router.push('/ad-hoc-bike')} />
       </EmptyState>
+      <ClassFinderOverview />
       <RulesNotice />
     </ScrollContent>
   );

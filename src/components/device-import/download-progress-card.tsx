@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { ScreenFooter } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { CenteredContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import type { DownloadProgress, NearbyDevice } from '@/services/lap-device/lap-device';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/utils/time-units';
@@ -40,7 +40,7 @@ export function DownloadProgressCard({
   const fraction = progress?.fraction ?? 0;
   return (
     <>
-      <ScrollContent>
+      <CenteredContent>
         <Card>
           <Column>
             <LapTimerDrawing scene={progress ? 'downloading' : 'searching'} />
@@ -64,7 +64,7 @@ export function DownloadProgressCard({
             </Text>
           </CardSection>
         </Card>
-      </ScrollContent>
+      </CenteredContent>
       <ScreenFooter>
         <Button label="Cancel" variant="secondary" onPress={onCancel} />
       </ScreenFooter>

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenFooter } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { CenteredContent } from '@/components/ui/scroll-content';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 import type { LapDeviceFailure } from '@/services/lap-device/lap-device-error';
@@ -146,10 +146,10 @@ export function ImportProblem({ kind, onRetry, onScan }: Readonly<ImportProblemP
   };
   return (
     <>
-      <ScrollContent>
+      <CenteredContent>
         {banner !== undefined && <Banner tone="warning" message={banner} />}
         <EmptyState drawing={<LapTimerDrawing scene={scene} />} title={title} message={message} />
-      </ScrollContent>
+      </CenteredContent>
       <ScreenFooter>
         {actions.map((action, index) => (
           <Button

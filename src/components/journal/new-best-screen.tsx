@@ -8,7 +8,7 @@ import { Card, CardSection } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { ModalScreen } from '@/components/ui/modal-screen';
 import { ScreenFooter } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { CenteredContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { MOTION_DURATION_MS, SPACING } from '@/constants/theme';
 import { formatLapGain, formatLapTime } from '@/domain/journal/lap-time';
@@ -32,7 +32,7 @@ export function NewBestScreen({
 
   return (
     <ModalScreen title="Session saved">
-      <ScrollContent contentStyle={styles.content}>
+      <CenteredContent>
         <Animated.View entering={ZoomIn.duration(2 * MOTION_DURATION_MS)}>
           <Card>
             <Column>
@@ -53,7 +53,7 @@ export function NewBestScreen({
             </Column>
           </Card>
         </Animated.View>
-      </ScrollContent>
+      </CenteredContent>
       <ScreenFooter>
         <Button label="Done" onPress={onClose} />
       </ScreenFooter>
@@ -62,7 +62,6 @@ export function NewBestScreen({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
   body: { alignItems: 'center', paddingVertical: SPACING.xl },
   centered: { textAlign: 'center' },
 });

@@ -1,11 +1,8 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StopwatchDrawing } from '@/components/drawings/stopwatch-drawing';
 import { TrackBadge } from '@/components/tracks/track-badge';
-import { Button } from '@/components/ui/button';
 import { Card, CardSection } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Column, Row } from '@/components/ui/layout';
 import { ListContent } from '@/components/ui/list-content';
 import { ListRow } from '@/components/ui/list-row';
@@ -24,11 +21,11 @@ import { useDayContext } from '@/hooks/use-day-context';
 import { useRecordTables } from '@/hooks/use-records';
 import { useTrackOutlines } from '@/hooks/use-track-outlines';
 
+import { EmptyPersonalBests } from './empty-personal-bests';
 import { getSessionHref } from './journal-links';
 import { LapTrendChart } from './lap-trend-chart';
 
 export function PersonalBestsScreen(): ReactNode {
-  const router = useRouter();
   const outlines = useTrackOutlines();
   const personalBests = calculatePersonalBests(useRecordTables());
   return (
@@ -39,15 +36,7 @@ export function PersonalBestsScreen(): ReactNode {
         renderItem={({ item }) => (
           <PersonalBestCard best={item} outline={outlines.get(item.day.trackId)} />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            drawing={<StopwatchDrawing />}
-            title="No lap times yet"
-            message="Type your laps into a session, or import them from your lap timer. Your best at each track, on each bike, shows up here."
-          >
-            <Button label="See your track days" onPress={() => router.dismissTo('/journal')} />
-          </EmptyState>
-        }
+        ListEmptyComponent={EmptyPersonalBests}
       />
     </DetailScreen>
   );

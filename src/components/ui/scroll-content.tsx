@@ -24,6 +24,11 @@ export function ScrollContent({ children, contentStyle }: Readonly<ScrollContent
   );
 }
 
+/** A scrolling body that centers a single card in the free height. */
+export function CenteredContent({ children }: Readonly<{ children: ReactNode }>): ReactNode {
+  return <ScrollContent contentStyle={styles.centered}>{children}</ScrollContent>;
+}
+
 /** A scrolling body that keeps the focused field above the keyboard. */
 export function FormContent({ children, contentStyle }: Readonly<ScrollContentProps>): ReactNode {
   return (
@@ -45,4 +50,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.xl,
   },
+  centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -4,7 +4,7 @@ import { LocationOffDrawing } from '@/components/drawings/location-off-drawing';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/modal-screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { CenteredContent } from '@/components/ui/scroll-content';
 import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 
 export function LocationDeniedSheet({ onClose }: Readonly<{ onClose: () => void }>): ReactNode {
@@ -17,7 +17,7 @@ export function LocationDeniedSheet({ onClose }: Readonly<{ onClose: () => void 
 
   return (
     <Sheet title="Weather" closeLabel="Close" onClose={onClose}>
-      <ScrollContent>
+      <CenteredContent>
         <EmptyState
           drawing={<LocationOffDrawing />}
           title="Location access is off"
@@ -26,7 +26,7 @@ export function LocationDeniedSheet({ onClose }: Readonly<{ onClose: () => void 
           <Button label="Open Settings" onPress={openSettings} />
           <Button label="Enter it myself" variant="secondary" onPress={onClose} />
         </EmptyState>
-      </ScrollContent>
+      </CenteredContent>
     </Sheet>
   );
 }
