@@ -1,8 +1,11 @@
 import { expect, test } from '@playwright/test';
 
+import { createServerConnection } from '@/adapters/server-connection';
 import { buildSampleSeason } from '@dev/sample-season/build-sample-season';
 import { buildBike } from '@test/build-records';
+import { ContractClient } from '@test/contract/contract-client';
 
+import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/capture-screen';
 import { openApp } from '../support/open-app';
 import { pressButton } from '../support/press-button';
@@ -112,4 +115,19 @@ test('pending changes', async ({ page }) => {
   await submitSignIn(page, createEmail());
   await expect(page.getByText('Different account')).toBeVisible();
   await captureScreen(page, 'account/switch');
+});
+
+test('account deleted from another phone', async ({ page }) => {
+  await openWithSeason(page);
+  const email = await signIn(page);
+  const client = new ContractClient(createServerConnection(API_URL), getSignInCode);
+  const { accessToken } = await client.signIn(email);
+  await client.request('delete', '/account', { accessToken });
+
+  await pressButton(page, 'Sync now');
+  await pressButton(page, 'Sign in');
+  await submitSignIn(page, email);
+  await expect(page.getByText('Bring your journal along?')).toBeVisible();
+  await expect(page.getByText('Sign in again in Settings')).toBeHidden();
+  await captureScreen(page, 'account/move');
 });

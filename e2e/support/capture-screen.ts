@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { SIZES } from '@/constants/theme';
+
 import { enlargeText } from './enlarge-text';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -8,10 +10,14 @@ const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const MAX_HEIGHT = 2400;
 const LAYOUT_DELAY_MS = 250;
+const TARGET_SELECTOR = ['button', 'link', 'radio', 'checkbox', 'switch', 'slider', 'tab']
+  .map((role) => `[role="${role}"]`)
+  .join(',');
 
 /**
  * Saves the current screen as `screenshots/<name>.<variant>.png` and fails on an accessibility
- * violation. The light variant shows what fits a phone, and the others the whole scrolling content.
+ * violation or a small touch target. The light variant shows what fits a phone, and the others the
+ * whole scrolling content.
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const saveImage = async (variant: string): Promise<void> => {
@@ -33,6 +39,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
   await fitViewportToContent(page, SMALL_PHONE);
   await saveImage('narrow');
+  await expectFullSizeTargets(page);
 
   await fitViewportToContent(page, PHONE);
   const restoreText = await enlargeText(page);
@@ -76,4 +83,18 @@ async function expectAccessible(page: Page): Promise<void> {
         .slice(0, 400)}`,
   );
   expect.soft(summaries).toEqual([]);
+}
+
+async function expectFullSizeTargets(page: Page): Promise<void> {
+  const smallTargets = await page
+    .locator(TARGET_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (targets: HTMLElement[], minSize) =>
+        targets
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
+          .map((target) => target.ariaLabel ?? target.textContent),
+      SIZES.touchTarget,
+    );
+  expect.soft(smallTargets).toEqual([]);
 }
