@@ -7,12 +7,13 @@ const SCALES_BY_FONT_SIZE = Object.fromEntries(
 );
 
 /**
- * Enlarges all text as a phone's 200% text size does, which a browser cannot emulate. Returns a
- * function that restores it.
+ * Enlarges all text as a phone's 200% text size does, which a browser cannot emulate. Each flex
+ * basis in points grows too, since the app sets them all with `scaleWithFont`. Returns a function
+ * that restores both.
  */
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const styleElement = await page.evaluateHandle(
-    ([scalesByFontSize, headerScale]) => {
+    ([scalesByFontSize, headerScale, basisScale]) => {
       const elements = document.querySelectorAll<HTMLElement>(
         '[dir="auto"], span, input, textarea',
       );
@@ -28,12 +29,24 @@ export async function enlargeText(page: Page): Promise<() => Promise<void>> {
         line-height: ${Number.parseFloat(lineHeight) * scale}px !important;
       }`;
       });
+      for (const [index, element] of [...document.querySelectorAll('div')].entries()) {
+        const { flexBasis } = getComputedStyle(element);
+        if (!flexBasis.endsWith('px')) continue;
+        element.dataset.basisIndex = String(index);
+        rules.push(`[data-basis-index="${index}"] {
+        flex-basis: ${Number.parseFloat(flexBasis) * basisScale}px !important;
+      }`);
+      }
       const style = document.createElement('style');
       style.textContent = rules.join('\n');
       document.head.append(style);
       return style;
     },
-    [SCALES_BY_FONT_SIZE, MAX_HEADER_FONT_SCALE] as const,
+    [
+      SCALES_BY_FONT_SIZE,
+      MAX_HEADER_FONT_SCALE,
+      getMaxFontScale(TEXT_STYLES.body.fontSize),
+    ] as const,
   );
   return () => styleElement.evaluate((style) => style.remove());
 }

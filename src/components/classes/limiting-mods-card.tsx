@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card, CardSection } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { describeLimitingMod, formatClassCount } from '@/domain/classes/limiting-mod-text';
 import type { LimitingMod } from '@/domain/classes/limiting-mods';
 import type { RaceClass } from '@/domain/classes/race-class';
@@ -32,7 +34,9 @@ function LimitingModRow({ limitingMod }: Readonly<{ limitingMod: LimitingMod }>)
     <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
       <CardSection>
         <Row isWrapping justify="space-between">
-          <Text variant="subheading">{MOD_LABELS[mod]}</Text>
+          <Text variant="subheading" style={styles.title}>
+            {MOD_LABELS[mod]}
+          </Text>
           <Row>
             {classes.length > 0 && <Text variant="captionBold">−{formatClassCount(classes)}</Text>}
             <Icon name={isExpanded ? 'collapse' : 'expand'} color="textMuted" size={18} />
@@ -66,3 +70,7 @@ function ClassGroup({
     </CardSection>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, flexBasis: scaleWithFont(120) },
+});

@@ -38,6 +38,8 @@ const CHANGE_BANDS = [
   { status: 'unconfirmed', tone: 'warning', label: 'Ask the club' },
 ] as const;
 
+const MIN_COUNT_WIDTH = 140;
+
 export function WhatIfScreen(): ReactNode {
   const { bike, classes } = useClassFinder();
   return bike ? <WhatIf bike={bike} classes={classes} /> : <MissingScreen subject="bike" />;
@@ -72,7 +74,7 @@ function WhatIf({
             subtitle="Your saved bike stays as it is."
             accessory={<BikeDrawing color={bike.color} width={BIKE_WIDTH} />}
           />
-          <SplitRow minCellWidth="auto">
+          <SplitRow minCellWidth={MIN_COUNT_WIDTH}>
             <ChangeCount label="Lost" sign="−" classes={changes.ineligible} />
             <ChangeCount label="Gained" sign="+" classes={changes.eligible} />
           </SplitRow>
@@ -128,7 +130,7 @@ function ChangeCount({ label, sign, classes }: Readonly<ChangeCountProps>): Reac
         {isUnchanged ? '0' : `${sign}${classes.length}`}
       </Text>
       <Text variant="caption" color="textMuted">
-        {confirmedCount} confirmed, {classes.length - confirmedCount} likely
+        {confirmedCount} confirmed, {classes.length - confirmedCount}&nbsp;likely
       </Text>
     </Column>
   );

@@ -71,7 +71,7 @@ export function RecordingCard({
         <Metric label="Best lap" value={bestLap ? formatLapTime(bestLap.timeMs) : '–'} />
         <Metric label="Laps" value={String(recording.laps.length)} />
         <Metric
-          label="Duration"
+          label="Time"
           value={String(Math.round(recording.durationMs / MS_PER_MINUTE))}
           unit="min"
         />

@@ -14,10 +14,14 @@ import { findDayBest } from '@/domain/journal/personal-bests';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDayContext } from '@/hooks/use-day-context';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useRecordTables } from '@/hooks/use-records';
 import { formatCount } from '@/utils/format-count';
 
 import { getDayHref } from './journal-links';
+
+/** Leaves room for the lap time beside the track's name. */
+const NARROW_BADGE_SIZE = 40;
 
 interface DayCardProps {
   day: TrackDay;
@@ -29,6 +33,7 @@ export function DayCard({ day, isPersonalBest, outline }: Readonly<DayCardProps>
   const router = useRouter();
   const tables = useRecordTables();
   const { track, trackName, bikeName } = useDayContext(day);
+  const isNarrow = useIsNarrowScreen();
   const best = findDayBest(tables, day);
   const sessionCount = tables.session.getChildren(day.id).length;
   return (
@@ -37,12 +42,19 @@ export function DayCard({ day, isPersonalBest, outline }: Readonly<DayCardProps>
         label={formatCalendarDate(day.date)}
         title={trackName}
         subtitle={`${bikeName} · ${sessionCount === 0 ? 'No sessions' : formatCount(sessionCount, 'session')}`}
-        leading={<TrackBadge track={track} outline={outline} direction={day.direction} />}
+        leading={
+          <TrackBadge
+            track={track}
+            outline={outline}
+            direction={day.direction}
+            size={isNarrow ? NARROW_BADGE_SIZE : undefined}
+          />
+        }
         trailing={
           best && (
             <Column style={styles.time}>
               {isPersonalBest && <Chip tone="bestLap" label="Best" />}
-              <Text variant="heading" style={styles.timeText}>
+              <Text variant={isNarrow ? 'subheading' : 'heading'} style={styles.timeText}>
                 {formatLapTime(best.timeMs)}
               </Text>
             </Column>

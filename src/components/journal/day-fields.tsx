@@ -73,7 +73,7 @@ export function DayFields({ form }: Readonly<{ form: DayForm }>): ReactNode {
             label="Track"
             title={trackId === '' ? 'Choose a track' : trackName}
             titleColor={trackId === '' ? 'link' : 'text'}
-            subtitle={track && describeTrack(track, distance, direction)}
+            footnote={track && describeTrack(track, distance, direction)}
             accessory={track && <TrackBadge track={track} direction={direction} size={48} />}
             icon="forward"
             onPress={() => setOpenPicker('track')}

@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { RADII, SPACING } from '@/constants/theme';
 import {
   findBestLap,
@@ -144,8 +145,8 @@ function SessionRow({ session, previous, timeZone, isBest }: Readonly<SessionRow
 }
 
 const styles = StyleSheet.create({
-  drawing: { flexGrow: 1, flexBasis: 130, overflow: 'hidden', borderRadius: RADII.chip },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  drawing: { flexGrow: 1, width: 130, overflow: 'hidden', borderRadius: RADII.chip },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithFont(160) },
   summary: { flex: 1, rowGap: 0 },
   changes: { paddingLeft: SPACING.sm, borderLeftWidth: 3 },
 });

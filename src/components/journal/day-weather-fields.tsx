@@ -121,7 +121,7 @@ export function DayWeatherFields({
       {failure && isFetchRequested && <WeatherFailureBanner failure={failure} />}
       <TextField
         label="Sky and wind"
-        placeholder="Sunny, gusty after lunch"
+        placeholder="Sunny and gusty"
         value={weather.weatherSummary}
         onChangeText={(weatherSummary) => setWeather({ ...weather, weatherSummary })}
         error={errors.weather?.weatherSummary?.message}

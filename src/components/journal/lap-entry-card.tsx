@@ -112,16 +112,12 @@ function LapRow({ lap, lapNumber, isBest, onToggle, onRemove }: Readonly<LapRowP
   const colors = useColors();
   const toggleLabel = lap.valid ? 'Strike' : 'Restore';
   return (
-    <Row
-      isWrapping
-      justify="space-between"
-      style={[styles.row, isBest && { backgroundColor: colors.bestLapSurface }]}
-    >
+    <Row isWrapping style={[styles.row, isBest && { backgroundColor: colors.bestLapSurface }]}>
       <Row>
         <LapTimeText lap={lap} lapNumber={lapNumber} />
         {isBest && <Text variant="label">Best</Text>}
       </Row>
-      <Row>
+      <Row style={styles.actions}>
         {canToggleLap(lap) && (
           <TextButton
             label={toggleLabel}
@@ -144,4 +140,5 @@ function LapRow({ lap, lapNumber, isBest, onToggle, onRemove }: Readonly<LapRowP
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingLeft: SPACING.lg, paddingRight: SPACING.sm, rowGap: 0 },
+  actions: { marginLeft: 'auto' },
 });

@@ -7,6 +7,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { ChartLabel } from '@/components/ui/chart-label';
 import { formatLapTime } from '@/domain/journal/lap-time';
 import { useColors } from '@/hooks/use-colors';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useLayoutWidth } from '@/hooks/use-layout-width';
 import { MS_PER_SECOND } from '@/utils/time-units';
 
@@ -15,7 +16,7 @@ const CHART_BOX = { left: 58, right: 22, top: 10, bottom: CHART_HEIGHT - 30 };
 const TICK_COUNT = 3;
 const MAX_AXIS_LABEL_COUNT = 7;
 const AXIS_CHARACTER_WIDTH = 8;
-const SPARKLINE = { width: 112, height: 64, margin: 8 };
+const SPARKLINE = { regularWidth: 112, narrowWidth: 64, height: 64, margin: 8 };
 const BEST_DOT_RADIUS = 6;
 const DOT_RADIUS = 3.5;
 const MAX_DOT_COUNT = 24;
@@ -92,7 +93,8 @@ function getSecondsDomain(timesMs: readonly number[]): [number, number] {
 
 /** The shape of the trend alone. The text beside it gives the figures. */
 export function LapSparkline({ timesMs }: Readonly<{ timesMs: readonly number[] }>): ReactNode {
-  const { width, height, margin } = SPARKLINE;
+  const { regularWidth, narrowWidth, height, margin } = SPARKLINE;
+  const width = useIsNarrowScreen() ? narrowWidth : regularWidth;
   const getX = scaleLinear([0, timesMs.length - 1], [margin, width - margin]);
   const getY = scaleLinear([Math.min(...timesMs), Math.max(...timesMs)], [height - margin, margin]);
   return (

@@ -9,6 +9,7 @@ import { NumberField } from '@/components/ui/number-field';
 import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { SUSPENSION_VALUE_UNIT } from '@/domain/journal/session-form';
 import { ADJUSTERS, getAdjusterLabel, type SuspensionKey } from '@/domain/journal/suspension';
 import { AXLES } from '@/domain/tires/axle';
@@ -84,5 +85,5 @@ function AdjusterField({
 
 const styles = StyleSheet.create({
   controls: { rowGap: 0 },
-  value: { flexGrow: 1, flexBasis: 64 },
+  value: { flexGrow: 1, flexBasis: scaleWithFont(64) },
 });

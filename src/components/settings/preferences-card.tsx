@@ -5,6 +5,7 @@ import { Card, CardSection } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { usePersistedStore } from '@/hooks/use-persisted-store';
 import { useStores } from '@/hooks/use-stores';
 
@@ -78,6 +79,6 @@ function PreferenceRow<Value>(
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 110 },
+  label: { flexBasis: scaleWithFont(110) },
   control: { flexGrow: 1, minWidth: 170, maxWidth: '100%' },
 });

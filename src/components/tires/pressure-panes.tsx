@@ -1,17 +1,20 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CardSection } from '@/components/ui/card';
-import { Divider, Row } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
+import { SplitRow } from '@/components/ui/split-row';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/theme';
 import { AXLE_LABELS } from '@/domain/tires/axle';
 import type { PressureTarget } from '@/domain/tires/calculate-pressures';
 import { type AxlePressures, describeTargetScope } from '@/domain/tires/describe-pressures';
 import type { TireCompound } from '@/domain/tires/tire-catalog';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 import { useUnits } from '@/hooks/use-units';
 import { formatValue } from '@/utils/units';
+
+const MIN_PANE_WIDTH = 140;
 
 export interface PaneTire extends AxlePressures {
   compound: TireCompound | undefined;
@@ -28,26 +31,24 @@ type KnownTire = PaneTire & { pressures: PressureTarget };
 /** The front and rear pressures side by side, as the largest figures of a card. */
 export function PressurePanes({ tires }: Readonly<{ tires: readonly KnownTire[] }>): ReactNode {
   return (
-    <Row align="stretch" style={styles.panes}>
-      {tires.map((tire, index) => (
-        <Fragment key={tire.axle}>
-          {index > 0 && <Divider isVertical />}
-          <CardSection accessible style={styles.pane}>
-            <Text variant="label">{getPaneLabel(tire)}</Text>
-            <PaneFigures pressures={tire.pressures} />
-          </CardSection>
-        </Fragment>
+    <SplitRow minCellWidth={MIN_PANE_WIDTH} isPadded={false}>
+      {tires.map((tire) => (
+        <CardSection key={tire.axle} accessible style={styles.pane}>
+          <Text variant="label">{getPaneLabel(tire)}</Text>
+          <PaneFigures pressures={tire.pressures} />
+        </CardSection>
       ))}
-    </Row>
+    </SplitRow>
   );
 }
 
 function PaneFigures({ pressures }: Readonly<{ pressures: PressureTarget }>): ReactNode {
   const { pressure } = useUnits();
+  const isNarrow = useIsNarrowScreen();
   return (
     <>
       <Metric
-        variant="metricValue"
+        variant={isNarrow ? 'title' : 'metricValue'}
         value={formatValue(pressures.hotPsi, pressure)}
         unit={`${pressure.symbol} hot`}
       />
@@ -74,6 +75,5 @@ export function TargetDetails({ target }: Readonly<{ target: PressureTarget }>):
 }
 
 const styles = StyleSheet.create({
-  panes: { gap: 0 },
-  pane: { flex: 1, gap: 0, paddingRight: SPACING.sm },
+  pane: { gap: 0, paddingRight: SPACING.xs },
 });

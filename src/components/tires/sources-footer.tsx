@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { SPACING } from '@/constants/theme';
 import { countSources } from '@/domain/tires/citations';
 import { describePressureBasis, joinAxleTexts } from '@/domain/tires/describe-pressures';
@@ -54,7 +55,7 @@ export function SourcesFooter({ name, tires }: Readonly<SourcesFooterProps>): Re
   );
 }
 
-const MIN_TEXT_WIDTH = 150;
+const MIN_TEXT_WIDTH = scaleWithFont(150);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, rowGap: 0 },

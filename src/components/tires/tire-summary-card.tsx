@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Metric } from '@/components/ui/metric';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { SPACING } from '@/constants/theme';
 import type { CompoundAdvice } from '@/domain/tires/advise-compound';
 import { joinAxleTexts } from '@/domain/tires/describe-pressures';
@@ -53,7 +54,9 @@ export function TireSummaryCard({
     <CardSection gap="sm">
       <Column>
         <Row isWrapping justify="space-between" style={styles.labelRow}>
-          <Text variant="label">{label}</Text>
+          <Text variant="label" style={styles.label}>
+            {label}
+          </Text>
           <VerdictChip verdict={verdict} />
         </Row>
         <Row gap="xs">
@@ -67,7 +70,7 @@ export function TireSummaryCard({
       </Text>
       {Boolean(note) && <Text variant="caption">{note}</Text>}
       {dryTires.some(({ hotPsi }) => hotPsi !== null) && (
-        <Row align="flex-start">
+        <Row isWrapping align="flex-start">
           {dryTires.map((tire) => (
             <PressureSummary key={tire.axle} tire={tire} hasLabel={tires.length > 1} />
           ))}
@@ -93,7 +96,7 @@ function PressureSummary({ tire, hasLabel }: Readonly<PressureSummaryProps>): Re
   const { pressure } = useUnits();
   const { pressures } = tire;
   return (
-    <Column isFlexible>
+    <Column style={styles.pressure}>
       {hasLabel && <Text variant="label">{getPaneLabel(tire)}</Text>}
       {pressures.kind === 'missing' ? (
         <Text variant="subheading">No figure</Text>
@@ -109,4 +112,6 @@ function PressureSummary({ tire, hasLabel }: Readonly<PressureSummaryProps>): Re
 
 const styles = StyleSheet.create({
   labelRow: { rowGap: SPACING.xs },
+  label: { flexGrow: 1, flexBasis: scaleWithFont(110) },
+  pressure: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithFont(120) },
 });

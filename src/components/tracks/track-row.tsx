@@ -31,7 +31,8 @@ export function TrackRow({
       <CheckRow
         role="radio"
         title={track.name}
-        subtitle={[location, describeTrack(track, distance)].filter(Boolean).join('\n')}
+        subtitle={location || undefined}
+        footnote={describeTrack(track, distance)}
         leading={<TrackBadge track={track} outline={outline} />}
         isChecked={isSelected}
         onPress={onSelect}

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -32,17 +33,22 @@ export function Button({
   isBusy = false,
 }: Readonly<ButtonProps>): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrowScreen();
   const { fill, border, text } = VARIANT_COLORS[variant];
   return (
     <Touchable
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, { backgroundColor: colors[fill], borderColor: colors[border] }]}
+      style={[
+        styles.button,
+        isNarrow && styles.narrow,
+        { backgroundColor: colors[fill], borderColor: colors[border] },
+      ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && !isBusy && <Icon name={icon} color={text} />}
-      <Text variant="heading" color={text} style={styles.label}>
+      <Text variant={isNarrow ? 'subheading' : 'heading'} color={text} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -61,5 +67,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     borderWidth: SIZES.border,
   },
+  narrow: { paddingHorizontal: SPACING.md },
   label: { textAlign: 'center' },
 });

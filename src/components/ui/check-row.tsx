@@ -10,6 +10,7 @@ import { ListRow } from './list-row';
 interface CheckRowProps {
   title: string;
   subtitle?: string;
+  footnote?: string;
   isChecked: boolean;
   onPress: () => void;
   /** Use "radio" when only one row of a list can be checked. */

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { scaleWithFont } from '@/constants/scale-with-font';
+
 import { Row } from './layout';
 
 /** Two fields side by side. */
@@ -16,5 +18,5 @@ export function FieldPair({
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithFont(130) },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_HEADER_FONT_SCALE, SPACING } from '@/constants/theme';
+import { scaleWithFont } from '@/constants/scale-with-font';
+import { MAX_HEADER_FONT_SCALE, SPACING, TEXT_STYLES } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { Icon } from './icon';
 import { Row } from './layout';
@@ -27,18 +29,24 @@ export function HeaderBar({
   leadingAction,
   trailingAction,
 }: Readonly<HeaderBarProps>): ReactNode {
+  const isNarrow = useIsNarrowScreen();
+  const isTitleSmall = isNarrow && title.length > MAX_NARROW_TITLE_LENGTH;
   return (
-    <Row role="toolbar" style={styles.bar}>
-      <View style={styles.leading}>{leadingAction && <HeaderButton {...leadingAction} />}</View>
+    <Row role="toolbar" style={[styles.bar, isNarrow && narrowStyles.bar]}>
+      <View style={[styles.leading, isNarrow && narrowStyles.leading]}>
+        {leadingAction && <HeaderButton {...leadingAction} />}
+      </View>
       <Text
         role="heading"
         variant="subheading"
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.title}
+        style={[styles.title, isTitleSmall && narrowStyles.title]}
       >
         {title}
       </Text>
-      <View style={styles.trailing}>{trailingAction && <HeaderButton {...trailingAction} />}</View>
+      <View style={[styles.trailing, isNarrow && narrowStyles.trailing]}>
+        {trailingAction && <HeaderButton {...trailingAction} />}
+      </View>
     </Row>
   );
 }
@@ -71,6 +79,8 @@ function HeaderButton({
 }
 
 const MIN_ACTION_WIDTH = 90;
+/** A longer title fits one line of a narrow screen only in a smaller size. */
+const MAX_NARROW_TITLE_LENGTH = 15;
 
 const styles = StyleSheet.create({
   bar: { minHeight: 48, paddingHorizontal: SPACING.md, gap: SPACING.xs },
@@ -84,4 +94,11 @@ const styles = StyleSheet.create({
   title: { textAlign: 'center' },
   button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   textOnly: { justifyContent: 'center', paddingHorizontal: SPACING.xs },
+});
+
+const narrowStyles = StyleSheet.create({
+  bar: { gap: 0 },
+  leading: { minWidth: scaleWithFont(64, MAX_HEADER_FONT_SCALE) },
+  trailing: { minWidth: scaleWithFont(78, MAX_HEADER_FONT_SCALE) },
+  title: { fontSize: TEXT_STYLES.body.fontSize },
 });

@@ -49,17 +49,14 @@ export function Row({
   return <View style={[rowStyle, style]} {...viewProps} />;
 }
 
-export function Divider({ isVertical = false }: Readonly<{ isVertical?: boolean }>): ReactNode {
+export function Divider(): ReactNode {
   const colorStyles = useColorStyles();
-  return (
-    <View style={[isVertical ? styles.vertical : styles.horizontal, colorStyles.fill.divider]} />
-  );
+  return <View style={[styles.divider, colorStyles.fill.divider]} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
   flexible: { flex: 1 },
-  horizontal: { height: SIZES.divider },
-  vertical: { width: SIZES.divider, alignSelf: 'stretch' },
+  divider: { height: SIZES.divider },
 });

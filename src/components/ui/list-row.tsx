@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { type ColorName, SIZES, SPACING, type TextVariant } from '@/constants/theme';
 
 import { Icon, type IconName } from './icon';
@@ -20,6 +21,8 @@ interface ListRowProps extends AccessibilityProps {
   /** A small caption above the title. */
   label?: string;
   subtitle?: string;
+  /** A caption below everything else, across the row's whole width. */
+  footnote?: string;
   leading?: ReactNode;
   /** A value or chip. It moves below the title when both do not fit on one line. */
   trailing?: ReactNode;
@@ -36,6 +39,7 @@ export function ListRow({
   titleColor,
   label,
   subtitle,
+  footnote,
   leading,
   trailing,
   accessory,
@@ -62,17 +66,23 @@ export function ListRow({
       </Row>
       {accessory}
       {icon && <Icon name={icon} color="textMuted" size={18} />}
+      {footnote !== undefined && (
+        <Text variant="caption" color="textMuted" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const rowStyle = [styles.row, footnote !== undefined && styles.withFootnote];
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
-    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+    <Touchable onPress={onPress} style={rowStyle} {...accessibilityProps}>
       {content}
     </Touchable>
   );
 }
 
-const MIN_TEXT_WIDTH = 140;
+const MIN_TEXT_WIDTH = scaleWithFont(120);
 
 const styles = StyleSheet.create({
   row: {
@@ -83,6 +93,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm + 2,
   },
-  body: { flex: 1 },
+  withFootnote: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  footnote: { width: '100%' },
+  body: { flex: 1, columnGap: SPACING.sm },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH, gap: 2 },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { FONTS, RADII, SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -28,6 +29,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: Readonly<SegmentedControlProps<Value>>): ReactNode {
   const colors = useColors();
+  const isCondensed = useIsNarrowScreen() && options.length > MAX_NARROW_OPTION_COUNT;
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
@@ -49,7 +51,11 @@ export function SegmentedControl<Value>({
                 { backgroundColor: isSelected ? colors.text : colors.surface },
               ]}
             >
-              <Text variant="captionBold" color={isSelected ? 'surface' : 'text'}>
+              <Text
+                variant="captionBold"
+                style={isCondensed && styles.condensed}
+                color={isSelected ? 'surface' : 'text'}
+              >
                 {option.label}
               </Text>
             </Touchable>
@@ -60,7 +66,11 @@ export function SegmentedControl<Value>({
   );
 }
 
+/** More labels fit a narrow screen only in the condensed face. */
+const MAX_NARROW_OPTION_COUNT = 3;
+
 const styles = StyleSheet.create({
+  condensed: { fontFamily: FONTS.heading },
   field: { gap: SPACING.xs },
   track: {
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { SIZES, SPACING } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
 
@@ -22,7 +23,8 @@ export function SplitRow({
   children,
 }: Readonly<SplitRowProps>): ReactNode {
   const colors = useColors();
-  const cellStyle = { flexBasis: minCellWidth, backgroundColor: colors.surface };
+  const flexBasis = minCellWidth === 'auto' ? minCellWidth : scaleWithFont(minCellWidth);
+  const cellStyle = { flexBasis, backgroundColor: colors.surface };
   // The row's color shows through the gaps as a divider, in either arrangement.
   return (
     <View style={[styles.row, { backgroundColor: colors.divider }]}>
@@ -39,6 +41,6 @@ export function SplitRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.divider },
-  cell: { flexGrow: 1 },
+  cell: { flexGrow: 1, flexShrink: 1 },
   section: { paddingRight: SPACING.md },
 });
