@@ -68,7 +68,7 @@ test('capture and result', async ({ page, context }) => {
   await captureScreen(page, 'wear/correction');
   await context.setOffline(true);
   await page.getByRole('button', { name: 'Choose blistering' }).click();
-  await page.getByText('Needs connection').waitFor();
+  await page.getByRole('heading', { name: 'Needs connection' }).waitFor();
   await captureScreen(page, 'wear/offline');
   await context.setOffline(false);
   await expect(page.getByText('Stop and see the tire vendor')).toBeVisible({ timeout: 60_000 });
