@@ -65,7 +65,7 @@ export function PressureCheckScreen(): ReactNode {
         )}
         <Card>
           <CardSection>
-            <Row align="flex-start" gap="md">
+            <Row isWrapping align="stretch" gap="md">
               {axles.map(({ axle, pressures, readings: completeReadings }) => (
                 <ReadingFields
                   key={axle}

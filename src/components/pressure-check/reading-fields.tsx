@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/layout';
 import { NumberField } from '@/components/ui/number-field';
 import { Text } from '@/components/ui/text';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { TEXT_STYLES } from '@/constants/theme';
 import { checkPressure, type PressureReadings } from '@/domain/pressure-check/check-pressure';
 import {
@@ -44,7 +45,7 @@ export function ReadingFields({
 }: Readonly<ReadingFieldsProps>): ReactNode {
   const { pressure } = useUnits();
   return (
-    <Column isFlexible gap="md">
+    <Column gap="md" style={styles.column}>
       <Column gap="xs">
         <NumberField
           label={`${AXLE_LABELS[axle]} hot`}
@@ -97,6 +98,13 @@ function FieldStatus({ pressures, readings }: Readonly<FieldStatusProps>): React
 }
 
 const styles = StyleSheet.create({
-  // Matches the headline's height, so that the two columns stay level.
+  // The cold fields stay level when only one status takes two lines.
+  column: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: scaleWithFont(120),
+    justifyContent: 'space-between',
+  },
+  // Matches the headline's height, so that the cold field does not move when the answer appears.
   hint: { minHeight: TEXT_STYLES.subheading.lineHeight },
 });

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { WeatherFailureBanner } from '@/components/weather/weather-failure-banner';
 import { WeatherNote } from '@/components/weather/weather-note';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { SPACING } from '@/constants/theme';
 import {
   describeEstimate,
@@ -22,7 +23,7 @@ import { useUnits } from '@/hooks/use-units';
 import type { WeatherFetch } from '@/hooks/use-weather-fetch';
 import { formatDegrees } from '@/utils/units';
 
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = scaleWithFont(124);
 
 interface WeatherSectionProps {
   selection: RidingSelection;
@@ -142,7 +143,7 @@ function OriginRow({ text, children }: Readonly<{ text: string; children: ReactN
 
 const styles = StyleSheet.create({
   section: { paddingHorizontal: SPACING.lg },
-  row: { rowGap: 0 },
+  row: { rowGap: 0, columnGap: SPACING.md },
   text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH, paddingVertical: SPACING.xs },
   note: { paddingBottom: SPACING.md, paddingTop: SPACING.xs },
 });

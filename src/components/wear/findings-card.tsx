@@ -6,6 +6,7 @@ import { Card, CardSection } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
+import { scaleWithFont } from '@/constants/scale-with-font';
 import { SIZES, SPACING } from '@/constants/theme';
 import { describeZone, getZoneSeverities } from '@/domain/wear/describe-wear';
 import type { TireWear, ZoneWear } from '@/domain/wear/tire-wear';
@@ -15,6 +16,7 @@ import { useColors } from '@/hooks/use-colors';
 import { WearPhoto } from './wear-photo';
 
 const ARCH_WIDTH = 230;
+const MIN_CELL_WIDTH = 94;
 /** A longer title takes two lines, or it would push the third zone off a small phone's row. */
 const MAX_TITLE_LINE_LENGTH = 10;
 
@@ -106,7 +108,7 @@ const styles = StyleSheet.create({
   zones: { gap: 0, marginLeft: -SIZES.divider },
   cell: {
     flexGrow: 1,
-    minWidth: '33%',
+    flexBasis: scaleWithFont(MIN_CELL_WIDTH),
     paddingHorizontal: SPACING.sm,
     paddingTop: SPACING.sm,
     borderLeftWidth: SIZES.divider,
