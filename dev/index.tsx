@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './stand-ins/covered-screens.css';
 
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';

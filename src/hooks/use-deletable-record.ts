@@ -1,4 +1,4 @@
-import { type Href, useRouter } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import { useState } from 'react';
 
 import type { RecordKind, RecordsByKind } from '@/domain/records/record-kinds';
@@ -15,7 +15,6 @@ export function useDeletableRecord<Kind extends RecordKind>(
   kind: Kind,
   id: string,
 ): [record: RecordsByKind[Kind] | undefined, deleteRecord: (parentHref: Href) => Promise<void>] {
-  const router = useRouter();
   const { journal } = useStores();
   const write = useWrite();
   const table = useRecords(kind);

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 
 import type { AdvisedSetup } from '@/domain/journal/advised-setup';
 import type { TrackDay } from '@/domain/journal/track-day';
@@ -14,7 +14,6 @@ interface RidingDay {
 
 /** Finds the journal's day on `date` for the bike and track that the Tires tab has selected. */
 export function useRidingDay({ bike, track }: RidingSelection, date: string): RidingDay {
-  const router = useRouter();
   const day = useRecords('trackDay')
     .getAll()
     .find(

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -11,7 +11,6 @@ import { useSyncState } from '@/hooks/use-sync-state';
 import { describePendingCount } from './describe-sync-state';
 
 export function SignInCard(): ReactNode {
-  const router = useRouter();
   const { status, email } = useAccount();
   const { pendingCount } = useSyncState();
   const hasAccount = email !== '';

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,7 +30,6 @@ export function BikeSummaryCard({
   onChangeBike,
   onEditBike,
 }: Readonly<BikeSummaryCardProps>): ReactNode {
-  const router = useRouter();
   const { count, noun, detail } = describeCounts(counts);
   const displacement = bike.displacementCc === null ? '' : ` · ${bike.displacementCc} cc`;
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { BikePickerSheet } from '@/components/garage/bike-picker-sheet';
@@ -26,7 +26,6 @@ export function ClassResultsHeader({
   bike,
   results,
 }: Readonly<ClassResultsHeaderProps>): ReactNode {
-  const router = useRouter();
   const { bikeId, classes, update } = useClassFinder();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const missingFigures = getMissingFigures(

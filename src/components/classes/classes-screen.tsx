@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
 
 import { NumberPlatesDrawing } from '@/components/drawings/number-plates-drawing';
@@ -59,7 +59,6 @@ function OrganizationList({
 }
 
 function BikePrompt(): ReactNode {
-  const router = useRouter();
   return (
     <ScrollContent>
       <EmptyState

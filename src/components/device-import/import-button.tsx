@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -8,7 +8,6 @@ export function ImportButton({
   dayId,
   sessionId,
 }: Readonly<{ dayId: string; sessionId?: string }>): ReactNode {
-  const router = useRouter();
   const params = sessionId === undefined ? { dayId } : { dayId, sessionId };
   return (
     <Button

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { BikeScene } from '@/components/drawings/bike-scene';
@@ -18,12 +18,14 @@ import { BikeCard } from './bike-card';
 import { DeleteBikeDialog } from './delete-bike-dialog';
 import { SwipeToDelete } from './swipe-to-delete';
 
+function addBike(): void {
+  router.push('/bike-editor');
+}
+
 export function GarageScreen(): ReactNode {
-  const router = useRouter();
   // The newest bike comes first, so that it is in view after it is added.
   const bikes = useBikes().toReversed();
   const [bikeToDelete, setBikeToDelete] = useState<Bike | null>(null);
-  const addBike = (): void => router.push('/bike-editor');
 
   if (bikes.length === 0) {
     return (

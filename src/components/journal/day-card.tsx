@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -30,7 +30,6 @@ interface DayCardProps {
 }
 
 export function DayCard({ day, isPersonalBest, outline }: Readonly<DayCardProps>): ReactNode {
-  const router = useRouter();
   const tables = useRecordTables();
   const { track, trackName, bikeName } = useDayContext(day);
   const isNarrow = useIsNarrowScreen();

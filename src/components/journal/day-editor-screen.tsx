@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MissingScreen } from '@/components/navigation/missing-screen';
@@ -23,7 +23,6 @@ export function DayEditorScreen(): ReactNode {
 }
 
 function DayEditor({ day, setup }: Readonly<{ day?: TrackDay; setup?: string }>): ReactNode {
-  const router = useRouter();
   const isFromAdvice = setup !== undefined;
 
   function openNewDay(dayId: string): void {

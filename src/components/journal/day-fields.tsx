@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -26,7 +26,6 @@ const EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** The date, track, direction and bike of a day, each with its picker. */
 export function DayFields({ form }: Readonly<{ form: DayForm }>): ReactNode {
-  const router = useRouter();
   const { distance } = useUnits();
   const { control, setValue } = form;
   const { errors } = useFormState({ control });

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ImportButton } from '@/components/device-import/import-button';
@@ -17,7 +17,6 @@ import { DeleteButton } from './delete-button';
 import { NotesCard } from './notes-card';
 
 export function DayScreen({ dayId }: Readonly<{ dayId: string }>): ReactNode {
-  const router = useRouter();
   const [day, deleteDay] = useDeletableRecord('trackDay', dayId);
   if (!day) return <MissingScreen subject="track day" />;
   return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -51,7 +51,8 @@ export function DaySessions({ day }: Readonly<{ day: TrackDay }>): ReactNode {
             <Text variant="label">{CHART_TITLE}</Text>
             <LapTrendChart
               title={CHART_TITLE}
-              points={bests.map(({ session, timeMs }) => ({ label: `S${session.number}`, timeMs }))}
+              points={bests}
+              getLabel={({ session }) => `S${session.number}`}
             />
           </CardSection>
         </Card>
@@ -103,10 +104,10 @@ interface SessionRowProps {
 }
 
 function SessionRow({ session, previous, timeZone, isBest }: Readonly<SessionRowProps>): ReactNode {
-  const router = useRouter();
   const colors = useColors();
   const formats = useSettingFormats();
-  const laps = getSessionLaps(useRecordTables(), session.id);
+  const tables = useRecordTables();
+  const laps = getSessionLaps(tables, session.id);
   const bestLap = findBestLap(laps);
   const changes = previous ? listSettingChanges(previous, session, formats) : [];
   return (

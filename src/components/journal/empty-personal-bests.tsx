@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { StopwatchDrawing } from '@/components/drawings/stopwatch-drawing';
@@ -10,7 +10,6 @@ import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 
 export function EmptyPersonalBests(): ReactNode {
-  const router = useRouter();
   return (
     <Column gap="md">
       <EmptyState

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { PitBoardDrawing } from '@/components/drawings/pit-board-drawing';
@@ -24,10 +24,12 @@ import { LatestBestCard } from './latest-best-card';
 
 const ADD_DAY_LABEL = 'Add a track day';
 
+function addDay(): void {
+  router.push('/day-editor');
+}
+
 export function JournalScreen(): ReactNode {
-  const router = useRouter();
   const isEmpty = useRecordTables().trackDay.getAll().length === 0;
-  const addDay = (): void => router.push('/day-editor');
   return (
     <TabScreen
       title="Journal"
@@ -42,7 +44,7 @@ export function JournalScreen(): ReactNode {
         )
       }
     >
-      {isEmpty ? <EmptyJournal onAddDay={addDay} /> : <DayList />}
+      {isEmpty ? <EmptyJournal /> : <DayList />}
     </TabScreen>
   );
 }
@@ -83,7 +85,7 @@ function DayList(): ReactNode {
   );
 }
 
-function EmptyJournal({ onAddDay }: Readonly<{ onAddDay: () => void }>): ReactNode {
+function EmptyJournal(): ReactNode {
   return (
     <ScrollContent>
       <EmptyState
@@ -91,7 +93,7 @@ function EmptyJournal({ onAddDay }: Readonly<{ onAddDay: () => void }>): ReactNo
         title="No track days yet"
         message="Log your sessions in the paddock, with or without a signal."
       >
-        <Button label={ADD_DAY_LABEL} onPress={onAddDay} />
+        <Button label={ADD_DAY_LABEL} onPress={addDay} />
       </EmptyState>
       <Card>
         <ListRow

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { ChartLabel } from '@/components/ui/chart-label';
+import { type BestLap, findFastest } from '@/domain/journal/best-lap';
 import { formatLapTime } from '@/domain/journal/lap-time';
 import { useColors } from '@/hooks/use-colors';
 import { useIsNarrowScreen } from '@/hooks/use-is-narrow-screen';
@@ -24,24 +25,31 @@ const MAX_DOT_COUNT = 24;
 type Point = [x: number, y: number];
 
 interface LapTrendChartProps {
-  /** Names the chart for screen readers, which also hear each point. */
+  /** Names the chart for screen readers, which also hear its points. */
   title: string;
   /** At least two, in riding order. */
-  points: readonly { label: string; timeMs: number }[];
+  points: readonly BestLap[];
+  getLabel: (point: BestLap) => string;
 }
 
 /** Lap times from left to right. The line falls as the rider gets faster. */
-export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): ReactNode {
+export function LapTrendChart({
+  title,
+  points,
+  getLabel,
+}: Readonly<LapTrendChartProps>): ReactNode {
   const colors = useColors();
   const [width, onLayout] = useLayoutWidth();
   const timesMs = points.map(({ timeMs }) => timeMs);
   const { left, right, top, bottom } = CHART_BOX;
   const getX = scaleLinear([0, points.length - 1], [left, width - right]);
   const getY = scaleLinear(getSecondsDomain(timesMs), [bottom, top]).nice(TICK_COUNT);
-  const labelWidth = AXIS_CHARACTER_WIDTH * Math.max(...points.map(({ label }) => label.length));
+  const keyPoints = selectKeyPoints(points);
+  const labelWidth =
+    AXIS_CHARACTER_WIDTH * Math.max(...keyPoints.map((point) => getLabel(point).length));
   const labelCount = Math.min(MAX_AXIS_LABEL_COUNT, (width - left - right) / labelWidth);
   const labelStep = Math.max(1, Math.ceil(points.length / labelCount));
-  const summary = points.map(({ label, timeMs }) => `${label}: ${formatLapTime(timeMs)}`);
+  const summary = keyPoints.map((point) => `${getLabel(point)}: ${formatLapTime(point.timeMs)}`);
 
   return (
     <View
@@ -68,9 +76,14 @@ export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): 
               </G>
             ))}
           {points.map(
-            ({ label }, index) =>
+            (point, index) =>
               (points.length - 1 - index) % labelStep === 0 && (
-                <ChartLabel key={index} x={getX(index)} y={CHART_HEIGHT - 4} text={label} />
+                <ChartLabel
+                  key={index}
+                  x={getX(index)}
+                  y={CHART_HEIGHT - 4}
+                  text={getLabel(point)}
+                />
               ),
           )}
           <TrendLine
@@ -81,6 +94,13 @@ export function LapTrendChart({ title, points }: Readonly<LapTrendChartProps>): 
       )}
     </View>
   );
+}
+
+/** Returns every point of a short trend, and the first, fastest and last of a long one. */
+function selectKeyPoints(points: readonly BestLap[]): readonly BestLap[] {
+  if (points.length <= MAX_DOT_COUNT) return points;
+  const keyPoints = new Set([points[0], findFastest(points), points.at(-1)]);
+  return points.filter((point) => keyPoints.has(point));
 }
 
 /** Spans whole seconds, so that the axis has at least two ticks. */

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
@@ -18,7 +18,6 @@ import { LoggedTires } from './logged-tires';
 
 /** The setup of the selected bike's best session at the selected track, when there is one. */
 export function LastTimeHere(): ReactNode {
-  const router = useRouter();
   const tables = useRecordTables();
   const { temperature } = useUnits();
   const { bike, track } = useRidingConditions();

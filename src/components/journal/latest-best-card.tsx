@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card, CardSection } from '@/components/ui/card';
@@ -17,7 +17,6 @@ import { LapSparkline } from './lap-trend-chart';
 export function LatestBestCard({
   personalBests,
 }: Readonly<{ personalBests: readonly PersonalBest[] }>): ReactNode {
-  const router = useRouter();
   const [latest] = personalBests;
   const trackCount = new Set(personalBests.map(({ day }) => day.trackId)).size;
   const detail = latest ? `${formatCount(trackCount, 'track')} ›` : '›';

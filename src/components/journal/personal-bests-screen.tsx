@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { TrackBadge } from '@/components/tracks/track-badge';
@@ -26,19 +26,25 @@ import { getSessionHref } from './journal-links';
 import { LapTrendChart } from './lap-trend-chart';
 
 export function PersonalBestsScreen(): ReactNode {
+  return (
+    <DetailScreen title="Personal bests" backLabel="Journal" backHref="/journal">
+      <PersonalBestList />
+    </DetailScreen>
+  );
+}
+
+function PersonalBestList(): ReactNode {
   const outlines = useTrackOutlines();
   const personalBests = calculatePersonalBests(useRecordTables());
   return (
-    <DetailScreen title="Personal bests" backLabel="Journal" backHref="/journal">
-      <ListContent
-        data={personalBests}
-        keyExtractor={({ day }) => getScopeKey(day)}
-        renderItem={({ item }) => (
-          <PersonalBestCard best={item} outline={outlines.get(item.day.trackId)} />
-        )}
-        ListEmptyComponent={EmptyPersonalBests}
-      />
-    </DetailScreen>
+    <ListContent
+      data={personalBests}
+      keyExtractor={({ day }) => getScopeKey(day)}
+      renderItem={({ item }) => (
+        <PersonalBestCard best={item} outline={outlines.get(item.day.trackId)} />
+      )}
+      ListEmptyComponent={EmptyPersonalBests}
+    />
   );
 }
 
@@ -46,7 +52,6 @@ function PersonalBestCard({
   best,
   outline,
 }: Readonly<{ best: PersonalBest; outline: string | undefined }>): ReactNode {
-  const router = useRouter();
   const { day, session, dayBests } = best;
   const { track, trackName, scopeLabel } = useDayContext(day);
   const years = new Set(dayBests.map((dayBest) => getYear(dayBest.day)));
@@ -67,10 +72,8 @@ function PersonalBestCard({
         {dayBests.length > 1 && (
           <LapTrendChart
             title="Best lap by day"
-            points={dayBests.map((dayBest) => ({
-              label: formatCalendarDate(dayBest.day.date, datePattern),
-              timeMs: dayBest.timeMs,
-            }))}
+            points={dayBests}
+            getLabel={(dayBest) => formatCalendarDate(dayBest.day.date, datePattern)}
           />
         )}
       </CardSection>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { MissingScreen } from '@/components/navigation/missing-screen';
@@ -25,7 +25,6 @@ import { SessionSummaryCard } from './session-summary-card';
 import { SettingChangesCard } from './setting-changes';
 
 export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): ReactNode {
-  const router = useRouter();
   const { journal } = useStores();
   const write = useWrite();
   const tables = useRecordTables();

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AccountCard } from '@/components/account/account-card';
@@ -15,7 +15,6 @@ import { PermissionsCard } from './permissions-card';
 import { PreferencesCard } from './preferences-card';
 
 export function SettingsScreen(): ReactNode {
-  const router = useRouter();
   return (
     <TabScreen title="Settings">
       <ScrollContent>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +14,6 @@ interface BikeRowProps {
 
 /** The selected bike, or the prompt to add the first one. */
 export function BikeRow({ bike, onChooseBike }: Readonly<BikeRowProps>): ReactNode {
-  const router = useRouter();
   const colors = useColors();
   if (!bike) {
     return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { BikePickerSheet } from '@/components/garage/bike-picker-sheet';
@@ -21,7 +21,6 @@ export function SelectorSheet({
   selection,
   onClose,
 }: Readonly<SelectorSheetProps>): ReactNode {
-  const router = useRouter();
   const { bike, track, selectBike, updateInputs } = selection;
 
   const updateAndClose: typeof updateInputs = (changes) => {

@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useIsFocused, router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -27,7 +27,6 @@ import { TemperatureSteppers } from './temperature-steppers';
 import { WeatherSection } from './weather-section';
 
 export function TireSelectorScreen(): ReactNode {
-  const router = useRouter();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const selection = useRidingConditions();

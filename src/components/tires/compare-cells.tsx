@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ComponentType, createContext, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -173,7 +173,6 @@ function DurabilityCell({ advice: { compound } }: Readonly<CellProps>): ReactNod
 }
 
 function SourcesCell({ advice: { compound } }: Readonly<CellProps>): ReactNode {
-  const router = useRouter();
   const label = formatCount(compound.sourceIds.length, 'source');
   return (
     <Touchable

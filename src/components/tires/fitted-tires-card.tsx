@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SessionFromFittedButton } from '@/components/journal/session-from-advice-button';
@@ -26,7 +26,6 @@ const PROMPT_TEXT = 'Get a verdict and pressures for the tires you already have.
 
 /** The verdict and pressures of the tires on the selected bike, or a prompt to name them. */
 export function FittedTiresCard(): ReactNode {
-  const router = useRouter();
   const { bike, conditions, compounds, options } = useTireAdviceInputs();
   if (!bike) {
     return (

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LastTimeHere } from '@/components/journal/last-time-here';
@@ -29,7 +29,6 @@ import { TireSetCard } from './tire-set-card';
 import { TireSummaryCard } from './tire-summary-card';
 
 export function ResultScreen(): ReactNode {
-  const router = useRouter();
   const { conditions, options } = useTireAdviceInputs();
   return (
     <DetailScreen
@@ -43,8 +42,11 @@ export function ResultScreen(): ReactNode {
   );
 }
 
+function openSet({ id }: TireSet): void {
+  router.push({ pathname: '/tire-set', params: { id } });
+}
+
 function RankedSets(): ReactNode {
-  const router = useRouter();
   const { bike, conditions, compounds, options } = useTireAdviceInputs();
   // The top set is painted first, then the rest of the header, and then the rows below the fold.
   const areRowsMounted = useIncrementalCount(2) === 2;
@@ -55,7 +57,6 @@ function RankedSets(): ReactNode {
   const coldDayNote = describeColdDay(conditions);
   const allTires = sets.flatMap(({ front, rear }) => [front, rear]);
   const allowance = describeNoWarmersAllowance(allTires, options.units.pressure);
-  const openSet = ({ id }: TireSet): void => router.push({ pathname: '/tire-set', params: { id } });
 
   const header = (
     <>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -39,7 +39,6 @@ interface SourcesFooterProps {
 }
 
 export function SourcesFooter({ name, tires }: Readonly<SourcesFooterProps>): ReactNode {
-  const router = useRouter();
   const compounds = [...new Set(tires.flatMap(({ compound }) => compound ?? []))];
   const label = formatCount(countSources(compounds), 'source');
   const ids = compounds.map(({ id }) => id).join(',');

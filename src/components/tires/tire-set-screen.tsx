@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SessionFromAdviceButton } from '@/components/journal/session-from-advice-button';
@@ -29,7 +29,6 @@ const POSITION_LABELS: Record<TireCompound['position'], string> = {
 
 /** One set, followed by every compound of its product line. */
 export function TireSetScreen(): ReactNode {
-  const router = useRouter();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { bike, conditions, compounds, options } = useTireAdviceInputs();
   const sets = rankTireSets({ ...conditions, tireType: 'both' }, compounds, options);

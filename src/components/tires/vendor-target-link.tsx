@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -20,7 +20,6 @@ export function VendorTargetLink({
   tires,
   isProminent = false,
 }: Readonly<VendorTargetLinkProps>): ReactNode {
-  const router = useRouter();
   const hasTarget = tires.some(({ pressures }) => pressures.kind === 'vendor');
   const tireParams = tires.map(({ axle, tire }): [string, string] =>
     tire.compoundId === null ? [`${axle}Name`, tire.name] : [`${axle}Id`, tire.compoundId],

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ImportButton } from '@/components/device-import/import-button';
@@ -20,7 +20,6 @@ export function SessionTraceAction({
   session,
   selectedLapId = '',
 }: Readonly<SessionTraceActionProps>): ReactNode {
-  const router = useRouter();
   const tables = useRecordTables();
   if (session.traceOutline === null) return <ImportButton dayId={day.id} sessionId={session.id} />;
   if (listLapChoices(tables, day, session).length < 2) return null;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -44,7 +44,6 @@ export function TracePlaceholder({
   outline,
   onRetry,
 }: Readonly<TracePlaceholderProps>): ReactNode {
-  const router = useRouter();
   const colors = useColors();
   return (
     <Card>

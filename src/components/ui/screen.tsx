@@ -1,4 +1,4 @@
-import { type Href, useRouter } from 'expo-router';
+import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -67,7 +67,6 @@ export function DetailScreen({
   action,
   children,
 }: Readonly<DetailScreenProps>): ReactNode {
-  const router = useRouter();
   const label = backLabelsByRoute[usePreviousRouteName() ?? ''] ?? backLabel;
   const goBack = (): void => (router.canDismiss() ? router.back() : router.replace(backHref));
   return (

@@ -1,10 +1,9 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
 
 export function AddWearPhotosButton({ dayId }: Readonly<{ dayId: string }>): ReactNode {
-  const router = useRouter();
   return (
     <Button
       label="Add tire wear photos"

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -85,7 +85,6 @@ export function AnalysisStatus({
 }
 
 function PendingStatus(): ReactNode {
-  const router = useRouter();
   const { sync } = useStores();
   const { status } = useAccount();
   const colors = useColors();

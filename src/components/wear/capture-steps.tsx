@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +27,6 @@ interface CaptureStepsProps {
 
 /** One step for each zone. A photo is saved as it is taken, so closing loses nothing. */
 export function CaptureSteps({ subject, retakeZone }: Readonly<CaptureStepsProps>): ReactNode {
-  const router = useRouter();
   const goBack = useGoBack();
   const sessionTire = { sessionId: subject.session.id, tire: subject.tire };
   const { wear, analyze } = useTireWear(subject);

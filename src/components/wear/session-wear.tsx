@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
@@ -12,7 +12,6 @@ import { getCaptureHref, getWearHref } from './wear-links';
 
 /** The wear of a session's two tires. */
 export function SessionWear({ day, session }: Readonly<Omit<WearSubject, 'tire'>>): ReactNode {
-  const router = useRouter();
   return (
     <>
       <SectionHeading title="Tire wear" />

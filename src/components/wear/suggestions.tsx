@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { BasisRow } from '@/components/tires/sources-footer';
@@ -38,7 +38,6 @@ export function Suggestions({
   subject,
   controls: { wear, sessionVerdict },
 }: Readonly<SuggestionsProps>): ReactNode {
-  const router = useRouter();
   const { temperature } = useUnits();
   const { day, session, tire } = subject;
   const [first, ...others] = wear.suggestions;

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { TireCameraDrawing } from '@/components/drawings/tire-camera-drawing';
@@ -21,7 +21,6 @@ import { WearGuideRow } from './wear-guide-row';
 
 /** Asks which of the day's sessions and which tire the photos are for. */
 export function TireChooser({ day }: Readonly<{ day: TrackDay }>): ReactNode {
-  const router = useRouter();
   const goBack = useGoBack();
   const sessions = getDaySessions(useRecordTables(), day.id);
   const [selectedId, setSelectedId] = useState<string>();

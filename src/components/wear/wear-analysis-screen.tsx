@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { getSessionHref } from '@/components/journal/journal-links';
@@ -29,7 +29,6 @@ export function WearAnalysisScreen(): ReactNode {
 }
 
 function WearAnalysis({ subject }: Readonly<{ subject: WearSubject }>): ReactNode {
-  const router = useRouter();
   const { day, session, tire } = subject;
   const controls = useTireWear(subject);
   const { wear } = controls;

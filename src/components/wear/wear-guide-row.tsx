@@ -1,11 +1,10 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
 
 /** A Card row that opens the wear guide. */
 export function WearGuideRow(): ReactNode {
-  const router = useRouter();
   return (
     <ListRow
       title="Tire wear guide"
