@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
 
 import { NumberPlatesDrawing } from '@/components/drawings/number-plates-drawing';
@@ -52,7 +52,8 @@ function ClassResults({
 function OrganizationList({
   sections,
 }: Readonly<{ sections: readonly ComponentProps<typeof OrganizationSection>[] }>): ReactNode {
-  const mountedCount = useIncrementalCount(sections.length);
+  // A preloaded tab needs only the card that is in view when it opens.
+  const mountedCount = useIncrementalCount(useIsFocused() ? sections.length : 1);
   return sections
     .slice(0, mountedCount)
     .map((section) => <OrganizationSection key={section.organization.id} {...section} />);
