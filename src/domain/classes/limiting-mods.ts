@@ -6,7 +6,7 @@ import type { RaceBike, RaceClass } from './race-class';
 
 export interface LimitingMod {
   mod: Mod;
-  /** The classes that forbid the mod and that the bike would otherwise enter. */
+  /** The classes that forbid the mod and that the stock bike would enter. */
   classes: RaceClass[];
   /** For a displacement change, the classes that allow it but not at the new displacement. */
   outOfRangeClasses: RaceClass[];
@@ -15,8 +15,6 @@ export interface LimitingMod {
   /** The other mods that keep them closed. */
   otherMods: Mod[];
 }
-
-type ModifiedBike = RaceBike & Pick<Bike, 'stockDisplacementCc'>;
 
 interface BlockedClass {
   raceClass: RaceClass;
@@ -44,24 +42,18 @@ function summarizeMod(mod: Mod, blockedClasses: readonly BlockedClass[]): Limiti
   };
 }
 
-/** Whether the bike would enter the class at stock, or as built without the `blockingMods`. */
-function isOtherwiseEligible(
-  bike: ModifiedBike,
-  { raceClass, blockingMods }: BlockedClass,
-): boolean {
-  const displacementCc = bike.stockDisplacementCc ?? bike.displacementCc;
-  const builds: RaceBike[] = [{ ...bike, mods: [], displacementCc }];
-  if (!blockingMods.includes('displacement_change')) {
-    builds.push({ ...bike, mods: bike.mods.filter((mod) => !blockingMods.includes(mod)) });
-  }
-  return builds.some((build) => checkEligibility(build, raceClass).status === 'eligible');
-}
-
 /** Returns the mods that close a class to the bike, the most costly first. */
-export function findLimitingMods(bike: ModifiedBike, classes: readonly RaceClass[]): LimitingMod[] {
+export function findLimitingMods(
+  bike: RaceBike & Pick<Bike, 'stockDisplacementCc'>,
+  classes: readonly RaceClass[],
+): LimitingMod[] {
+  const stockBike: RaceBike = { ...bike, mods: [], displacementCc: bike.stockDisplacementCc };
   const blockedClasses = classes
     .map((raceClass) => ({ raceClass, blockingMods: getBlockingMods(bike, raceClass) }))
-    .filter((blocked) => blocked.blockingMods.length > 0 && isOtherwiseEligible(bike, blocked));
+    .filter(
+      ({ raceClass, blockingMods }) =>
+        blockingMods.length > 0 && checkEligibility(stockBike, raceClass).status === 'eligible',
+    );
 
   return bike.mods
     .flatMap((mod) => {
