@@ -61,7 +61,11 @@ it.each(['psi', 'bar'])('never warns a rider who follows the pressures shown in 
       }))
       .map((readings) => checkPressure(readings, target))
       .filter(
-        (check) => check.position !== 'inside' || check.isRiseHigh || check.isStartBelowMinimum,
+        (check) =>
+          check.position !== 'inside' ||
+          check.isRiseHigh ||
+          check.isRiseLow ||
+          check.isStartBelowMinimum,
       ),
   );
 

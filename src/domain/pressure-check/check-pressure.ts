@@ -31,7 +31,7 @@ export interface PressureAdvice {
   position: 'below' | 'inside' | 'above';
   /** True after a rise above MAX_NORMAL_RISE_PSI, when no air is let out. */
   isRiseHigh: boolean;
-  /** True after a rise below MIN_NORMAL_RISE_PSI that ended under the target's `hotPsi`. */
+  /** True after a rise below MIN_NORMAL_RISE_PSI that ended below the target's `hotRange`. */
   isRiseLow: boolean;
   /** True when the minimum cold pressure reduced the amount to let out, possibly to 0. */
   isLimitedByMinimum: boolean;
@@ -122,7 +122,8 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
   const { hotPsi, coldPsi } = readings;
   const minColdPsi = getMinColdPsi(target);
   const position = getPosition(hotPsi, target);
-  const isRiseHigh = classifyRise(readings) === 'high';
+  const rise = classifyRise(readings);
+  const isRiseHigh = rise === 'high';
 
   const addedPsi = position === 'below' ? getAdjustmentPsi(target.hotRange.min - hotPsi) : 0;
   const excessPsi =
@@ -135,7 +136,7 @@ export function checkPressure(readings: PressureReadings, target: PressureTarget
     amountPsi: addedPsi + releasedPsi,
     position,
     isRiseHigh,
-    isRiseLow: classifyRise(readings) === 'low' && exceedsLimit(target.hotPsi, hotPsi),
+    isRiseLow: rise === 'low' && position === 'below',
     isLimitedByMinimum: releasedPsi < excessPsi,
     isStartBelowMinimum: coldPsi !== null && exceedsLimit(minColdPsi, coldPsi),
     nextColdPsi: getNextColdPsi(coldPsi, addedPsi - releasedPsi, isRiseHigh, target),
