@@ -255,6 +255,6 @@ describe('a trace from another phone', () => {
     await pressControl(/^Lap 1 · 1:02/, 'radio');
 
     expect(screen.getByText('Lap 2 was 2.0 s faster')).toBeOnTheScreen();
-    expect(screen.getByRole('slider', { name: 'Position on the lap' })).toBeOnTheScreen();
+    expect(screen.getByRole('adjustable', { name: 'Position on the lap' })).toBeOnTheScreen();
   });
 });

@@ -65,7 +65,8 @@ export function CursorReadout({
   return (
     <CardSection
       accessible
-      role="slider"
+      // iOS derives no adjustable trait from role="slider".
+      accessibilityRole="adjustable"
       aria-label="Position on the lap"
       aria-valuemin={0}
       aria-valuemax={maxIndex}

@@ -62,7 +62,8 @@ export function DayChart({ onSelectHour, ...plotProps }: Readonly<DayChartProps>
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label="Hour of the day"
         aria-valuemin={FIRST_RIDING_HOUR}
         aria-valuemax={LAST_RIDING_HOUR}

@@ -10,7 +10,7 @@ import { pressControl, typeText } from '@test/user-actions';
 const getAirInput = () => screen.getByLabelText('Air temperature');
 const getTrackInput = () => screen.getByLabelText('Track temperature');
 const getWetSwitch = () => screen.getByRole('switch', { name: /Wet track/ });
-const getDayChart = () => screen.getByRole('slider', { name: 'Hour of the day' });
+const getDayChart = () => screen.getByRole('adjustable', { name: 'Hour of the day' });
 const adjustDayChart = (actionName) =>
   fireEvent(getDayChart(), 'accessibilityAction', { nativeEvent: { actionName } });
 const getDelayedPosition = () =>
