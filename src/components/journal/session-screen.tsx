@@ -9,12 +9,12 @@ import { DetailScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { SessionWear } from '@/components/wear/session-wear';
 import { getSessionLaps } from '@/domain/journal/best-lap';
-import { toggleLap } from '@/domain/journal/lap-edits';
 import { formatCalendarDate } from '@/domain/tracks/local-time';
 import { useDeletableRecord } from '@/hooks/use-deletable-record';
 import { useRecordTables } from '@/hooks/use-records';
 import { useStores } from '@/hooks/use-stores';
 import { useWrite } from '@/hooks/use-write';
+import { toggleSessionLap } from '@/services/toggle-session-lap';
 
 import { DeleteButton } from './delete-button';
 import { getDayHref } from './journal-links';
@@ -37,7 +37,7 @@ export function SessionScreen({ sessionId }: Readonly<{ sessionId: string }>): R
   const editSession = (): void =>
     router.push({ pathname: '/session-editor', params: { dayId: day.id, sessionId } });
   const saveToggledLap = (lapId: string): void =>
-    void write(journal.update('lapList', sessionId, { laps: toggleLap(laps, lapId) }));
+    void write(toggleSessionLap(journal, sessionId, lapId));
   // A trace takes the top, so that it stays in view beside the lap that is selected.
   const hasTrace = session.traceOutline !== null;
   const summary = <SessionSummaryCard day={day} session={session} onAddLaps={editSession} />;
