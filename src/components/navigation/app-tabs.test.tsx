@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { advanceTime, renderApp } from '@test/render-app';
 
@@ -35,6 +36,24 @@ describe('tabs', () => {
 
     expect(screen.getByText('Your garage is empty', INCLUDING_HIDDEN)).toBeOnTheScreen();
     expect(screen.queryByText('Your garage is empty')).toBeNull();
+  });
+
+  it('goes back from a preloaded tab to the first one', async () => {
+    await renderApp('/');
+    await advanceTime(1000);
+    await fireEvent.press(screen.getByLabelText('Settings'));
+
+    await act(() => router.back());
+
+    expect(screen.getByLabelText('Tires')).toBeSelected();
+  });
+
+  it('adds no history entry for a preloaded tab', async () => {
+    await renderApp('/');
+
+    await advanceTime(1000);
+
+    expect(router.canGoBack()).toBe(false);
   });
 
   it('mounts no other tab while an editor is open', async () => {
