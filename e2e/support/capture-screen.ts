@@ -4,12 +4,14 @@ import { expect, type Page } from '@playwright/test';
 import { SIZES } from '@/constants/theme';
 
 import { enlargeText } from './enlarge-text';
+import { setColorScheme } from './set-color-scheme';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 640 };
 const MAX_HEIGHT = 2400;
 const LAYOUT_DELAY_MS = 250;
+const IDLE_TIMEOUT_MS = 5000;
 const TARGET_SELECTOR = ['button', 'link', 'radio', 'checkbox', 'switch', 'slider', 'tab']
   .map((role) => `[role="${role}"]`)
   .join(',');
@@ -21,7 +23,7 @@ const TARGET_SELECTOR = ['button', 'link', 'radio', 'checkbox', 'switch', 'slide
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const saveImage = async (variant: string): Promise<void> => {
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await waitForLayout(page);
     await page.screenshot({
       path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png`,
       animations: 'disabled',
@@ -31,11 +33,11 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await saveImage('light');
   await expectAccessible(page);
 
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await setColorScheme(page, 'dark');
   await fitViewportToContent(page, PHONE);
   await saveImage('dark');
   await expectAccessible(page);
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setColorScheme(page, 'light');
 
   await fitViewportToContent(page, SMALL_PHONE);
   await saveImage('narrow');
@@ -49,9 +51,18 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.setViewportSize(PHONE);
 }
 
+/** The page is idle only once its deferred content has mounted. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate(
+    (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+    IDLE_TIMEOUT_MS,
+  );
+}
+
 async function fitViewportToContent(page: Page, phone: typeof PHONE): Promise<void> {
   await page.setViewportSize(phone);
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
   const hiddenHeight = await page.evaluate(() => {
     const centerElement = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
     for (let element = centerElement; element; element = element.parentElement) {

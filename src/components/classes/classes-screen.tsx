@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { type ComponentProps, type ReactNode, useDeferredValue } from 'react';
+import { type ComponentProps, type ReactNode } from 'react';
 
 import { NumberPlatesDrawing } from '@/components/drawings/number-plates-drawing';
 import { Button } from '@/components/ui/button';
@@ -8,7 +8,6 @@ import { TabScreen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { RACE_CLASS_CATALOG } from '@/data/race-classes';
 import { checkClasses } from '@/domain/classes/class-results';
-import type { RaceClass } from '@/domain/classes/race-class';
 import type { BikeDetails } from '@/domain/garage/bike';
 import { useClassFinder } from '@/hooks/use-class-finder';
 import { useIncrementalCount } from '@/hooks/use-incremental-count';
@@ -19,18 +18,14 @@ import { OrganizationSection } from './organization-section';
 import { RulesNotice } from './rules-notice';
 
 export function ClassesScreen(): ReactNode {
-  const { bike, classes } = useClassFinder();
+  const { bike } = useClassFinder();
   return (
-    <TabScreen title="Classes">
-      {bike ? <ClassResults bike={bike} classes={classes} /> : <BikePrompt />}
-    </TabScreen>
+    <TabScreen title="Classes">{bike ? <ClassResults bike={bike} /> : <BikePrompt />}</TabScreen>
   );
 }
 
-function ClassResults({
-  bike,
-  classes,
-}: Readonly<{ bike: BikeDetails; classes: readonly RaceClass[] }>): ReactNode {
+function ClassResults({ bike }: Readonly<{ bike: BikeDetails }>): ReactNode {
+  const { state, classes } = useClassFinder();
   const results = checkClasses(bike, classes);
   const sections = RACE_CLASS_CATALOG.organizations
     .map((organization) => ({
@@ -38,12 +33,10 @@ function ClassResults({
       results: results.filter(({ raceClass }) => raceClass.organizationId === organization.id),
     }))
     .filter((section) => section.results.length > 0);
-  // The header holds the answer, so it paints before the rows below it.
-  const deferredSections = useDeferredValue(sections);
   return (
     <ScrollContent>
       <ClassResultsHeader bike={bike} results={results} />
-      <OrganizationList sections={deferredSections} />
+      <OrganizationList key={state} sections={sections} />
     </ScrollContent>
   );
 }
