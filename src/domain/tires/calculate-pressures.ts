@@ -140,8 +140,7 @@ export function calculatePressures(
     const makerMinColdPsi = compound?.isColdPsiMinimum ? sizePressures?.coldPsi : undefined;
     return createVendorPressures(vendorTarget, makerMinColdPsi);
   }
-  // An unlisted tire on warmers is probably a race tire, to which the generic range does not apply.
-  if (!compound) return createMissingPressures('unlisted', !conditions.hasWarmers);
+  if (!compound) return createMissingPressures('unlisted');
   if (!sizePressures) {
     const cause = isLightweight(conditions) ? 'small_bike' : 'unsourced';
     return createMissingPressures(cause, compound.minPace === 'novice');
