@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getLocalTime } from '@/domain/tracks/local-time';
+import { addCalendarDays, getLocalTime } from '@/domain/tracks/local-time';
 import { buildWeatherResponse } from '@test/build-forecast';
 import {
   buildBike,
@@ -81,6 +81,26 @@ describe('Personal Bests', () => {
     expect(screen.getByText('Thunderhill East')).toBeOnTheScreen();
     expect(screen.getByText('YZF-R6')).toBeOnTheScreen();
     expect(screen.getByText('1:50.100')).toBeOnTheScreen();
+  });
+
+  it('reads out only the first, fastest and last day of a long trend', async () => {
+    const days = Array.from({ length: 25 }, (_, index) =>
+      buildTrackDay({ bikeId: bike.id, date: addCalendarDays('2026-05-01', index) }),
+    );
+    const sessions = days.map(({ id }) => buildSession({ trackDayId: id }));
+    const lapLists = sessions.map(({ id }, index) =>
+      buildLapList(id, [index === 9 ? 110_000 : 115_000]),
+    );
+
+    await renderApp('/journal/bests', {
+      records: { bike: [bike], trackDay: days, session: sessions, lapList: lapLists },
+    });
+
+    expect(
+      screen.getByLabelText(
+        'Best lap by day. May 1: 1:55.000, May 10: 1:50.000, May 25: 1:55.000.',
+      ),
+    ).toBeOnTheScreen();
   });
 
   it('links to the session that holds the best', async () => {
