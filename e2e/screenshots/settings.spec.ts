@@ -87,7 +87,7 @@ test('signed in', async ({ page }) => {
   await expect(page.getByText('Sync failed')).toBeVisible();
   await captureScreen(page, 'account/sync-failed');
 
-  await page.unrouteAll();
+  // The later route takes precedence. Removing the earlier one first would let a retry succeed.
   await page.route('**/{sync,auth/refresh}', (route) =>
     route.fulfill({ status: 401, json: { code: 'unauthorized' } }),
   );
