@@ -6,11 +6,5 @@ export function useLayoutWidth(
   estimatedWidth = 0,
 ): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
   const [width, setWidth] = useState(estimatedWidth);
-
-  function updateWidth({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A view that is not displayed has no width, and gets the same one back when it returns.
-    if (layout.width > 0) setWidth(layout.width);
-  }
-
-  return [width, updateWidth];
+  return [width, (event) => setWidth(event.nativeEvent.layout.width)];
 }
