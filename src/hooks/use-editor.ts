@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 
-import { useGoBack } from './use-go-back';
+import { goBack } from './go-back';
 import { useServices } from './use-services';
 
 export interface Editor {
@@ -19,7 +19,6 @@ type EditorStatus = 'editing' | 'saving' | 'failed' | 'closed';
 /** Saves and closes a modal form, and asks before a swipe, Back or Cancel loses its edits. */
 export function useEditor(isDirty: boolean): Editor {
   const { crashReporter, haptics } = useServices();
-  const goBack = useGoBack();
   const [status, setStatus] = useState<EditorStatus>('editing');
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
   const allowRemoval = usePreventRemove(isDirty && status !== 'closed', setBlockedNavigation);

@@ -7,9 +7,9 @@ import { importRecordings } from '@/services/traces/import-recordings';
 import type { RecordingImport } from '@/services/traces/save-recording';
 import { formatCount } from '@/utils/format-count';
 
+import { goBack } from './go-back';
 import { showNotice } from './notices';
 import { type Editor, useEditor } from './use-editor';
-import { useGoBack } from './use-go-back';
 import { useServices } from './use-services';
 import { useStores } from './use-stores';
 
@@ -41,7 +41,6 @@ export function useRecordingImport(
 ): RecordingImporter {
   const { createId, storage } = useServices();
   const { adviceInputs, journal, traces } = useStores();
-  const goBack = useGoBack();
   const editor = useEditor(hasUnsavedDownload);
   const [fraction, setFraction] = useState(0);
   const [newBest, setNewBest] = useState<NewBest | null>(null);

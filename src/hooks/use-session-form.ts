@@ -24,10 +24,10 @@ import { isSameScope } from '@/domain/weather/resolve-weather';
 import { saveSession } from '@/services/save-session';
 import { pickChangedFields } from '@/utils/pick-changed-fields';
 
+import { goBack } from './go-back';
 import { showNotice } from './notices';
 import { useDayContext } from './use-day-context';
 import { type Editor, useEditor } from './use-editor';
-import { useGoBack } from './use-go-back';
 import { useRecordTables } from './use-records';
 import { useServices } from './use-services';
 import { useStores } from './use-stores';
@@ -60,7 +60,6 @@ export function useSessionForm({
   const { createId } = useServices();
   const { journal, adviceInputs, nextSessionNotes } = useStores();
   const tables = useRecordTables();
-  const goBack = useGoBack();
   const { timeZone } = useDayContext(day);
   const zonedDate = { date: day.date, timeZone };
 

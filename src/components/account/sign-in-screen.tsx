@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 
 import { ModalScreen } from '@/components/ui/modal-screen';
 import { FormContent } from '@/components/ui/scroll-content';
+import { goBack } from '@/hooks/go-back';
 import { useAccount } from '@/hooks/use-account';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useServices } from '@/hooks/use-services';
 import type { AccountSwitch } from '@/services/account/account-actions';
 
@@ -15,7 +15,6 @@ import { SwitchAccountStep } from './switch-account-step';
 export function SignInScreen(): ReactNode {
   const { haptics } = useServices();
   const navigation = useNavigation();
-  const goBack = useGoBack();
   const [email, setEmail] = useState(useAccount().email);
   const [step, setStep] = useState<'email' | 'code' | AccountSwitch>('email');
 

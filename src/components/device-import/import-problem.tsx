@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScreenFooter } from '@/components/ui/screen';
 import { CenteredContent } from '@/components/ui/scroll-content';
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/hooks/go-back';
 import { useOpenSystemSettings } from '@/hooks/use-open-system-settings';
 import type { LapDeviceFailure } from '@/services/lap-device/lap-device-error';
 
@@ -136,7 +136,6 @@ interface ImportProblemProps {
 
 export function ImportProblem({ kind, onRetry, onScan }: Readonly<ImportProblemProps>): ReactNode {
   const openSystemSettings = useOpenSystemSettings();
-  const goBack = useGoBack();
   const { scene, banner, title, message, actions } = PROBLEMS[kind];
   const handlers: Record<Action, () => void> = {
     retry: onRetry,

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/hooks/go-back';
 
 import { FailureScreen } from './failure-screen';
 
 /** Is shown for an unknown route, or for a record that was deleted, perhaps on another phone. */
 export function MissingScreen({ subject = 'page' }: Readonly<{ subject?: string }>): ReactNode {
-  const goBack = useGoBack();
   return (
     <FailureScreen
       title={`This ${subject} isn’t here`}

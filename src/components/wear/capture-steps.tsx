@@ -9,7 +9,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { AXLE_LABELS } from '@/domain/tires/axle';
 import { type Zone, ZONE_LABELS } from '@/domain/wear/wear-photo';
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/hooks/go-back';
 import { useTireWear, type WearSubject } from '@/hooks/use-tire-wear';
 import { useWearCapture } from '@/hooks/use-wear-capture';
 
@@ -27,7 +27,6 @@ interface CaptureStepsProps {
 
 /** One step for each zone. A photo is saved as it is taken, so closing loses nothing. */
 export function CaptureSteps({ subject, retakeZone }: Readonly<CaptureStepsProps>): ReactNode {
-  const goBack = useGoBack();
   const sessionTire = { sessionId: subject.session.id, tire: subject.tire };
   const { wear, analyze } = useTireWear(subject);
   const capture = useWearCapture(sessionTire, wear, retakeZone);

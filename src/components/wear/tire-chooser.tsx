@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { getDaySessions } from '@/domain/journal/journal-order';
 import type { TrackDay } from '@/domain/journal/track-day';
 import { AXLES } from '@/domain/tires/axle';
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/hooks/go-back';
 import { useRecordTables } from '@/hooks/use-records';
 
 import { TireWearRow } from './tire-wear-row';
@@ -21,7 +21,6 @@ import { WearGuideRow } from './wear-guide-row';
 
 /** Asks which of the day's sessions and which tire the photos are for. */
 export function TireChooser({ day }: Readonly<{ day: TrackDay }>): ReactNode {
-  const goBack = useGoBack();
   const sessions = getDaySessions(useRecordTables(), day.id);
   const [selectedId, setSelectedId] = useState<string>();
   const session = sessions.find(({ id }) => id === selectedId) ?? sessions.at(-1);

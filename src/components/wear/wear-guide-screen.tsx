@@ -4,12 +4,11 @@ import { DeferredContent } from '@/components/ui/deferred-content';
 import { ModalScreen } from '@/components/ui/modal-screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
-import { useGoBack } from '@/hooks/use-go-back';
+import { goBack } from '@/hooks/go-back';
 
 import { WearGuide } from './wear-guide';
 
 export function WearGuideScreen(): ReactNode {
-  const goBack = useGoBack();
   return (
     <ModalScreen title="Tire wear guide" leadingAction={{ label: 'Close', onPress: goBack }}>
       <ScrollContent>
